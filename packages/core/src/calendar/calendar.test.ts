@@ -1,0 +1,70 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+
+import {
+  clockLabel,
+  dateInZone,
+  dateOfDay,
+  dayNumber,
+  fullDateLabel,
+  isDiaryDate,
+  monthRows,
+  shiftMonth,
+  weekdayNames,
+  weekdayOf,
+} from "..";
+
+it("numbers days and weekdays as the UTC calendar does", () => {
+  fc.assert(
+    fc.property(fc.integer({ min: -350_000, max: 2_900_000 }), (day) => {
+      const date = dateOfDay(day);
+      expect(dayNumber(date)).toBe(day);
+      expect(weekdayOf(date)).toBe(new Date(`${date}T00:00Z`).getUTCDay());
+    }),
+  );
+});
+
+it.each([
+  "2027-02-30",
+  "2027-02-29",
+  "2100-02-29",
+  "2027-13-01",
+  "2027-00-10",
+  "2027-1-6",
+  "abc",
+  "",
+  "0000-01-01",
+])("knows that %j is no date", (text) => expect(isDiaryDate(text)).toBe(false));
+
+it.each(["2028-02-29", "2000-02-29", "1927-12-31"])("knows that %s is a date", (text) => {
+  expect(isDiaryDate(text)).toBe(true);
+});
+
+it.each([
+  ["2027-01-06T01:25:00Z", "America/New_York", "2027-01-05"],
+  ["2027-01-05T23:00:00Z", "Asia/Tokyo", "2027-01-06"],
+  ["2027-01-05T23:00:00Z", "America/Los_Angeles", "2027-01-05"],
+  ["2026-12-31T10:00:00Z", "Pacific/Kiritimati", "2027-01-01"],
+  ["2026-09-06T03:59:59Z", "America/Santiago", "2026-09-05"],
+  ["2026-09-06T04:00:00Z", "America/Santiago", "2026-09-06"],
+])("at %s in %s the date is %s", (instant, zone, date) => {
+  expect(dateInZone(Date.parse(instant), zone)).toBe(date);
+});
+
+it("lays a month out from either first weekday", () => {
+  expect(monthRows("2027-01", 0)[0]).toEqual([null, null, null, null, null, "2027-01-01", "2027-01-02"]);
+  expect(monthRows("2027-01", 0)).toHaveLength(6);
+  expect(monthRows("2027-02", 1).flat()).toHaveLength(28);
+  expect(monthRows("2028-02", 1).flat().filter(Boolean)).toHaveLength(29);
+  expect(weekdayNames(1).at(-1)).toBe("Sunday");
+});
+
+it("steps months over a year's end", () => {
+  expect([shiftMonth("2027-01", -1), shiftMonth("2026-12", 1)]).toEqual(["2026-12", "2027-01"]);
+});
+
+it("labels dates, with the year only when it differs", () => {
+  expect(fullDateLabel("2027-01-05", "2027-01-06")).toBe("Tuesday, January 5");
+  expect(fullDateLabel("2026-12-31", "2027-01-06")).toBe("Thursday, December 31, 2026");
+  expect(clockLabel({ hour: 7, minute: 5 })).toBe("07:05");
+});

@@ -1,0 +1,223 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+import {
+  buildYearGrid,
+  cellAt,
+  cellPosition,
+  countStreaks,
+  dateInZone,
+  levelOf,
+  marksInMonth,
+  monthsWithEntries,
+  shiftDate,
+  weeklyFigures,
+  withMark,
+} from "..";
+
+const TODAY = "2027-01-06";
+const mark = (date, more = {}) => ({ date, hasSentence: true, score: null, taskCount: 0, ...more });
+const january = (...days) => days.map((day) => mark(`2027-01-0${day}`));
+
+// The naive side walks the UTC calendar and shares no code with the core.
+const step = (date, days) => new Date(Date.parse(date) + days * 864e5).toISOString().slice(0, 10);
+const weekday = (date) => new Date(date).getUTCDay();
+
+const diaries = fc
+  .record({
+    anchor: fc.constantFrom(
+      "2024-02-29",
+      "2026-12-31",
+      "2100-02-28",
+      "2026-09-06",
+      "2026-04-05",
+      "2026-10-04",
+    ),
+    minutes: fc.integer({ min: -6000, max: 6000 }),
+    zone: fc.constantFrom("America/Santiago", "Australia/Lord_Howe", "Pacific/Kiritimati", "Europe/Berlin"),
+    weekStart: fc.constantFrom(0, 1),
+    days: fc.array(
+      fc.record({
+        hasSentence: fc.nat(4).map(Boolean),
+        score: fc.option(fc.nat(100), { freq: 2 }),
+        taskCount: fc.nat(1),
+      }),
+      { maxLength: 400, size: "max" },
+    ),
+  })
+  .map(({ anchor, minutes, zone, weekStart, days }) => {
+    const today = dateInZone(Date.parse(anchor) + minutes * 60_000, zone);
+    const outline = days
+      .map((day, back) => ({ date: step(today, 2 - back), ...day }))
+      .filter((day) => day.hasSentence || day.score !== null || day.taskCount > 0)
+      .reverse();
+    return { today, weekStart, outline, byDate: new Map(outline.map((day) => [day.date, day])) };
+  });
+const forRandomDiaries = (check) => fc.assert(fc.property(diaries, check), { numRuns: 150 });
+
+describe("streaks", () => {
+  it.each([
+    [[], 0, 0],
+    [[6], 1, 1],
+    [[3, 4, 5], 3, 3],
+    [[2, 3, 4], 0, 3],
+    [[1, 2, 3, 5, 6], 2, 3],
+    [[1, 2, 3, 4, 5, 6], 6, 6],
+    [[7], 0, 1],
+    [[5, 6, 7], 2, 3],
+  ])("January %j gives %i and %i on the 6th", (days, current, longest) => {
+    expect(countStreaks(january(...days), TODAY)).toEqual({ current, longest });
+  });
+
+  it("is broken by a day with only a score or tasks", () => {
+    const outline = withMark(
+      january(4, 6),
+      mark("2027-01-05", { hasSentence: false, score: 50, taskCount: 2 }),
+    );
+    expect(countStreaks(outline, TODAY)).toEqual({ current: 1, longest: 1 });
+  });
+
+  it.each([
+    ["Europe/Berlin", "2026-03-28"],
+    ["America/Santiago", "2026-09-05"],
+    ["America/Santiago", "2026-04-03"],
+    ["Australia/Lord_Howe", "2026-10-03"],
+    ["Pacific/Kiritimati", "2026-12-30"],
+  ])("counts three days across the clock change in %s from %s", (zone, first) => {
+    const halfHours = Array.from({ length: 48 * 6 }, (_, index) => Date.parse(first) + (index - 48) * 18e5);
+    const lived = [...new Set(halfHours.map((instant) => dateInZone(instant, zone)))];
+    const dates = lived.filter((date) => date >= first).slice(0, 3);
+    expect(dates).toEqual([first, step(first, 1), step(first, 2)]);
+    expect(
+      countStreaks(
+        dates.map((date) => mark(date)),
+        dates[2],
+      ).current,
+    ).toBe(3);
+  });
+
+  it("agrees with a day-by-day count", () => {
+    forRandomDiaries(({ today, outline, byDate }) => {
+      const runEndingAt = (date) => (byDate.get(date)?.hasSentence ? 1 + runEndingAt(step(date, -1)) : 0);
+      expect(countStreaks(outline, today)).toEqual({
+        current: runEndingAt(today) || runEndingAt(step(today, -1)),
+        longest: Math.max(0, ...outline.map((day) => runEndingAt(day.date))),
+      });
+    });
+  });
+});
+
+it.each([
+  [false, null, 0, 0],
+  [false, 0, 0, 1],
+  [false, null, 1, 1],
+  [false, 50, 1, 1],
+  [true, null, 0, 2],
+  [true, 50, 0, 2],
+  [true, null, 3, 2],
+  [true, 0, 1, 3],
+])("sentence %s, score %s and %i tasks make level %i", (hasSentence, score, taskCount, level) => {
+  expect(levelOf({ date: TODAY, hasSentence, score, taskCount })).toBe(level);
+});
+
+describe("the outline", () => {
+  it("stays in order through additions, changes and removals", () => {
+    const edit = fc.record({ back: fc.nat(9), hasSentence: fc.boolean(), score: fc.constantFrom(null, 0) });
+    fc.assert(
+      fc.property(fc.array(edit, { maxLength: 30 }), (edits) => {
+        const marks = edits.map(({ back, ...more }) => mark(step(TODAY, -back), more));
+        const expected = [...new Map(marks.map((each) => [each.date, each])).values()]
+          .filter((each) => each.hasSentence || each.score !== null)
+          .sort((a, b) => a.date.localeCompare(b.date));
+        expect(marks.reduce(withMark, [])).toEqual(expected);
+      }),
+    );
+  });
+
+  it("keeps its identity when only the words changed", () => {
+    const outline = january(5, 6);
+    expect(withMark(outline, mark(TODAY))).toBe(outline);
+  });
+
+  it("finds months and their entries", () => {
+    const outline = ["2025-03-31", "2026-12-01", "2026-12-31", "2027-01-01"].map((date) => mark(date));
+    expect(monthsWithEntries(outline)).toEqual(["2027-01", "2026-12", "2025-03"]);
+    expect(marksInMonth(outline, "2026-12")).toHaveLength(2);
+  });
+});
+
+describe("the grid", () => {
+  it.each([
+    [0, "2026-01-04", 368, 3],
+    [1, "2026-01-05", 367, 2],
+  ])("with first weekday %i starts on %s", (weekStart, start, cells, row) => {
+    const grid = buildYearGrid([], TODAY, weekStart);
+    expect([grid.start, grid.levels.length]).toEqual([start, cells]);
+    expect(cellPosition(cells - 1)).toEqual({ column: 52, row });
+    expect(cellAt(grid, 52.5, row + 1.5)).toBeNull();
+    expect([cellAt(grid, -0.1, 3), cellAt(grid, 3, -0.1), cellAt(grid, 3, 7)]).toEqual([null, null, null]);
+  });
+
+  it("names each month over the column of its first day", () => {
+    const { months } = buildYearGrid([], TODAY, 0);
+    expect(months).toHaveLength(12);
+    expect([months[0], months[11]]).toEqual([
+      { column: 4, name: "Feb" },
+      { column: 51, name: "Jan" },
+    ]);
+    expect(buildYearGrid([], "2026-12-30", 0).months.at(-1).name).toBe("Dec");
+  });
+
+  it("maps every cell's position back to its own date and level", () => {
+    forRandomDiaries(({ today, weekStart, outline, byDate }) => {
+      const grid = buildYearGrid(outline, today, weekStart);
+      const wrong = [];
+      let date = today;
+      for (let column = 52; column >= 0; date = step(date, -1)) {
+        const row = (weekday(date) - weekStart + 7) % 7;
+        const cell = cellAt(grid, column + 0.5, row + 0.5);
+        const drawn = cellPosition(cell);
+        const right = shiftDate(grid.start, cell) === date && grid.levels[cell] === levelOf(byDate.get(date));
+        if (!right || drawn.column !== column || drawn.row !== row) wrong.push(date);
+        if (row === 0) column--;
+      }
+      expect(wrong).toEqual([]);
+      expect([step(date, 1), step(grid.start, grid.levels.length - 1)]).toEqual([grid.start, today]);
+    });
+  });
+});
+
+describe("weekly figures", () => {
+  const scored = (...scores) => scores.map((score, index) => mark(step("2027-01-02", index), { score }));
+  const lastAverages = (outline, weekStart) =>
+    weeklyFigures(outline, TODAY, weekStart)
+      .map((week) => week.averageScore)
+      .slice(-3);
+
+  it("follows the first weekday and leaves a gap for an unscored week", () => {
+    expect(lastAverages(scored(40, 80, 60), 0)).toEqual([null, 40, 70]);
+    expect(lastAverages(scored(40, 80, 60), 1)).toEqual([null, 60, 60]);
+  });
+
+  it("counts 0, skips null and rounds to one decimal place", () => {
+    expect(lastAverages(scored(0, 0, null, 1, 1), 0)).toEqual([null, 0, 0.7]);
+    expect(lastAverages(scored(null, 70, 70, 70, 71), 0)).toEqual([null, null, 70.3]);
+  });
+
+  it("agrees with a day-by-day count", () => {
+    forRandomDiaries(({ today, weekStart, outline, byDate }) => {
+      const weeks = weeklyFigures(outline, today, weekStart);
+      expect(weeks).toHaveLength(12);
+      weeks.forEach((week, index) => {
+        const dates = Array.from({ length: 7 }, (_, day) => step(week.start, day));
+        const days = dates.flatMap((date) => byDate.get(date) ?? []);
+        const scores = days.map((day) => day.score).filter((score) => score !== null);
+        const mean = scores.reduce((a, b) => a + b, 0) / scores.length;
+        expect(weekday(week.start)).toBe(weekStart);
+        expect(dates).toContain(step(today, (index - 11) * 7));
+        expect(week.tasks).toBe(days.reduce((total, day) => total + day.taskCount, 0));
+        expect(week.averageScore).toBe(scores.length ? Number(mean.toFixed(1)) : null);
+      });
+    });
+  });
+});

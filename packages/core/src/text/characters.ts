@@ -1,0 +1,27 @@
+import { collectGraphemes, countGraphemes } from "unicode-segmenter/grapheme";
+
+/** Bounds text whose few characters hide thousands of combining marks. */
+export const MAX_CODE_UNITS = 4000;
+
+export const LINE_BREAKS = "\\r\\n\\u0085\\u2028\\u2029";
+
+// SQLite's bindings end a string at NUL, so it can only be stored as a space.
+const BREAK_RUN = new RegExp(`[${LINE_BREAKS}\\0]+`, "g");
+const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
+
+/** A character is what a person sees: a grapheme. */
+export const countCharacters: (text: string) => number = countGraphemes;
+
+/**
+ * The characters of a text as it is stored: on one line, well formed and trimmed.
+ * Trimming takes whole characters, so an emoji or a word keeps its own trailing joiner or selector.
+ */
+export function storedCharacters(text: string): string[] {
+  const characters = collectGraphemes(text.replace(BREAK_RUN, " ").replace(LONE_SURROGATE, "\ufffd"));
+  let start = 0;
+  let end = characters.length;
+  while (start < end && INVISIBLE.test(characters[start] ?? "")) start++;
+  while (end > start && INVISIBLE.test(characters[end - 1] ?? "")) end--;
+  return characters.slice(start, end);
+}

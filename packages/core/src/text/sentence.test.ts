@@ -1,0 +1,134 @@
+import fc from "fast-check";
+import { describe, expect, it } from "vitest";
+
+import { anyText, FAMILY, prose, seen } from "../../test/arbitraries";
+import { countCharacters, judgeSentence, judgeTitle, suggestRewrite } from "..";
+
+describe("the one-sentence rule", () => {
+  it.each([
+    "No mark at all",
+    "Well… fine.",
+    "🌧️",
+    "雨だった。",
+    "Did it rain？",
+    "Hello‼️ there",
+    "'); DROP TABLE x;--",
+    "<b>hi</b>",
+    "അവന്\u200d",
+    "🏴󠁧󠁢󠁷󠁬󠁳󠁿",
+    "a".repeat(140),
+    FAMILY.repeat(140),
+  ])("accepts %s unchanged", (text) => {
+    expect(judgeSentence(text)).toEqual({ kind: "accepted", sentence: text });
+  });
+
+  it.each([
+    ["Tired. ", "Tired."],
+    ["\u3000\u00a0Tired.\u200b\ufeff", "Tired."],
+    ["a\0b", "a b"],
+    ["a\ud83db", "a\ufffdb"],
+    ["", null],
+    ["   ", null],
+    ["\u200b\u200c\u200d\u2060 \ufeff", null],
+  ])("stores %j as %j", (text, sentence) => {
+    expect(judgeSentence(text)).toEqual({ kind: "accepted", sentence });
+  });
+
+  it.each([..."。．.！!？?"])("allows %s only at the end", (mark) => {
+    expect(judgeSentence(`a b${mark}`).kind).toBe("accepted");
+    expect(judgeSentence(`a b${mark} c`)).toEqual({ kind: "inner-mark", mark, after: "b" });
+  });
+
+  it.each([
+    ["Tired . Slept", "Tired"],
+    [".NET all day", ""],
+    [`${"あ".repeat(30)}。寝た`, `…${"あ".repeat(16)}`],
+  ])("names the word before the mark in %s", (text, after) => {
+    expect(judgeSentence(text)).toMatchObject({ after });
+  });
+
+  it("refuses 141 characters, and over 4,000 code units", () => {
+    expect(judgeSentence("a".repeat(141)).kind).toBe("too-long");
+    expect(judgeSentence("e" + "\u0301".repeat(3999)).kind).toBe("accepted");
+    expect(judgeSentence("e" + "\u0301".repeat(4000)).kind).toBe("too-long");
+  });
+
+  it("counts what a person sees", () => {
+    expect([FAMILY, "e\u0301", "🇯🇵", "👍🏽", "Tired. "].map(countCharacters)).toEqual([1, 1, 1, 1, 7]);
+  });
+
+  it("judges any input, and accepts again what it stores", () => {
+    fc.assert(
+      fc.property(anyText, (text) => {
+        const verdict = judgeSentence(text);
+        suggestRewrite(text);
+        if (verdict.kind !== "accepted" || verdict.sentence === null) return;
+        expect(judgeSentence(verdict.sentence)).toEqual(verdict);
+        expect(seen(verdict.sentence).slice(0, -1).join("")).not.toMatch(/[。．.！!？?]/);
+        expect(verdict.sentence.isWellFormed()).toBe(true);
+      }),
+    );
+  });
+});
+
+describe("suggestions", () => {
+  it.each([
+    ["Tired. Slept early.", "Tired; Slept early."],
+    ["疲れた。早く寝た。", "疲れた、早く寝た。"],
+    ["累了。早点睡了。", "累了，早点睡了。"],
+    ["「行こう。」と言った。", "「行こう」と言った。"],
+    ["피곤했다. 일찍 잤다.", "피곤했다; 일찍 잤다."],
+    ["Ran 3.5 km.", "Ran 3·5 km."],
+    ["Saw Dr. Lee.", "Saw Dr Lee."],
+    ["Saw Dr. W. Lee.", "Saw Dr W Lee."],
+    ["Up at 6 a.m. and out by 7 a.m.", "Up at 6 am and out by 7 am."],
+    ["Got an A. Happy.", "Got an A; Happy."],
+    ["Wait...", "Wait…"],
+    ["Really?!", "Really?"],
+    ["Great day! 🎉", "Great day 🎉!"],
+    ["Great day! 🎉!", "Great day 🎉!"],
+    ['She said "go."', 'She said "go".'],
+    ['"Go!" she said.', '"Go" she said.'],
+    ["(Sunday.) Walked.", "(Sunday); Walked."],
+    ["Quelle journée ! Au lit.", "Quelle journée; Au lit."],
+    ["Bought example.com", null],
+    [".NET all day", null],
+  ])("for %s offers %s", (text, suggestion) => {
+    expect(judgeSentence(text).kind).toBe("inner-mark");
+    expect(suggestRewrite(text)).toBe(suggestion);
+  });
+
+  it("offers nothing for a valid sentence", () => {
+    expect(suggestRewrite("Fine.")).toBeNull();
+  });
+
+  it("always passes the rule and keeps every letter, digit and emoji in order", () => {
+    const words = (text) => seen(text).filter((each) => /[\p{L}\p{N}\p{Emoji_Presentation}🌧]/u.test(each));
+    let offered = 0;
+    fc.assert(
+      fc.property(prose, (text) => {
+        const suggestion = suggestRewrite(text);
+        if (suggestion === null) return;
+        offered++;
+        expect(judgeSentence(suggestion)).toEqual({ kind: "accepted", sentence: suggestion });
+        expect(words(suggestion)).toEqual(words(text));
+      }),
+      { numRuns: 5000 },
+    );
+    expect(offered).toBeGreaterThan(500);
+  });
+});
+
+describe("task titles", () => {
+  it.each([
+    ["  Gym.  Twice. ", 0, { kind: "accepted", title: "Gym.  Twice." }],
+    ["Call\r\nhome", 29, { kind: "accepted", title: "Call home" }],
+    [FAMILY.repeat(80), 0, { kind: "accepted", title: FAMILY.repeat(80) }],
+    ["a".repeat(81), 0, { kind: "too-long" }],
+    ["a".repeat(1_000_000), 0, { kind: "too-long" }],
+    [" \u200b", 0, { kind: "empty" }],
+    ["Gym", 30, { kind: "day-full" }],
+  ])("case %#", (text, others, verdict) => {
+    expect(judgeTitle(text, others)).toEqual(verdict);
+  });
+});

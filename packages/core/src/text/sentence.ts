@@ -1,0 +1,36 @@
+import { MAX_CODE_UNITS, storedCharacters } from "./characters";
+
+export const SENTENCE_LIMIT = 140;
+
+export const ENDING_MARKS = "。．.！!？?";
+
+const ENDING_MARK = new RegExp(`[${ENDING_MARKS}]`);
+const QUOTED_CHARACTERS = 16;
+
+export interface InnerMark {
+  kind: "inner-mark";
+  mark: string;
+  /** The word before the mark, shortened to its end; empty when the mark comes first. */
+  after: string;
+}
+
+/** An accepted `null` means that there is no sentence. */
+export type Verdict = { kind: "accepted"; sentence: string | null } | InnerMark | { kind: "too-long" };
+
+/** Applies the one-sentence rule to the text of the field. */
+export function judgeSentence(text: string): Verdict {
+  if (text.length > MAX_CODE_UNITS) return { kind: "too-long" };
+  const characters = storedCharacters(text);
+  if (characters.length > SENTENCE_LIMIT) return { kind: "too-long" };
+
+  for (let index = 0; index < characters.length - 1; index++) {
+    const mark = ENDING_MARK.exec(characters[index] ?? "")?.[0];
+    if (mark) return { kind: "inner-mark", mark, after: lastWord(characters.slice(0, index)) };
+  }
+  return { kind: "accepted", sentence: characters.join("") || null };
+}
+
+function lastWord(characters: string[]): string {
+  const word = storedCharacters(characters.join("").trimEnd().split(/\s/).pop() ?? "");
+  return (word.length > QUOTED_CHARACTERS ? "…" : "") + word.slice(-QUOTED_CHARACTERS).join("");
+}
