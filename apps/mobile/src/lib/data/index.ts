@@ -1,0 +1,48 @@
+import type { DiaryDate, DiaryMonth, Outline } from "@diary/core";
+
+import { connect } from "./connection";
+import { readMonth, readOutline, readReminders, readSettings, readSnapshot } from "./reads";
+import type { Day, MonthOfDays, Reminder, Settings, Snapshot } from "./records";
+import { eraseRows, writeDay, writeReminders, writeSettings } from "./writes";
+
+export { NewerDiaryError } from "./connection";
+export { createQueue, type Queue } from "./queue";
+export type * from "./records";
+
+interface Overview {
+  outline: Outline;
+  days: MonthOfDays;
+  reminders: Reminder[];
+  settings: Settings | null;
+}
+
+/** Each call is one transaction. */
+export interface DiaryData {
+  /** All that launch needs; of the words, only those of `month`. */
+  readOverview(month: DiaryMonth): Promise<Overview>;
+  readMonth(month: DiaryMonth): Promise<MonthOfDays>;
+  readSnapshot(): Promise<Snapshot>;
+  writeDay(date: DiaryDate, change: Partial<Day>): Promise<void>;
+  writeReminders(reminders: readonly Reminder[]): Promise<void>;
+  writeSettings(settings: Settings): Promise<void>;
+  erase(): Promise<void>;
+}
+
+export async function openDiaryData(): Promise<DiaryData> {
+  const transact = await connect();
+  return {
+    readOverview: (month) =>
+      transact(async (db) => ({
+        outline: await readOutline(db),
+        days: await readMonth(db, month),
+        reminders: await readReminders(db),
+        settings: await readSettings(db),
+      })),
+    readMonth: (month) => transact((db) => readMonth(db, month)),
+    readSnapshot: () => transact(readSnapshot),
+    writeDay: (date, change) => transact((db) => writeDay(db, date, change)),
+    writeReminders: (reminders) => transact((db) => writeReminders(db, reminders)),
+    writeSettings: (settings) => transact((db) => writeSettings(db, settings)),
+    erase: () => transact(eraseRows),
+  };
+}

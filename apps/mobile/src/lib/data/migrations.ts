@@ -1,0 +1,41 @@
+/**
+ * Step `n` takes the database from version `n` to `n + 1`. A released step is never edited: add another.
+ *
+ * Text lengths are checked by the core, not here. SQLite counts code points, so it would refuse
+ * 140 emoji, and that write would be retried for ever.
+ */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE DayEntry (
+     date TEXT PRIMARY KEY CHECK (date IS date(date, '+0 days')),
+     sentence TEXT CHECK (sentence <> ''),
+     score INTEGER CHECK (score BETWEEN 0 AND 100),
+     createdAt TEXT NOT NULL,
+     updatedAt TEXT NOT NULL
+   ) STRICT, WITHOUT ROWID;
+
+   CREATE TABLE Task (
+     id TEXT PRIMARY KEY,
+     date TEXT NOT NULL REFERENCES DayEntry (date) ON DELETE CASCADE,
+     title TEXT NOT NULL CHECK (title <> ''),
+     position INTEGER NOT NULL CHECK (position BETWEEN 0 AND 29),
+     createdAt TEXT NOT NULL,
+     UNIQUE (date, position)
+   ) STRICT;
+
+   CREATE TABLE Reminder (
+     id TEXT PRIMARY KEY,
+     hour INTEGER NOT NULL CHECK (hour BETWEEN 0 AND 23),
+     minute INTEGER NOT NULL CHECK (minute BETWEEN 0 AND 59),
+     enabled INTEGER NOT NULL CHECK (enabled IN (0, 1)),
+     notificationId TEXT,
+     UNIQUE (hour, minute)
+   ) STRICT;
+
+   CREATE TABLE Settings (
+     id INTEGER PRIMARY KEY CHECK (id = 1),
+     theme TEXT NOT NULL CHECK (theme IN ('system', 'light', 'dark')),
+     weekStart INTEGER NOT NULL CHECK (weekStart IN (0, 1)),
+     onboarded INTEGER NOT NULL CHECK (onboarded IN (0, 1)),
+     lastOpenedDate TEXT NOT NULL
+   ) STRICT;`,
+];

@@ -1,0 +1,14 @@
+import type { ExportFiles } from "./types";
+
+let lastUrl = "";
+
+export const exportFiles: ExportFiles = {
+  share(name, json) {
+    exportFiles.clear();
+    lastUrl = URL.createObjectURL(new Blob([json], { type: "application/json" }));
+    Object.assign(document.createElement("a"), { href: lastUrl, download: name }).click();
+    return Promise.resolve();
+  },
+
+  clear: () => URL.revokeObjectURL(lastUrl),
+};
