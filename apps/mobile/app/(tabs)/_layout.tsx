@@ -1,0 +1,1 @@
+export { DiaryTabs as default } from "@/components/shell/DiaryTabs";

@@ -1,0 +1,9 @@
+import type { ReactNode } from "react";
+
+import { DayEditor } from "@/components/editor/DayEditor";
+import { useDiaryState } from "@/hooks/useDiary";
+
+export default function TodayRoute(): ReactNode {
+  const date = useDiaryState((state) => state.shownDate);
+  return <DayEditor key={date} date={date} place="tab" />;
+}

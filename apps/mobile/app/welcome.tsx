@@ -1,0 +1,1 @@
+export { FirstLaunch as default } from "@/components/shell/FirstLaunch";

@@ -1,0 +1,51 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+      ::selection {
+        background: #71717a55;
+      }
+      /* Text fields are bare, as on a phone: the caret shows the focus. */
+      textarea,
+      input:not([type]),
+      [tabindex="-1"] {
+        outline: none;
+      }
+      textarea {
+        field-sizing: content;
+      }
+      input[type="range"] {
+        appearance: none;
+        margin: 0;
+        background: var(--track) center / 100% 3px no-repeat;
+      }
+      input[type="range"]::-webkit-slider-thumb {
+        appearance: none;
+        width: 24px;
+        height: 24px;
+        border: 1px solid var(--rim);
+        border-radius: 50%;
+        background: var(--thumb);
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>One Sentence Diary needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

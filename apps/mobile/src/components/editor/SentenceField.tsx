@@ -1,0 +1,84 @@
+import { type DiaryDate, fitEdit, type TextRange } from "@diary/core";
+import { type ReactNode, useRef, useState } from "react";
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  View,
+} from "react-native";
+
+import { Field } from "@/components/ui/Field";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
+import { fieldText } from "@/lib/state/sentences";
+import { SPACE } from "@/theme";
+
+import { SentenceFooter } from "./SentenceFooter";
+import { SentenceHint } from "./SentenceHint";
+
+/** The only part of the editor that a keystroke re-renders. */
+export function SentenceField({ date, isToday }: { date: DiaryDate; isToday: boolean }): ReactNode {
+  const { store, sentences } = useDiary();
+  const text = useDiaryState((state) => fieldText(state, date));
+  const input = useRef<TextInput>(null);
+  const selected = useRef<TextRange>(undefined);
+  // Set only after a rewrite: a controlled selection at any other time would break composition.
+  const [caret, setCaret] = useState<TextRange>();
+  const [refused, setRefused] = useState(false);
+
+  function handleChange(typed: string): void {
+    const edit = fitEdit(fieldText(store.getState(), date), typed, selected.current);
+    setCaret(edit.caret === null ? undefined : { start: edit.caret, end: edit.caret });
+    setRefused(edit.refused);
+    sentences.type(date, edit.text);
+  }
+
+  // A browser submits on Return, but would insert a line break for Shift+Return.
+  function handleKey(event: TextInputKeyPressEvent): void {
+    const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
+    if (key !== "Enter" || !shiftKey) return;
+    event.preventDefault();
+    input.current?.blur();
+  }
+
+  return (
+    <View>
+      <Pressable accessible={false} tabIndex={-1} onPress={() => input.current?.focus()} style={styles.area}>
+        <Field
+          ref={input}
+          face="sentence"
+          testID="sentence-field"
+          aria-label="Your sentence"
+          placeholder={isToday ? "How was today?" : "How was this day?"}
+          value={text}
+          selection={caret}
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
+          blurOnSubmit={Platform.select({ web: true })}
+          onChangeText={handleChange}
+          onSelectionChange={({ nativeEvent }) => {
+            selected.current = nativeEvent.selection;
+            setCaret(undefined);
+          }}
+          onKeyPress={handleKey}
+          onSubmitEditing={sentences.flush}
+          onBlur={sentences.flush}
+          style={styles.field}
+        />
+        <SentenceHint
+          text={text}
+          refused={refused}
+          onRewrite={(rewrite) => sentences.replace(date, rewrite)}
+        />
+      </Pressable>
+      <SentenceFooter date={date} text={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { minHeight: 148, paddingTop: SPACE.gutter, paddingBottom: SPACE.md },
+  field: { textAlignVertical: "top" },
+});

@@ -1,0 +1,53 @@
+import { countCharacters, type DiaryDate, SENTENCE_LIMIT } from "@diary/core";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { Glyph } from "@/components/ui/Glyph";
+import { Spread } from "@/components/ui/Spread";
+import { Words } from "@/components/ui/Words";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useDiaryState } from "@/hooks/useDiary";
+import { useFirstSavePop } from "@/hooks/useFirstSavePop";
+import { type SaveStatus, saveStatus } from "@/lib/state/sentences";
+import { SPACE } from "@/theme";
+
+const STATUS_TEXT: Record<SaveStatus, string> = {
+  blank: "",
+  saving: "Saving…",
+  saved: "Saved",
+  "not-saved": "Not saved",
+};
+
+export function SentenceFooter({ date, text }: { date: DiaryDate; text: string }): ReactNode {
+  const status = useDiaryState((state) => saveStatus(state, date));
+  const pop = useFirstSavePop(date);
+  const count = countCharacters(text);
+  const full = count >= SENTENCE_LIMIT;
+  useAnnouncement(status === "saving" ? "" : STATUS_TEXT[status]);
+
+  return (
+    <Spread>
+      <View style={styles.status}>
+        {status === "saved" && (
+          <Animated.View testID="save-check" style={pop}>
+            <Glyph name="check" size={16} tone="quiet" />
+          </Animated.View>
+        )}
+        <Words face="small" tone="quiet" testID="save-status" aria-live="polite">
+          {STATUS_TEXT[status]}
+        </Words>
+      </View>
+      <Words
+        face="small"
+        tone={full ? "limit" : "quiet"}
+        weight={full ? "strong" : "regular"}
+        testID="sentence-counter"
+      >
+        {`${count} / ${SENTENCE_LIMIT}`}
+      </Words>
+    </Spread>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flexDirection: "row", alignItems: "center", gap: SPACE.xs } });

@@ -1,0 +1,67 @@
+import { type DiaryDate, type Level, levelsBetween, type Outline, shiftDate } from "@diary/core";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Animated from "react-native-reanimated";
+
+import { Card } from "@/components/ui/Card";
+import { Spread } from "@/components/ui/Spread";
+import { Words } from "@/components/ui/Words";
+import { useDiaryState } from "@/hooks/useDiary";
+import { useFigure, useStreaks } from "@/hooks/useFigures";
+import { useFirstSavePop } from "@/hooks/useFirstSavePop";
+import { CORNER, SPACE, themed, usePalette } from "@/theme";
+
+const lastSevenDays = (outline: Outline, today: DiaryDate): Level[] =>
+  levelsBetween(outline, shiftDate(today, -6), today);
+
+export function StreakCard({ nudge }: { nudge: boolean }): ReactNode {
+  const styles = useStyles();
+  const tones = usePalette().levels;
+  const { current } = useStreaks();
+  const week = useFigure(lastSevenDays);
+  const todayLevel = week[6] ?? 0;
+  const pop = useFirstSavePop(useDiaryState((state) => state.today));
+
+  return (
+    <Card style={styles.card}>
+      <Spread>
+        <View accessible style={styles.words}>
+          <Words>
+            <Words weight="strong" testID="streak-current">
+              {current}
+            </Words>
+            {" day streak"}
+          </Words>
+          {nudge && current > 0 && todayLevel < 2 && (
+            <Words face="small" tone="quiet">{`Write today to make it ${current + 1}`}</Words>
+          )}
+        </View>
+        <View
+          accessible
+          role="img"
+          aria-label={`A sentence on ${week.filter((level) => level >= 2).length} of the last 7 days`}
+          style={styles.week}
+        >
+          {week.slice(0, 6).map((level, index) => (
+            <View key={index} style={[styles.cell, { backgroundColor: tones[level] }]} />
+          ))}
+          <View style={styles.ring}>
+            <Animated.View
+              testID="streak-today"
+              style={[styles.cell, { backgroundColor: tones[todayLevel] }, pop]}
+            />
+          </View>
+        </View>
+      </Spread>
+    </Card>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  // Tall enough for both lines, so that the page holds still when the first save removes one.
+  card: { minHeight: 66, justifyContent: "center", paddingVertical: SPACE.md },
+  words: { flexShrink: 1 },
+  week: { flexDirection: "row", alignItems: "center", gap: SPACE.xs },
+  cell: { width: 14, height: 14, borderRadius: CORNER.cell },
+  ring: { padding: 1, borderWidth: 1, borderRadius: CORNER.cell + 2, borderColor: palette.ink },
+}));

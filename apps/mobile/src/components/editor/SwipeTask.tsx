@@ -1,0 +1,79 @@
+import type { DiaryDate } from "@diary/core";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import Sortable from "react-native-sortables";
+
+import { Glyph } from "@/components/ui/Glyph";
+import { TaskLine } from "@/components/ui/TaskLine";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
+import type { DoneTask } from "@/lib/data";
+import { themed } from "@/theme";
+
+import { TitleField } from "./TitleField";
+
+const ACTIONS = [
+  { name: "activate", label: "Edit" },
+  { name: "delete", label: "Delete" },
+  { name: "up", label: "Move up" },
+  { name: "down", label: "Move down" },
+];
+
+/** A task's row: a tap edits it and a swipe deletes it. A screen reader has an action for each gesture. */
+export function SwipeTask({
+  date,
+  task,
+  position,
+}: {
+  date: DiaryDate;
+  task: DoneTask;
+  position: number;
+}): ReactNode {
+  const styles = useStyles();
+  const { tasks } = useDiary();
+  const editing = useDiaryState((state) => state.titleDrafts[date]?.[task.id] !== undefined);
+  const edit = (): void => tasks.typeTitle(date, task.id, task.title);
+  const remove = (): void => tasks.remove(date, task.id);
+
+  function act(name: string): void {
+    if (name === "activate") edit();
+    else if (name === "delete") remove();
+    else tasks.move(date, task.id, position + (name === "up" ? -1 : 1));
+  }
+
+  if (editing) {
+    return (
+      <View style={styles.row}>
+        <TitleField date={date} id={task.id} />
+      </View>
+    );
+  }
+  return (
+    <Swipeable
+      renderRightActions={() => (
+        <View style={styles.bin}>
+          <Glyph name="trash" size={18} tone="paper" />
+        </View>
+      )}
+      overshootFriction={8}
+      onSwipeableWillOpen={remove}
+    >
+      <Sortable.Touchable
+        accessible
+        role="button"
+        aria-label={task.title}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
+        onTap={edit}
+        style={styles.row}
+      >
+        <TaskLine title={task.title} />
+      </Sortable.Touchable>
+    </Swipeable>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  row: { borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.paper },
+  bin: { width: 120, alignItems: "center", justifyContent: "center", backgroundColor: palette.ink },
+}));

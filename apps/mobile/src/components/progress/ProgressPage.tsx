@@ -1,0 +1,67 @@
+import { type DiaryDate, GRID_WEEKS, weeklyFigures } from "@diary/core";
+import { memo, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { DaySheet } from "@/components/calendar/DaySheet";
+import { Page, Scroller } from "@/components/ui/Page";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Words } from "@/components/ui/Words";
+import { useDiaryState } from "@/hooks/useDiary";
+import { useFigure, useStreaks } from "@/hooks/useFigures";
+import { useSheet } from "@/hooks/useSheet";
+import { SPACE } from "@/theme";
+
+import { ContributionGrid } from "./ContributionGrid";
+import { ScoreTrend } from "./ScoreTrend";
+import { TaskTrend } from "./TaskTrend";
+
+export function ProgressPage(): ReactNode {
+  const sheet = useSheet<DiaryDate>();
+  return (
+    <Page>
+      <Scroller>
+        <PageHeader eyebrow={`Last ${GRID_WEEKS} weeks`} title="Progress" />
+        <Figures onOpen={sheet.open} />
+      </Scroller>
+      {sheet.subject && <DaySheet date={sheet.subject} onClosed={sheet.close} />}
+    </Page>
+  );
+}
+
+// Memoised, so that opening the sheet does not draw the charts again.
+const Figures = memo(function Figures({ onOpen }: { onOpen: (date: DiaryDate) => void }): ReactNode {
+  const { current, longest } = useStreaks();
+  const entries = useDiaryState((state) => state.outline.length);
+  const weeks = useFigure(weeklyFigures);
+  return (
+    <View style={styles.blocks}>
+      <View style={styles.tiles}>
+        <Tile value={current} label="Current streak" testID="streak-current" />
+        <Tile value={longest} label="Longest streak" testID="streak-longest" />
+        <Tile value={entries} label="Entries" testID="entries-total" />
+      </View>
+      <ContributionGrid onOpen={onOpen} />
+      <ScoreTrend weeks={weeks} />
+      <TaskTrend weeks={weeks} />
+    </View>
+  );
+});
+
+function Tile({ value, label, testID }: { value: number; label: string; testID: string }): ReactNode {
+  return (
+    <View accessible style={styles.tile}>
+      <Words face="figure" testID={testID}>
+        {value}
+      </Words>
+      <Words face="small" tone="quiet">
+        {label}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  blocks: { gap: SPACE.lg },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.md, marginBottom: SPACE.xs },
+  tile: { flexGrow: 1 },
+});

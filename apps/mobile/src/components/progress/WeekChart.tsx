@@ -1,0 +1,69 @@
+import { dateLabel, type WeekFigures } from "@diary/core";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Spread } from "@/components/ui/Spread";
+import { Words } from "@/components/ui/Words";
+import { useDiaryState } from "@/hooks/useDiary";
+import { SPACE } from "@/theme";
+
+export const PLOT_HEIGHT = 96;
+
+interface WeekChartProps {
+  title: string;
+  weeks: WeekFigures[];
+  speak: (week: WeekFigures) => string;
+  /** What stands in a week's column. */
+  column: (week: WeekFigures, index: number) => ReactNode;
+  /** Drawn behind the columns, with `inset` points left free for its axis. */
+  backdrop?: ReactNode;
+  inset?: number;
+}
+
+/** The frame of both weekly charts: a column per week, each of which a screen reader can read. */
+export function WeekChart({ title, weeks, speak, column, backdrop, inset = 0 }: WeekChartProps): ReactNode {
+  const today = useDiaryState((state) => state.today);
+  return (
+    <Card>
+      <Words face="eyebrow">{title}</Words>
+      <View style={[styles.plot, { marginLeft: inset }]}>
+        {backdrop}
+        {weeks.map((week, index) => (
+          <View
+            key={week.start}
+            accessible
+            role="img"
+            aria-label={`Week of ${dateLabel(week.start, today)}: ${speak(week)}`}
+            style={styles.column}
+          >
+            {column(week, index)}
+          </View>
+        ))}
+      </View>
+      <Spread aria-hidden style={{ marginLeft: inset }}>
+        <Words face="label" tone="quiet">
+          {dateLabel(weeks[0]?.start ?? today, today)}
+        </Words>
+        <Words face="label" tone="quiet">
+          This week
+        </Words>
+      </Spread>
+    </Card>
+  );
+}
+
+/** A week's value, written `bottom` points above the base line. It may be wider than its column. */
+export function WeekValue({ bottom, children }: { bottom: number; children: ReactNode }): ReactNode {
+  return (
+    <Words face="label" style={[styles.value, { bottom }]}>
+      {children}
+    </Words>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { flexDirection: "row", height: PLOT_HEIGHT, marginTop: SPACE.block, marginBottom: SPACE.gutter },
+  column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  value: { position: "absolute", width: 48, textAlign: "center" },
+});

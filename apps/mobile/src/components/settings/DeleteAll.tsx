@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from "react";
+
+import { TextButton } from "@/components/ui/Buttons";
+import { Field } from "@/components/ui/Field";
+import { Words } from "@/components/ui/Words";
+import { useDiary } from "@/hooks/useDiary";
+import { CORNER, SPACE, themed } from "@/theme";
+
+import { GroupAction, GroupText } from "./Group";
+
+const CONFIRMATION = "delete";
+
+export function DeleteAll(): ReactNode {
+  const styles = useStyles();
+  const diary = useDiary();
+  const [typed, setTyped] = useState<string | null>(null);
+
+  if (typed === null) return <GroupAction label="Delete all data" onPress={() => setTyped("")} />;
+
+  // NFKC accepts the full-width letters of a Japanese or Chinese keyboard.
+  const confirmed = typed.normalize("NFKC").replace(/\s/g, "").toLowerCase() === CONFIRMATION;
+  return (
+    <GroupText>
+      <Words>{`This erases every entry, task, reminder and setting, and can't be undone. Type “${CONFIRMATION}” to confirm.`}</Words>
+      <Field
+        aria-label={`Type ${CONFIRMATION} to confirm`}
+        value={typed}
+        onChangeText={setTyped}
+        autoFocus
+        autoCapitalize="none"
+        autoCorrect={false}
+        style={styles.field}
+      />
+      <TextButton label="Delete everything" disabled={!confirmed} onPress={() => void diary.deleteAll()} />
+      <TextButton look="bare" label="Cancel" onPress={() => setTyped(null)} />
+    </GroupText>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  field: { padding: SPACE.md, borderWidth: 1, borderRadius: CORNER.control, borderColor: palette.quiet },
+}));

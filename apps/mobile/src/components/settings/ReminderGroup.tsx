@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+
+import { TextButton } from "@/components/ui/Buttons";
+import { Words } from "@/components/ui/Words";
+import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
+import { useSheet } from "@/hooks/useSheet";
+import type { ClockTime, Reminder } from "@/lib/data";
+import { EVENING, isPermissionMissing, MOST_REMINDERS } from "@/lib/state/reminders";
+import { toast } from "@/lib/state/toasts";
+
+import { Group, GroupAction, GroupText } from "./Group";
+import { ReminderRow } from "./ReminderRow";
+import { TimePrompt } from "./TimePrompt";
+
+export function ReminderGroup(): ReactNode {
+  const diary = useDiary();
+  const { scheduler, openSystemSettings } = useDevice();
+  const reminders = useDiaryState((state) => state.reminders);
+  const blocked = useDiaryState(isPermissionMissing) && scheduler.canRing;
+  const prompt = useSheet<Reminder | "new">();
+  const { subject } = prompt;
+
+  function pick(time: ClockTime): void {
+    prompt.close();
+    if (subject)
+      void (subject === "new" ? diary.reminders.add(time) : diary.reminders.retime(subject.id, time));
+  }
+
+  return (
+    <Group title="Reminders" note={scheduler.canRing ? undefined : "Reminders ring only in the phone app."}>
+      {blocked && (
+        <GroupText>
+          <Words role="alert">Notifications are off for this app, so reminders won't ring.</Words>
+          <TextButton
+            label="Open system settings"
+            onPress={() => void openSystemSettings().catch(() => toast("Couldn't open the system settings"))}
+          />
+        </GroupText>
+      )}
+      {reminders.map((reminder) => (
+        <ReminderRow key={reminder.id} reminder={reminder} onRetime={() => prompt.open(reminder)} />
+      ))}
+      {reminders.length < MOST_REMINDERS ? (
+        <GroupAction label="Add a reminder" onPress={() => prompt.open("new")} />
+      ) : (
+        <GroupText>
+          <Words face="small" tone="quiet">{`You can have up to ${MOST_REMINDERS} reminders.`}</Words>
+        </GroupText>
+      )}
+      {subject && (
+        <TimePrompt initial={subject === "new" ? EVENING : subject} onPick={pick} onClosed={prompt.close} />
+      )}
+    </Group>
+  );
+}

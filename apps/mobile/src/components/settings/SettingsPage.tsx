@@ -1,0 +1,66 @@
+import type { ReactNode } from "react";
+
+import { Page, Scroller } from "@/components/ui/Page";
+import { PageHeader } from "@/components/ui/PageHeader";
+import { Segments } from "@/components/ui/Segments";
+import { Words } from "@/components/ui/Words";
+import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
+import { useGoTo } from "@/hooks/useGoTo";
+
+import { DeleteAll } from "./DeleteAll";
+import { Group, GroupAction, GroupText } from "./Group";
+import { ReminderGroup } from "./ReminderGroup";
+
+const THEMES = [
+  { value: "system", label: "System" },
+  { value: "light", label: "Light" },
+  { value: "dark", label: "Dark" },
+] as const;
+
+const WEEK_STARTS = [
+  { value: 0, label: "Sunday" },
+  { value: 1, label: "Monday" },
+] as const;
+
+export function SettingsPage(): ReactNode {
+  const diary = useDiary();
+  const { appVersion } = useDevice();
+  const settings = useDiaryState((state) => state.settings);
+  return (
+    <Page>
+      <Scroller>
+        <PageHeader title="Settings" onBack={useGoTo().back} />
+        <ReminderGroup />
+        <Group title="Theme">
+          <Segments
+            label="Theme"
+            options={THEMES}
+            value={settings.theme}
+            onChange={(theme) => diary.changeSettings({ theme })}
+          />
+        </Group>
+        <Group title="First weekday">
+          <Segments
+            label="First weekday"
+            options={WEEK_STARTS}
+            value={settings.weekStart}
+            onChange={(weekStart) => diary.changeSettings({ weekStart })}
+          />
+        </Group>
+        <Group title="Your data">
+          <GroupAction label="Export JSON" testID="export-json" onPress={() => void diary.exportJson()} />
+          <DeleteAll />
+        </Group>
+        <Group title="About">
+          <GroupText>
+            <Words>
+              Nothing leaves this device. There is no account, tracking or cloud backup, so an export is the
+              only copy of your diary.
+            </Words>
+            <Words face="small" tone="quiet">{`One Sentence Diary ${appVersion}`}</Words>
+          </GroupText>
+        </Group>
+      </Scroller>
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { clockLabel } from "@diary/core";
+import type { ReactNode } from "react";
+
+import { CORNER, FACES, SPACE, usePalette } from "@/theme";
+
+import { fromPickerDate, type TimeInputProps } from "./time-prompt";
+
+export function TimeInput({ initial, onChange }: TimeInputProps): ReactNode {
+  const palette = usePalette();
+  const { fontFamily, fontSize } = FACES.sentence.style;
+  return (
+    <input
+      type="time"
+      aria-label="Time"
+      defaultValue={clockLabel(initial)}
+      onChange={({ currentTarget: { valueAsDate } }) => onChange(valueAsDate && fromPickerDate(valueAsDate))}
+      style={{
+        fontFamily,
+        fontSize,
+        padding: SPACE.md,
+        border: `1px solid ${palette.levels[1]}`,
+        borderRadius: CORNER.control,
+        background: palette.card,
+        color: palette.ink,
+      }}
+    />
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactNode } from "react";
+
+import { Notice } from "@/components/ui/Notice";
+import { Page, Scroller } from "@/components/ui/Page";
+import { useGoTo } from "@/hooks/useGoTo";
+
+/** A link that leads nowhere, with the way back. */
+export function Detour({ title, detail }: { title: string; detail: string }): ReactNode {
+  return (
+    <Page>
+      <Scroller>
+        <Notice title={title} detail={detail} action="Go to Today" onAction={useGoTo().today} />
+      </Scroller>
+    </Page>
+  );
+}

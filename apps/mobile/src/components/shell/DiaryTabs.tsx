@@ -1,0 +1,77 @@
+import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+
+import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { Press } from "@/components/ui/Press";
+import { Words } from "@/components/ui/Words";
+import { useDevice, useDiary } from "@/hooks/useDiary";
+import { useGoTo } from "@/hooks/useGoTo";
+import { COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
+
+const TABS: { route: string; label: string; glyph: GlyphName }[] = [
+  { route: "index", label: "Today", glyph: "pen" },
+  { route: "calendar", label: "Calendar", glyph: "calendar" },
+  { route: "timeline", label: "Timeline", glyph: "list" },
+  { route: "progress", label: "Progress", glyph: "grid" },
+];
+
+export function DiaryTabs(): ReactNode {
+  const { scheduler } = useDevice();
+  const { turnToToday } = useDiary();
+  const goTo = useGoTo();
+  useEffect(() => scheduler.onOpen(goTo.today), [scheduler, goTo]);
+
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenListeners={{ focus: turnToToday }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      {TABS.map(({ route }) => (
+        <Tabs.Screen key={route} name={route} />
+      ))}
+    </Tabs>
+  );
+}
+
+function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { turnToToday } = useDiary();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {TABS.map(({ route, label, glyph }) => {
+          const selected = state.routes[state.index]?.name === route;
+          const tone = selected ? "ink" : "quiet";
+          return (
+            <Press
+              key={route}
+              role="tab"
+              aria-selected={selected}
+              testID={`tab-${label.toLowerCase()}`}
+              onPress={() => (selected ? turnToToday() : navigation.navigate(route))}
+              style={styles.tab}
+            >
+              <Glyph name={glyph} tone={tone} />
+              <Words face="label" tone={tone} weight={selected ? "strong" : "regular"}>
+                {label}
+              </Words>
+            </Press>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  bar: {
+    alignItems: "center",
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  tabs: { flexDirection: "row", width: "100%", maxWidth: COLUMN_WIDTH, height: TAB_BAR_HEIGHT },
+  tab: { flex: 1, alignItems: "center", gap: SPACE.xs },
+}));

@@ -1,0 +1,56 @@
+import { clockLabel } from "@diary/core";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { TextButton } from "@/components/ui/Buttons";
+import { Page, Scroller } from "@/components/ui/Page";
+import { Words } from "@/components/ui/Words";
+import { useDiary } from "@/hooks/useDiary";
+import { EVENING } from "@/lib/state/reminders";
+import { SPACE } from "@/theme";
+
+export function FirstLaunch(): ReactNode {
+  const diary = useDiary();
+  const [answered, setAnswered] = useState(false);
+
+  function answer(remind: boolean): void {
+    setAnswered(true);
+    void diary.finishFirstLaunch({ remind });
+  }
+
+  return (
+    <Page>
+      <Scroller>
+        <View style={styles.pitch}>
+          <Words face="eyebrow">One Sentence Diary</Words>
+          <Words face="figure" role="heading">
+            One sentence a day.
+          </Words>
+          <Words tone="quiet">
+            That is the whole diary. Write one line about your day and it saves itself. It never leaves this
+            device.
+          </Words>
+        </View>
+        <View style={styles.choices}>
+          <TextButton
+            label={`Remind me at ${clockLabel(EVENING)}`}
+            disabled={answered}
+            onPress={() => answer(true)}
+          />
+          <TextButton
+            label="Skip"
+            look="bare"
+            testID="onboarding-skip"
+            disabled={answered}
+            onPress={() => answer(false)}
+          />
+        </View>
+      </Scroller>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: "center", gap: SPACE.md, paddingVertical: SPACE.block },
+  choices: { gap: SPACE.sm },
+});

@@ -1,0 +1,83 @@
+import { type ReactNode, useEffect } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import Animated, { FadeIn } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { Press } from "@/components/ui/Press";
+import { Words } from "@/components/ui/Words";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { dismissToast, type Toast, toastStore } from "@/lib/state/toasts";
+import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
+
+const READ_MS = 5000;
+const UNDO_MS = 8000;
+
+/** Sits above the tab bar, or above the keyboard while that is open. */
+export function Toasts(): ReactNode {
+  const styles = useStyles();
+  const { toasts } = useStore(toastStore);
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  useAnnouncement(toasts[toasts.length - 1]?.message ?? "");
+
+  return (
+    <KeyboardStickyView offset={{ opened: bottom }} style={[styles.layer, { bottom }]}>
+      <View role="status" aria-live="polite" style={styles.stack}>
+        {toasts.map((each) => (
+          <ToastRow key={each.key} toast={each} />
+        ))}
+      </View>
+    </KeyboardStickyView>
+  );
+}
+
+function ToastRow({ toast }: { toast: Toast }): ReactNode {
+  const styles = useStyles();
+  const { key, message, undo } = toast;
+
+  useEffect(() => {
+    const timer = setTimeout(() => dismissToast(toast.key), toast.undo ? UNDO_MS : READ_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
+      <Words tone="paper" style={styles.message}>
+        {message}
+      </Words>
+      {undo && (
+        <Press
+          onPress={() => {
+            dismissToast(key);
+            undo();
+          }}
+        >
+          <Words tone="paper" weight="strong">
+            Undo
+          </Words>
+        </Press>
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  layer: { position: "absolute", left: 0, right: 0, alignItems: "center", pointerEvents: "box-none" },
+  stack: {
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: SPACE.gutter,
+    pointerEvents: "box-none",
+  },
+  toast: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACE.md,
+    marginBottom: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.ink,
+  },
+  message: { flex: 1, paddingVertical: SPACE.md },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { CORNER, SPACE, themed } from "@/theme";
+
+import { Glyph, type GlyphName } from "./Glyph";
+import { Press } from "./Press";
+import { Words } from "./Words";
+
+interface Common {
+  label: string;
+  onPress: () => void;
+  disabled?: boolean;
+  testID?: string;
+}
+
+export function TextButton({
+  label,
+  look = "solid",
+  ...rest
+}: Common & { look?: "solid" | "pill" | "bare" }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[look === "pill" && styles.hug, rest.disabled && styles.disabled]}>
+      <Press style={[styles.button, styles[look]]} {...rest}>
+        <Words
+          weight={look === "solid" ? "strong" : "medium"}
+          tone={look === "solid" ? "paper" : "ink"}
+          face={look === "pill" ? "small" : "body"}
+        >
+          {label}
+        </Words>
+      </Press>
+    </View>
+  );
+}
+
+export function GlyphButton({ glyph, label, ...rest }: Common & { glyph: GlyphName }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={rest.disabled && styles.disabled}>
+      <Press aria-label={label} style={styles.centred} {...rest}>
+        <Glyph name={glyph} tone="quiet" />
+      </Press>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  button: { alignItems: "center", paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  solid: { minHeight: 48, borderRadius: CORNER.control, backgroundColor: palette.ink },
+  pill: { borderRadius: CORNER.sheet, borderWidth: 1, borderColor: palette.levels[1] },
+  bare: { minHeight: 48 },
+  hug: { alignSelf: "flex-start", maxWidth: "100%" },
+  centred: { alignItems: "center" },
+  disabled: { opacity: 0.35 },
+}));

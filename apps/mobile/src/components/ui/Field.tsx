@@ -1,0 +1,32 @@
+import type { ReactNode, Ref } from "react";
+import { Platform, TextInput, type TextInputProps } from "react-native";
+
+import { FACES, usePalette } from "@/theme";
+
+interface FieldProps extends TextInputProps {
+  face?: "sentence" | "body";
+  ref?: Ref<TextInput>;
+  "aria-label": string;
+}
+
+/** A bare text input with a monochrome caret and keyboard. */
+export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={FACES[face].maxScale}
+      placeholderTextColor={palette.quiet}
+      // iOS derives the caret and a translucent highlight from one colour; Android paints it solid.
+      selectionColor={Platform.OS === "android" ? palette.levels[1] : palette.ink}
+      cursorColor={palette.ink}
+      selectionHandleColor={palette.ink}
+      keyboardAppearance={palette.scheme}
+      // Keeps the diary away from autofill services.
+      autoComplete="off"
+      importantForAutofill="no"
+      returnKeyType="done"
+      style={[FACES[face].style, { color: palette.ink, padding: 0 }, style]}
+      {...rest}
+    />
+  );
+}

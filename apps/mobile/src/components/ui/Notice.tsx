@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/theme";
+
+import { TextButton } from "./Buttons";
+import { Words } from "./Words";
+
+interface NoticeProps {
+  title: string;
+  detail?: string;
+  action: string;
+  onAction: () => void;
+}
+
+/** Fills an empty, locked or failed screen with what happened and one way on. */
+export function Notice({ title, detail, action, onAction }: NoticeProps): ReactNode {
+  return (
+    <View style={styles.notice}>
+      <Words face="quote" role="heading" style={styles.centred}>
+        {title}
+      </Words>
+      {detail && (
+        <Words tone="quiet" style={styles.centred}>
+          {detail}
+        </Words>
+      )}
+      <View style={styles.action}>
+        <TextButton label={action} onPress={onAction} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexGrow: 1, justifyContent: "center", gap: SPACE.sm, paddingVertical: SPACE.block },
+  centred: { textAlign: "center" },
+  action: { alignSelf: "center", minWidth: 160, maxWidth: "100%", marginTop: SPACE.lg },
+});

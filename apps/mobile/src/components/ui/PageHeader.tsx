@@ -1,0 +1,48 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/theme";
+
+import { GlyphButton } from "./Buttons";
+import { Words } from "./Words";
+
+interface PageHeaderProps {
+  title: string;
+  eyebrow?: string;
+  titleTestID?: string;
+  onBack?: () => void;
+  /** Controls, at the right. */
+  children?: ReactNode;
+}
+
+export function PageHeader({ title, eyebrow, titleTestID, onBack, children }: PageHeaderProps): ReactNode {
+  return (
+    <View style={styles.header}>
+      {onBack && (
+        <View style={styles.back}>
+          <GlyphButton glyph="previous" label="Back" onPress={onBack} />
+        </View>
+      )}
+      <View style={styles.titles}>
+        {eyebrow && <Words face="eyebrow">{eyebrow}</Words>}
+        <Words face="title" role="heading" testID={titleTestID}>
+          {title}
+        </Words>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    rowGap: SPACE.sm,
+    alignItems: "center",
+    paddingTop: 24,
+    paddingBottom: SPACE.gutter,
+  },
+  back: { marginLeft: -SPACE.lg },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
+});

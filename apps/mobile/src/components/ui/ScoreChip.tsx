@@ -1,0 +1,26 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { CORNER, SPACE, themed } from "@/theme";
+
+import { Words } from "./Words";
+
+export function ScoreChip({ score }: { score: number }): ReactNode {
+  return (
+    <View accessible role="img" aria-label={`Score ${score}`} style={useStyles().chip}>
+      <Words face="small" weight="strong">
+        {score}
+      </Words>
+    </View>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  chip: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 2,
+    borderRadius: CORNER.round,
+    borderWidth: 1,
+    borderColor: palette.levels[1],
+  },
+}));

@@ -1,0 +1,113 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+  useBottomSheet,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useRef } from "react";
+import { Modal, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { COLUMN_WIDTH, CORNER, SPACE, themed } from "@/theme";
+
+import { Press } from "./Press";
+
+interface SheetProps {
+  label: string;
+  /** The sheet has slid away; stop rendering it. */
+  onClosed: () => void;
+  /** For content with a vertical drag of its own. */
+  dragByHandleOnly?: boolean;
+  testID?: string;
+  children: ReactNode;
+}
+
+const SLIDE = { duration: 250 };
+
+/**
+ * A bottom sheet that is open for as long as it is rendered, so each opening starts afresh.
+ * The Modal covers the tab bar, keeps a screen reader inside and reports Android's Back.
+ */
+export function Sheet({ label, onClosed, dragByHandleOnly, testID, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const close = (): void => sheet.current?.close();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={close}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={close}>
+        <BottomSheet
+          ref={sheet}
+          onClose={onClosed}
+          enablePanDownToClose
+          enableContentPanningGesture={!dragByHandleOnly}
+          animationConfigs={SLIDE}
+          maxDynamicContentSize={height - insets.top - SPACE.block * 2}
+          // By default the sheet is one element to VoiceOver, which hides its contents.
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+        >
+          <BottomSheetScrollView>
+            <View testID={testID} style={[styles.content, { paddingBottom: insets.bottom + SPACE.gutter }]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.45}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  const styles = useStyles();
+  const { close } = useBottomSheet();
+  return (
+    <Press aria-label="Close" onPress={() => close()} style={styles.handle}>
+      <View style={styles.grip} />
+    </Press>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  background: {
+    borderTopLeftRadius: CORNER.sheet,
+    borderTopRightRadius: CORNER.sheet,
+    backgroundColor: palette.card,
+  },
+  handle: { alignSelf: "center", justifyContent: "flex-start", padding: SPACE.md },
+  grip: { width: 36, height: 4, borderRadius: CORNER.round, backgroundColor: palette.levels[1] },
+  content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter },
+}));

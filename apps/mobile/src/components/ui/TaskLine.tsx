@@ -1,0 +1,21 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACE } from "@/theme";
+
+import { Glyph } from "./Glyph";
+import { Words } from "./Words";
+
+export function TaskLine({ title }: { title: string }): ReactNode {
+  return (
+    <View style={styles.line}>
+      <Glyph name="check" size={16} />
+      <Words style={styles.title}>{title}</Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,8 @@
+export const LEVEL_NAMES = ["None", "Tasks or score", "Sentence", "All three"] as const;
+
+export const SPOKEN_LEVELS = [
+  "no entry",
+  "tasks or a score",
+  "a sentence",
+  "a sentence, a score and tasks",
+] as const;

@@ -1,0 +1,30 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { useDiary } from "./useDiary";
+
+const MINUTE_MS = 60_000;
+
+/** Saves on leaving the app, catches up on returning, and watches for midnight. */
+export function useLifecycle(): void {
+  const diary = useDiary();
+
+  useEffect(() => {
+    diary.resume();
+    const subscription = AppState.addEventListener("change", (state) =>
+      state === "active" ? diary.resume() : diary.flush(),
+    );
+    return () => subscription.remove();
+  }, [diary]);
+
+  useEffect(() => {
+    // Midnight falls on a whole minute in every zone, and a short timer also survives a changed clock.
+    let timer: ReturnType<typeof setTimeout>;
+    const tick = (): void => {
+      diary.readClock();
+      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    };
+    tick();
+    return () => clearTimeout(timer);
+  }, [diary]);
+}

@@ -1,0 +1,60 @@
+import { useFonts } from "expo-font";
+import { type ReactNode, useEffect, useState } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+
+import { CrashGuard, OpeningTrouble } from "@/components/shell/Trouble";
+import { Toasts } from "@/components/shell/Toasts";
+import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
+import { useLifecycle } from "@/hooks/useLifecycle";
+import { device } from "@/lib/device";
+import { type Diary, openDiary } from "@/lib/state/diary";
+import { FONT_FILES } from "@/theme";
+
+import { LiveReducedMotion } from "./LiveReducedMotion";
+import { Theme } from "./Theme";
+
+type Opening = { diary: Diary } | { error: unknown };
+
+/** Opens the diary and hands it, with the device, to the app. Draws nothing until the first screen is known. */
+export function DiaryProvider({ children }: { children: ReactNode }): ReactNode {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [opening, setOpening] = useState<Opening>();
+
+  useEffect(() => {
+    openDiary(device).then(
+      (diary) => setOpening({ diary }),
+      (error: unknown) => setOpening({ error }),
+    );
+  }, []);
+
+  if (!opening || !(fontsLoaded || fontError)) return null;
+  return (
+    <DeviceContext value={device}>
+      <LiveReducedMotion />
+      {"diary" in opening ? (
+        <DiaryContext value={opening.diary}>
+          <OpenDiary>{children}</OpenDiary>
+        </DiaryContext>
+      ) : (
+        <Theme choice="system">
+          <OpeningTrouble error={opening.error} />
+        </Theme>
+      )}
+    </DeviceContext>
+  );
+}
+
+function OpenDiary({ children }: { children: ReactNode }): ReactNode {
+  useLifecycle();
+  return (
+    <Theme choice={useDiaryState((state) => state.settings.theme)}>
+      <GestureHandlerRootView>
+        <KeyboardProvider>
+          <CrashGuard>{children}</CrashGuard>
+          <Toasts />
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    </Theme>
+  );
+}

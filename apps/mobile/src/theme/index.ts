@@ -1,0 +1,32 @@
+import { createContext, useContext } from "react";
+import { StyleSheet } from "react-native";
+
+import { type Palette, PALETTES } from "./palettes";
+
+export { FACES, FONT_FILES, WEIGHTS } from "./faces";
+export { type Palette, PALETTES } from "./palettes";
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, block: 32 } as const;
+export const CORNER = { cell: 4, chip: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
+export const THUMB = 44;
+export const COLUMN_WIDTH = 480;
+export const TAB_BAR_HEIGHT = 60;
+
+export const PaletteContext = createContext<Palette>(PALETTES.light);
+
+export function usePalette(): Palette {
+  return useContext(PaletteContext);
+}
+
+/** Builds a style sheet for each palette once, and returns the hook that picks the current one. */
+export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles,
+): () => Styles {
+  const sheets = {
+    light: StyleSheet.create(build(PALETTES.light)),
+    dark: StyleSheet.create(build(PALETTES.dark)),
+  };
+  return function useStyles() {
+    return sheets[usePalette().scheme];
+  };
+}
