@@ -26,6 +26,9 @@
       [tabindex="-1"] {
         outline: none;
       }
+      input[type="time"] {
+        filter: grayscale();
+      }
       textarea {
         field-sizing: content;
       }

@@ -1,4 +1,4 @@
-import { type DiaryDate, monthOf } from "@diary/core";
+import type { DiaryDate } from "@diary/core";
 import { useEffect } from "react";
 
 import type { Day } from "@/lib/data";
@@ -11,7 +11,7 @@ export function useDayRead(date: DiaryDate): boolean {
   const { days } = useDiary();
   const isRead = useDiaryState((state) => isDayRead(state, date));
   useEffect(() => {
-    if (!isRead) days.readMonth(monthOf(date));
+    if (!isRead) void days.read(date);
   }, [days, date, isRead]);
   return isRead;
 }

@@ -16,7 +16,7 @@ export const WEIGHTS = {
   strong: family("Inter_600SemiBold"),
 };
 
-export interface Face {
+interface Face {
   style: TextStyle;
   /** The most that the system's text size may enlarge it. */
   maxScale: number;

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { type Palette, PALETTES } from "./palettes";
 
 export { FACES, FONT_FILES, WEIGHTS } from "./faces";
-export { type Palette, PALETTES } from "./palettes";
+export { PALETTES } from "./palettes";
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, block: 32 } as const;
 export const CORNER = { cell: 4, chip: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;

@@ -23,7 +23,7 @@ export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): Re
       value={shown ?? RESTING_SCORE}
       onChange={(event) => onSlide(event.currentTarget.valueAsNumber)}
       // A tap on the resting thumb changes nothing, yet it is a score.
-      onClick={(event) => onRelease(event.currentTarget.valueAsNumber)}
+      onPointerUp={(event) => onRelease(event.currentTarget.valueAsNumber)}
       // React's onChange is the browser's "input"; the browser's "change" is the release.
       ref={(input) => {
         if (input) input.onchange = () => onRelease(input.valueAsNumber);

@@ -44,8 +44,8 @@ export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void
       <View
         style={styles.body}
         onLayout={({ nativeEvent: { layout } }) => {
-          // Whole columns only. A browser reports 0 while the screen is covered.
-          if (layout.width > 0) setVisibleWidth(Math.floor((layout.width - WEEKDAY_WIDTH) / PITCH) * PITCH);
+          // Whole columns only.
+          setVisibleWidth(Math.floor((layout.width - WEEKDAY_WIDTH) / PITCH) * PITCH);
         }}
       >
         <View aria-hidden style={styles.weekdays}>

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
 import { Words } from "@/components/ui/Words";
-import { CORNER, themed, usePalette } from "@/theme";
+import { CORNER, SPACE, themed, usePalette } from "@/theme";
 
 import { PLOT_HEIGHT, WeekChart, WeekValue } from "./WeekChart";
 
 const AXIS_WIDTH = 28;
+const VALUE_ROW = 18;
 
 const rise = (score: number): number => (score / 100) * PLOT_HEIGHT;
 const across = (index: number): string => `${((index + 0.5) / TREND_WEEKS) * 100}%`;
@@ -42,7 +43,7 @@ export function ScoreTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
       title="Average score by week"
       weeks={weeks}
       backdrop={backdrop}
-      inset={AXIS_WIDTH}
+      margins={{ marginLeft: AXIS_WIDTH, marginBottom: 2 * VALUE_ROW + SPACE.md }}
       speak={({ averageScore }) =>
         averageScore === null ? "no score" : `average score ${averageScore.toFixed(1)}`
       }
@@ -50,8 +51,8 @@ export function ScoreTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
         averageScore !== null && (
           <>
             <View style={[styles.point, { bottom: rise(averageScore) - 3 }]} />
-            {/* Neighbours take turns above and below the line, or their values would touch. */}
-            <WeekValue bottom={rise(averageScore) + (index % 2 ? 6 : -20)}>
+            {/* Values stand under the plot, clear of the line, in two rows so that neighbours don't touch. */}
+            <WeekValue bottom={index % 2 ? -VALUE_ROW - 4 : -2 * VALUE_ROW - 4}>
               {averageScore.toFixed(1)}
             </WeekValue>
           </>

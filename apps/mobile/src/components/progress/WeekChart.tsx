@@ -1,6 +1,6 @@
 import { dateLabel, type WeekFigures } from "@diary/core";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { Spread } from "@/components/ui/Spread";
@@ -16,18 +16,18 @@ interface WeekChartProps {
   speak: (week: WeekFigures) => string;
   /** What stands in a week's column. */
   column: (week: WeekFigures, index: number) => ReactNode;
-  /** Drawn behind the columns, with `inset` points left free for its axis. */
   backdrop?: ReactNode;
-  inset?: number;
+  /** Room around the plot for an axis or for values. */
+  margins?: ViewStyle;
 }
 
 /** The frame of both weekly charts: a column per week, each of which a screen reader can read. */
-export function WeekChart({ title, weeks, speak, column, backdrop, inset = 0 }: WeekChartProps): ReactNode {
+export function WeekChart({ title, weeks, speak, column, backdrop, margins }: WeekChartProps): ReactNode {
   const today = useDiaryState((state) => state.today);
   return (
     <Card>
       <Words face="eyebrow">{title}</Words>
-      <View style={[styles.plot, { marginLeft: inset }]}>
+      <View style={[styles.plot, margins]}>
         {backdrop}
         {weeks.map((week, index) => (
           <View
@@ -41,7 +41,7 @@ export function WeekChart({ title, weeks, speak, column, backdrop, inset = 0 }: 
           </View>
         ))}
       </View>
-      <Spread aria-hidden style={{ marginLeft: inset }}>
+      <Spread aria-hidden>
         <Words face="label" tone="quiet">
           {dateLabel(weeks[0]?.start ?? today, today)}
         </Words>
@@ -63,7 +63,7 @@ export function WeekValue({ bottom, children }: { bottom: number; children: Reac
 }
 
 const styles = StyleSheet.create({
-  plot: { flexDirection: "row", height: PLOT_HEIGHT, marginTop: SPACE.block, marginBottom: SPACE.gutter },
+  plot: { flexDirection: "row", height: PLOT_HEIGHT, marginTop: SPACE.block, marginBottom: SPACE.sm },
   column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
   value: { position: "absolute", width: 48, textAlign: "center" },
 });

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { Press } from "@/components/ui/Press";
 import { Words } from "@/components/ui/Words";
+import { useCoveredStyle } from "@/hooks/useCoveredStyle";
 import { useDevice, useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
@@ -39,7 +40,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { turnToToday } = useDiary();
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="navigation" style={[styles.bar, useCoveredStyle(), { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, label, glyph }) => {
           const selected = state.routes[state.index]?.name === route;

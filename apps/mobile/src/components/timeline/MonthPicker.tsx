@@ -44,9 +44,7 @@ export function MonthPicker({ onPick, onClosed }: MonthPickerProps): ReactNode {
               onPress={() => onPick(month)}
               style={styles.month}
             >
-              <Words face="numeral" style={empty && styles.empty}>
-                {monthName(month).slice(0, 3)}
-              </Words>
+              <Words style={empty && styles.empty}>{monthName(month)}</Words>
             </Press>
           );
         })}
@@ -59,7 +57,8 @@ const useStyles = themed((palette) => ({
   months: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.sm },
   month: {
     flexGrow: 1,
-    flexBasis: "22%",
+    minWidth: "30%",
+    paddingHorizontal: SPACE.xs,
     alignItems: "center",
     borderWidth: 1,
     borderRadius: CORNER.control,

@@ -1,6 +1,6 @@
 import { countBefore, counted, type DayMark, type DiaryMonth, type Outline, shiftMonth } from "@diary/core";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactNode, useRef } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TextButton } from "@/components/ui/Buttons";
@@ -16,21 +16,26 @@ import { SPACE } from "@/theme";
 import { EntryCard } from "./EntryCard";
 import { MonthPicker } from "./MonthPicker";
 
+const NEAR_CARDS = 15;
+
 const newestFirst = (outline: Outline): DayMark[] => outline.slice().reverse();
-const renderCard = ({ item }: { item: DayMark }) => <EntryCard mark={item} />;
+const renderCard = ({ item }: { item: DayMark }): ReactElement => <EntryCard mark={item} />;
 const dateOf = (mark: DayMark): string => mark.date;
 
 export function TimelinePage(): ReactNode {
-  const { store } = useDiary();
+  const { store, days } = useDiary();
   const goTo = useGoTo();
   const marks = useFigure(newestFirst);
   const list = useRef<FlashListRef<DayMark>>(null);
   const picker = useSheet<true>();
 
-  function jumpTo(month: DiaryMonth): void {
+  async function jumpTo(month: DiaryMonth): Promise<void> {
     picker.close();
     const index = marks.length - countBefore(store.getState().outline, shiftMonth(month, 1));
-    void list.current?.scrollToIndex({ index, animated: false });
+    // Cards grow when their words arrive, which would push the month away from the top.
+    const near = marks.slice(Math.max(0, index - NEAR_CARDS), index + NEAR_CARDS);
+    await Promise.all(near.map((mark) => days.read(mark.date)));
+    await list.current?.scrollToIndex({ index, animated: false });
   }
 
   if (marks.length === 0) {
@@ -50,10 +55,13 @@ export function TimelinePage(): ReactNode {
           <TextButton look="pill" label="Jump to month" onPress={() => picker.open(true)} />
         </PageHeader>
       </View>
-      <FlashList ref={list} data={marks} renderItem={renderCard} keyExtractor={dateOf} />
-      {picker.subject && <MonthPicker onPick={jumpTo} onClosed={picker.close} />}
+      {/* The list holds its place as cards change. The key makes a new top card the exception. */}
+      <FlashList key={marks[0]?.date} ref={list} data={marks} renderItem={renderCard} keyExtractor={dateOf} />
+      {picker.subject && <MonthPicker onPick={(month) => void jumpTo(month)} onClosed={picker.close} />}
     </Page>
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SPACE.gutter } });
+const styles = StyleSheet.create({
+  header: { paddingLeft: SPACE.gutter, paddingRight: SPACE.gutter + SPACE.md },
+});

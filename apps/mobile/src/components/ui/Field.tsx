@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from "react";
-import { Platform, TextInput, type TextInputProps } from "react-native";
+import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { FACES, usePalette } from "@/theme";
 
@@ -25,8 +25,10 @@ export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode 
       autoComplete="off"
       importantForAutofill="no"
       returnKeyType="done"
-      style={[FACES[face].style, { color: palette.ink, padding: 0 }, style]}
+      style={[FACES[face].style, styles.bare, { color: palette.ink }, style]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ bare: { padding: 0 } });

@@ -1,16 +1,13 @@
-import { useIsFocused } from "expo-router";
 import type { ReactNode, Ref } from "react";
-import { Platform, View, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useCoveredStyle } from "@/hooks/useCoveredStyle";
 import { COLUMN_WIDTH, SPACE, themed } from "@/theme";
 
 // Leaves room under the caret for the hint, or for a toast.
 const KEYBOARD_CLEARANCE = 112;
-
-// A browser would otherwise let the Tab key reach a screen that lies under another.
-const COVERED = Platform.select({ web: { visibility: "hidden" } as ViewStyle });
 
 /** One phone-width column, clear of the status bar. */
 export function Column({ children }: { children: ReactNode }): ReactNode {
@@ -26,7 +23,7 @@ export function Column({ children }: { children: ReactNode }): ReactNode {
 export function Page({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.page, !useIsFocused() && COVERED]}>
+    <View style={[styles.page, useCoveredStyle()]}>
       <Column>{children}</Column>
     </View>
   );

@@ -39,6 +39,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     rowGap: SPACE.sm,
+    // A glyph is smaller than its touch target; this lines the glyph up with the gutter.
+    marginRight: -SPACE.md,
     alignItems: "center",
     paddingTop: 24,
     paddingBottom: SPACE.gutter,

@@ -50,6 +50,8 @@ export function Sheet({ label, onClosed, dragByHandleOnly, testID, children }: S
           ref={sheet}
           onClose={onClosed}
           enablePanDownToClose
+          // Otherwise spare padding hangs below the screen, and a browser scrolls it into view on focus.
+          overDragResistanceFactor={0}
           enableContentPanningGesture={!dragByHandleOnly}
           animationConfigs={SLIDE}
           maxDynamicContentSize={height - insets.top - SPACE.block * 2}

@@ -3,7 +3,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 import { MIGRATIONS } from "./migrations";
 import { createQueue } from "./queue";
 
-export type Transact = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) => Promise<Result>;
+type Transact = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) => Promise<Result>;
 
 export class NewerDiaryError extends Error {}
 

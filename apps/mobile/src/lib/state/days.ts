@@ -1,13 +1,13 @@
-import { type DiaryDate, type DiaryMonth, monthOf, withMark } from "@diary/core";
+import { type DiaryDate, monthOf, withMark } from "@diary/core";
 
 import type { Day } from "@/lib/data";
 
 import { createRetrier } from "./retries";
-import { type DiaryState, isEditable, latest, storedDay, without, type Workings } from "./store";
+import { type DiaryState, isDayRead, isEditable, latest, storedDay, without, type Workings } from "./store";
 
 export interface Days {
-  /** Reads a month's words, unless they are in memory already. */
-  readMonth(month: DiaryMonth): void;
+  /** Reads the words of a date's month unless they are in memory. Resolves after the first try; retries go on. */
+  read(date: DiaryDate): Promise<void>;
   /** Makes a valid change due. It stays in `pending` until it commits. */
   change(date: DiaryDate, change: Partial<Day>): void;
   setScore(date: DiaryDate, score: number | null): void;
@@ -42,14 +42,16 @@ export function createDays(
   return {
     change,
 
-    readMonth(month) {
-      const isRead = (): boolean => month in store.getState().months;
+    async read(date) {
+      const month = monthOf(date);
+      const isRead = (): boolean => isDayRead(store.getState(), date);
       if (isRead()) return;
       reads.run(month, async () => {
         if (isRead()) return;
         const days = await data.readMonth(month);
         store.setState(({ months }) => ({ months: { ...months, [month]: days } }));
       });
+      await reads.settle();
     },
 
     setScore(date, score) {
