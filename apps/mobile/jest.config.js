@@ -1,0 +1,26 @@
+const PACKAGES_TO_TRANSFORM = [
+  "(jest-)?react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@gorhom",
+  "@shopify",
+  "standard-navigation",
+];
+
+module.exports = {
+  preset: "jest-expo",
+  resolver: "./test/resolver.js",
+  testMatch: ["**/*.test.ts?(x)"],
+  testTimeout: 120_000,
+  setupFiles: ["react-native-gesture-handler/jestSetup"],
+  setupFilesAfterEnv: ["./test/setup.ts"],
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/src/$1",
+    "^lucide-react-native/icons/(.*)$":
+      "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
+    // Expo Router's test helpers would swap in a mock that lacks half of Reanimated.
+    "^react-native-reanimated/mock$": "<rootDir>/../../node_modules/react-native-reanimated/src/index.ts",
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join("|")}))`],
+};

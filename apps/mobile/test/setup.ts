@@ -1,0 +1,22 @@
+import { toastStore } from "@/lib/state/toasts";
+
+import { disk } from "./disk";
+import { resetDevice } from "./stand-ins";
+
+jest.mock("../../../node_modules/expo-sqlite/build/ExpoSQLite", () => require("./disk").nativeModule);
+// It would open a socket.
+jest.mock("../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient", () => ({
+  registerDatabaseForDevToolsAsync: () => {},
+}));
+jest.mock("@/lib/device", () => ({ device: require("./stand-ins").device }));
+jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse("2027-01-06T12:00:00Z") });
+  disk.reset();
+  resetDevice();
+  toastStore.setState({ toasts: [] });
+});
+
+afterEach(() => jest.clearAllTimers());
+afterAll(() => disk.remove());

@@ -1,0 +1,67 @@
+import type { Page } from "@playwright/test";
+
+import { BLANK_PATH } from "./browser";
+
+// expo-sqlite keeps a pool of files in the origin's private storage. Each starts with a header that names its content.
+const POOL = "expo-sqlite";
+const HEADER_BYTES = 4096;
+
+interface PoolFile {
+  name: string;
+  bytes: Buffer;
+}
+
+/** Leaves the app, and reads every file that it keeps. */
+export async function readPool(page: Page): Promise<PoolFile[]> {
+  await page.goto(BLANK_PATH);
+  const files = await page.evaluate(async (pool) => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool);
+    const found: [string, string][] = [];
+    for await (const name of folder.keys()) {
+      const file = await (await folder.getFileHandle(name)).getFile();
+      found.push([name, new Uint8Array(await file.arrayBuffer()).toBase64()]);
+    }
+    return found;
+  }, POOL);
+  return files.map(([name, base64]) => ({ name, bytes: Buffer.from(base64, "base64") }));
+}
+
+async function findDatabase(page: Page): Promise<PoolFile> {
+  const file = (await readPool(page)).find(({ bytes }) =>
+    bytes.subarray(0, HEADER_BYTES).includes("diary.db\0"),
+  );
+  if (!file) throw new Error("The browser holds no diary.");
+  return file;
+}
+
+export async function readDatabase(page: Page): Promise<Buffer> {
+  return (await findDatabase(page)).bytes.subarray(HEADER_BYTES);
+}
+
+/** Lets a fresh app create its database, then swaps the file's content. The app needs no code for seeding. */
+export async function plantDatabase(page: Page, database: Buffer): Promise<void> {
+  await page.goto("/");
+  await page.getByTestId("onboarding-skip").waitFor();
+  const { name, bytes } = await findDatabase(page);
+  await page.evaluate(
+    async ({ pool, name, base64 }) => {
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool);
+      const handle = await folder.getFileHandle(name);
+      // The app's worker keeps the file for a moment after its page has gone.
+      for (let tries = 0; ; tries++) {
+        try {
+          const stream = await handle.createWritable();
+          await stream.write(Uint8Array.fromBase64(base64));
+          return await stream.close();
+        } catch (error) {
+          if (tries === 1000) throw error;
+        }
+      }
+    },
+    {
+      pool: POOL,
+      name,
+      base64: Buffer.concat([bytes.subarray(0, HEADER_BYTES), database]).toString("base64"),
+    },
+  );
+}
