@@ -1,0 +1,70 @@
+import { expect, test, TODAY } from "./app";
+
+const titles = async (app) =>
+  (await app.rows("SELECT title FROM Task ORDER BY position")).map((row) => row.title);
+const committed = async (app, text) => {
+  await app.tab("timeline");
+  await expect(app.id(`timeline-card-${TODAY}`)).toContainText(text);
+};
+
+test("a long press reorders, and the order survives a reload", async ({ app, page }) => {
+  await app.open([{ date: TODAY, tasks: ["A", "B", "C"] }]);
+  await app.drag(app.button("A"), { y: 100, hold: 700 });
+  await page.waitForTimeout(500);
+  await app.write("Reordered");
+  await page.reload();
+  const tops = [];
+  for (const title of ["B", "C", "A"]) tops.push((await app.box(app.button(title))).y);
+  expect(tops).toEqual([...tops].sort((a, b) => a - b));
+  expect(await titles(app)).toEqual(["B", "C", "A"]);
+});
+
+test("a tap edits, and a deletion can be undone", async ({ app, page }) => {
+  await app.open([{ date: TODAY, tasks: ["A", "B"] }]);
+  await app.button("B").tap();
+  await expect(page.getByLabel("Task title")).toBeFocused();
+  await page.keyboard.type("read");
+  await page.keyboard.press("Enter");
+  await app.drag(app.button("A"), { x: -150 });
+  await app.button("Undo").tap();
+  await app.box(app.button("A"));
+  await committed(app, "2 tasks");
+  expect(await titles(app)).toEqual(["A", "Bread"]);
+});
+
+test("a refusal says why and keeps the text", async ({ app }) => {
+  await app.open([{ date: TODAY, tasks: Array.from({ length: 29 }, (_, index) => `Task ${index}`) }]);
+  for (const [title, reason] of [
+    ["  ", "A task needs a title."],
+    ["x".repeat(81), "A task can have up to 80 characters."],
+  ]) {
+    await app.addTask(title);
+    await expect(app.text(reason)).toBeVisible();
+    await expect(app.id("task-add")).toHaveValue(title);
+  }
+  await app.addTask("👍🏽".repeat(80));
+  await expect(app.id("task-add")).toBeFocused();
+  await app.addTask("One more");
+  await expect(app.text("A day can have up to 30 tasks.")).toBeVisible();
+  await expect(app.id("task-add")).toHaveValue("One more");
+  await committed(app, "30 tasks");
+});
+
+test("0 is a score, and clearing it removes the entry", async ({ app }) => {
+  await app.install();
+  await app.id("score-slider").press("Home");
+  await expect(app.id("score-value")).toHaveText("0");
+  await app.tab("calendar");
+  await expect(app.dot(TODAY, "outlined")).toBeVisible();
+  await app.tab("today");
+  await app.button("Clear score").tap();
+  await expect(app.id("score-value")).toHaveText("–");
+  await app.tab("calendar");
+  await expect(app.text("0 days with entries")).toBeVisible();
+});
+
+test("a tap on the resting thumb scores 50", async ({ app }) => {
+  await app.install();
+  await app.id("score-slider").tap();
+  await committed(app, "50");
+});

@@ -1,0 +1,19 @@
+import { defineConfig } from "@playwright/test";
+
+import { LAUNCH, PHONE } from "./tools/browser";
+
+export default defineConfig({
+  testDir: "e2e",
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 10_000 },
+  reporter: "list",
+  use: {
+    launchOptions: { ...LAUNCH, env: { ...process.env, TZ: "UTC" } },
+    viewport: PHONE,
+    hasTouch: true,
+    actionTimeout: 15_000,
+  },
+});
