@@ -1,0 +1,116 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import { defineConfig, globalIgnores } from "eslint/config";
+import tseslint from "typescript-eslint";
+
+const APP = "apps/mobile";
+const SHIPPED = [`${APP}/{app,src}/**`, "packages/core/src/**"];
+const TESTS = ["**/*.{test,spec}.{ts,tsx}", "**/test/**", "**/e2e/**", "**/vitest.config.ts"];
+
+// A layer may import only from those after it.
+const LAYERS = ["app", "providers", "components", "hooks", "lib/state", "lib/data", "lib/device", "theme"];
+const DEVICE_PACKAGES =
+  "^expo(-(constants|crypto|file-system|haptics|linking|localization|notifications|sharing|splash-screen|system-ui))?$";
+
+function layerRules(layer, index) {
+  const patterns = [
+    { regex: "^\\.\\./", message: "Import from another folder through @/." },
+    {
+      regex: "^lucide-react-native$",
+      message: "The index adds 2.5 MB. Import lucide-react-native/icons/NAME.",
+    },
+    ...LAYERS.slice(0, index).map((above) => ({
+      regex: `^@/${above}(/|$)`,
+      message: `${layer} lies below ${above}.`,
+    })),
+  ];
+  const forbid = (regex, message) => patterns.push({ regex, message, allowTypeImports: true });
+  if (layer !== "lib/data") forbid("^expo-sqlite", "All SQL lives in lib/data.");
+  if (layer !== "lib/device") forbid(DEVICE_PACKAGES, "Device APIs live in lib/device.");
+  if (layer !== "lib/state") forbid("^@/lib/data", "Reach the database through lib/state.");
+  if (layer !== "providers") forbid("^@/lib/device", "Take the device from the provider.");
+  return {
+    files: [layer === "app" ? `${APP}/app/**` : `${APP}/src/${layer}/**`],
+    ignores: TESTS,
+    rules: { "@typescript-eslint/no-restricted-imports": ["error", { patterns }] },
+  };
+}
+
+const HERMES = "Hermes lacks this.";
+const OFFLINE = "Nothing leaves the device.";
+const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.expo", "**/test-results", `${APP}/{android,ios}`]),
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  { rules: { "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_" }] } },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: TESTS,
+    languageOptions: {
+      parserOptions: {
+        project: [`${APP}/tsconfig*.json`, "packages/core/tsconfig.json"],
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-misused-promises": "error",
+    },
+  },
+  { files: [`${APP}/{app,src}/**`], ignores: TESTS, ...reactHooks.configs.flat.recommended },
+  ...LAYERS.map(layerRules),
+  {
+    files: ["packages/core/src/**"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-imports": [
+        "error",
+        { patterns: [{ regex: "^(?!\\.|unicode-segmenter)", message: "The core is pure." }] },
+      ],
+    },
+  },
+  {
+    files: SHIPPED,
+    ignores: TESTS,
+    rules: {
+      "no-restricted-globals": ["error", ...NETWORK.map((name) => ({ name, message: OFFLINE }))],
+      "no-restricted-properties": [
+        "error",
+        ...["Segmenter", "PluralRules", "RelativeTimeFormat"].map((property) => ({
+          object: "Intl",
+          property,
+          message: HERMES,
+        })),
+        { property: "toSorted", message: HERMES },
+        ...[...NETWORK, "sendBeacon", "downloadFileAsync"].map((property) => ({
+          property,
+          message: OFFLINE,
+        })),
+        ...["getFullYear", "getMonth", "getDate", "getDay", "getHours", "getTimezoneOffset"].map(
+          (property) => ({
+            property,
+            message: "Hermes keeps the old zone after a flight. Use the core's dates.",
+          }),
+        ),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "Literal[regex.flags=/v/]", message: HERMES },
+        { selector: "[callee.name='RegExp'][arguments.1.value=/v/]", message: HERMES },
+        { selector: "Identifier[name=/PushToken|subscribeToTopic/]", message: OFFLINE },
+        {
+          selector: "JSXAttribute[name.name='maxLength']",
+          message: "It counts code units and breaks composition.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.js", ...TESTS],
+    languageOptions: { globals: { __dirname: "readonly", module: "writable", require: "readonly" } },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+);
