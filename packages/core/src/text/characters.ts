@@ -7,7 +7,8 @@ export const LINE_BREAKS = "\\r\\n\\u0085\\u2028\\u2029";
 
 // SQLite's bindings end a string at NUL, so it can only be stored as a space.
 const BREAK_RUN = new RegExp(`[${LINE_BREAKS}\\0]+`, "g");
-const LONE_SURROGATE = /[\ud800-\udfff]/gu;
+// Pairs are matched too: with the u flag, Babel's rewrite would take the character before a lone half.
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
 
 /** A character is what a person sees: a grapheme. */
@@ -18,7 +19,8 @@ export const countCharacters: (text: string) => number = countGraphemes;
  * Trimming takes whole characters, so an emoji or a word keeps its own trailing joiner or selector.
  */
 export function storedCharacters(text: string): string[] {
-  const characters = collectGraphemes(text.replace(BREAK_RUN, " ").replace(LONE_SURROGATE, "\ufffd"));
+  const wellFormed = text.replace(SURROGATES, (units) => (units.length === 2 ? units : "\ufffd"));
+  const characters = collectGraphemes(wellFormed.replace(BREAK_RUN, " "));
   let start = 0;
   let end = characters.length;
   while (start < end && INVISIBLE.test(characters[start] ?? "")) start++;

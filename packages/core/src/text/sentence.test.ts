@@ -27,6 +27,7 @@ describe("the one-sentence rule", () => {
     ["\u3000\u00a0Tired.\u200b\ufeff", "Tired."],
     ["a\0b", "a b"],
     ["a\ud83db", "a\ufffdb"],
+    ["a\udc4db", "a\ufffdb"],
     ["", null],
     ["   ", null],
     ["\u200b\u200c\u200d\u2060 \ufeff", null],

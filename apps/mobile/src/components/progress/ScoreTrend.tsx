@@ -41,6 +41,7 @@ export function ScoreTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
   return (
     <WeekChart
       title="Average score by week"
+      note={weeks.every((week) => week.averageScore === null) ? "Score a day to start the line." : undefined}
       weeks={weeks}
       backdrop={backdrop}
       margins={{ marginLeft: AXIS_WIDTH, marginBottom: 2 * VALUE_ROW + SPACE.md }}

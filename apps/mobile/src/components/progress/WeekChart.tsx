@@ -12,6 +12,7 @@ export const PLOT_HEIGHT = 96;
 
 interface WeekChartProps {
   title: string;
+  note?: string;
   weeks: WeekFigures[];
   speak: (week: WeekFigures) => string;
   /** What stands in a week's column. */
@@ -22,11 +23,24 @@ interface WeekChartProps {
 }
 
 /** The frame of both weekly charts: a column per week, each of which a screen reader can read. */
-export function WeekChart({ title, weeks, speak, column, backdrop, margins }: WeekChartProps): ReactNode {
+export function WeekChart({
+  title,
+  note,
+  weeks,
+  speak,
+  column,
+  backdrop,
+  margins,
+}: WeekChartProps): ReactNode {
   const today = useDiaryState((state) => state.today);
   return (
     <Card>
       <Words face="eyebrow">{title}</Words>
+      {note && (
+        <Words face="small" tone="quiet">
+          {note}
+        </Words>
+      )}
       <View style={[styles.plot, margins]}>
         {backdrop}
         {weeks.map((week, index) => (

@@ -37,7 +37,12 @@ export function YearMiniature({ paths, offset, visibleWidth, onSeek }: YearMinia
       style={styles.strip}
     >
       <View style={styles.drawing}>
-        <Svg width={width} height={GRID_HEIGHT * scale} viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}>
+        <Svg
+          width={width}
+          height={GRID_HEIGHT * scale}
+          viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}
+          style={styles.faded}
+        >
           <LevelShapes paths={paths} />
         </Svg>
         <Animated.View
@@ -52,12 +57,14 @@ export function YearMiniature({ paths, offset, visibleWidth, onSeek }: YearMinia
 const useStyles = themed((palette) => ({
   strip: { minHeight: THUMB + 4, justifyContent: "center" },
   drawing: { pointerEvents: "none" },
+  // Lets the frame stand out against a full year.
+  faded: { opacity: 0.6 },
   frame: {
     position: "absolute",
     top: -2,
     bottom: -2,
     left: -2,
-    borderWidth: 1,
+    borderWidth: 1.5,
     borderRadius: CORNER.cell,
     borderColor: palette.ink,
   },

@@ -27,6 +27,7 @@ export function TextButton({
           weight={look === "solid" ? "strong" : "medium"}
           tone={look === "solid" ? "paper" : "ink"}
           face={look === "pill" ? "small" : "body"}
+          style={styles.label}
         >
           {label}
         </Words>
@@ -51,6 +52,7 @@ const useStyles = themed((palette) => ({
   solid: { minHeight: 48, borderRadius: CORNER.control, backgroundColor: palette.ink },
   pill: { borderRadius: CORNER.sheet, borderWidth: 1, borderColor: palette.levels[1] },
   bare: { minHeight: 48 },
+  label: { textAlign: "center" },
   hug: { alignSelf: "flex-start", maxWidth: "100%" },
   centred: { alignItems: "center" },
   disabled: { opacity: 0.35 },

@@ -62,6 +62,8 @@ export function createReminders({ store, data, device, writes }: Workings): Remi
     if (others.some((each) => clockLabel(each) === time))
       return toast(`You already have a reminder at ${time}`);
     if (others.length >= MOST_REMINDERS) return toast(`You can have up to ${MOST_REMINDERS} reminders`);
+    // Kept first, so that the switch moves at once and the reminder outlives an unanswered prompt.
+    keep([...others, reminder]);
     if (reminder.notificationId) await scheduler.cancel(reminder.notificationId);
     keep([...others, await arm(reminder, { ask: true })]);
   }
