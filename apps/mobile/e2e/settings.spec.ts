@@ -4,7 +4,7 @@ import { readPool } from "../tools/browser-storage";
 import { expect, test, TODAY } from "./app";
 
 test("reminders are kept in the browser, which says that they won't ring", async ({ app, page }) => {
-  await page.goto("/");
+  await page.goto("/progress");
   await app.button("Remind me at 21:00").tap();
   await app.button("Settings").tap();
   await expect(app.text("Reminders ring only in the phone app.")).toBeVisible();

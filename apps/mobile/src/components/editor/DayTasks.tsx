@@ -1,7 +1,7 @@
 import type { DiaryDate } from "@diary/core";
 import { type ReactNode, useCallback } from "react";
 import { View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
+import { type KeyboardAwareScrollViewRef, KeyboardController } from "react-native-keyboard-controller";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
@@ -27,6 +27,9 @@ export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode 
   const diary = useDiary();
   const { haptics } = useDevice();
   const tasks = useDiaryState((state) => latest(state, date, "tasks"));
+  const editing = useDiaryState((state) =>
+    Object.keys(state.titleDrafts[date] ?? {}).some((id) => id !== NEW_TASK),
+  );
   const renderTask = useCallback<SortableGridRenderItem<DoneTask>>(
     ({ item, index }) => <SwipeTask date={date} task={item} position={index} />,
     [date],
@@ -34,7 +37,7 @@ export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode 
 
   return (
     // A new row pushes the add field down, possibly under the keyboard.
-    <View onLayout={() => scroller.current?.assureFocusedInputVisible()}>
+    <View onLayout={() => KeyboardController.isVisible() && scroller.current?.assureFocusedInputVisible()}>
       <Words face="eyebrow" style={{ marginBottom: SPACE.sm }}>
         {isToday ? "Done today" : "Done that day"}
       </Words>
@@ -42,6 +45,8 @@ export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode 
         <Sortable.Grid
           data={tasks as DoneTask[]}
           renderItem={renderTask}
+          // In a field, a long press selects text.
+          sortEnabled={!editing}
           scrollableRef={scroller}
           dragActivationDelay={LONG_PRESS_MS}
           activeItemScale={1.02}

@@ -1,4 +1,5 @@
 import type { DiaryDate } from "@diary/core";
+import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
@@ -13,6 +14,8 @@ import { SPACE } from "@/theme";
 /** The add field, or a task being edited. Return or leaving the field saves it. */
 export function TitleField({ date, id }: { date: DiaryDate; id: string }): ReactNode {
   const { tasks } = useDiary();
+  // Today can be open in two editors at once, and the covered one must not take the keyboard.
+  const onScreen = useIsFocused();
   const isNew = id === NEW_TASK;
   const text = useDiaryState((state) => state.titleDrafts[date]?.[id] ?? "");
   const kind = useDiaryState((state) => titleVerdict(state, date, id).kind);
@@ -31,7 +34,7 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
           aria-label={isNew ? "Add a task" : "Task title"}
           placeholder={isNew ? "Add a task" : undefined}
           value={text}
-          autoFocus={!isNew}
+          autoFocus={!isNew && onScreen}
           // The keyboard stays up, ready for the next task or for a correction.
           submitBehavior="submit"
           blurOnSubmit={Platform.select({ web: false })}

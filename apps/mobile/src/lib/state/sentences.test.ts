@@ -154,6 +154,14 @@ describe("a failing write", () => {
     expect([shown, messages()]).toEqual([["Couldn't save, retrying"], []]);
   });
 
+  it("of a score also shows as not saved", async () => {
+    const diary = await launch([{ date: TODAY, sentence: "Rain" }]);
+    disk.fail();
+    diary.days.setScore(TODAY, 72);
+    await pass();
+    expect(status(diary)).toBe("not-saved");
+  });
+
   it("does not hold up other dates, or count towards the figures", async () => {
     const diary = await launch([]);
     disk.fail((_, params) => params.includes(TODAY));

@@ -24,14 +24,13 @@ export function fieldText(state: DiaryState, date: DiaryDate): string {
 
 /** Derived by comparing the field with what has committed, so "saved" cannot be shown early. */
 export function saveStatus(state: DiaryState, date: DiaryDate): SaveStatus {
+  if (state.failing[date]) return "not-saved";
   const stored = storedDay(state, date).sentence;
   const draft = state.drafts[date];
   if (draft !== undefined) {
     const verdict = judgeSentence(draft);
     if (verdict.kind !== "accepted") return "not-saved";
-    if (verdict.sentence !== stored || latest(state, date, "sentence") !== stored) {
-      return state.failing[date] ? "not-saved" : "saving";
-    }
+    if (verdict.sentence !== stored || latest(state, date, "sentence") !== stored) return "saving";
   }
   return stored !== null || state.commits[date] ? "saved" : "blank";
 }
