@@ -131,3 +131,20 @@ test("a new entry appears at the top of a Timeline that was already open", async
   await app.tab("timeline");
   await expect(app.id(`timeline-card-${TODAY}`)).toBeInViewport({ ratio: 1 });
 });
+
+test("jumps back and forth over unmeasured years each land exactly", async ({ app, page }) => {
+  await app.open(inventDays(3650, TODAY, true), "/timeline");
+  const top = async (date) => Math.round((await app.id(`timeline-card-${date}`).boundingBox()).y);
+  const listTop = await top(TODAY);
+  for (const [month, date] of [
+    ["August 2015", "2015-08-30"],
+    ["April 2021", "2021-04-30"],
+    ["July 2021", "2021-07-31"],
+    ["February 2017", "2017-02-28"],
+  ]) {
+    await app.openSheet(app.button("Jump to month"));
+    await page.getByRole("radio", { name: date.slice(0, 4) }).tap();
+    await app.button(month).tap();
+    await expect.poll(() => top(date)).toBe(listTop);
+  }
+});

@@ -148,6 +148,18 @@ describe("the editor", () => {
     expect(field()).toHaveDisplayValue("Rain");
   });
 
+  it("shows a failing write, and then its recovery", async () => {
+    await start([]);
+    disk.fail();
+    fireEvent.changeText(field(), "Rain");
+    await wait(600);
+    expect(screen.getByText("Couldn't save, retrying")).toBeOnTheScreen();
+    expect(screen.getByTestId("save-status")).toHaveTextContent("Not saved");
+    disk.interfere = null;
+    await wait(250);
+    expect(screen.getByTestId("save-status")).toHaveTextContent("Saved");
+  });
+
   it("announces the save and the hint", async () => {
     await start([]);
     fireEvent.changeText(screen.getByLabelText("Your sentence"), "Tired.");

@@ -14,6 +14,7 @@ import { useSheet } from "@/hooks/useSheet";
 import { SPACE } from "@/theme";
 
 import { EntryCard } from "./EntryCard";
+import { landOn } from "./land-on";
 import { MonthPicker } from "./MonthPicker";
 
 const NEAR_CARDS = 15;
@@ -35,7 +36,7 @@ export function TimelinePage(): ReactNode {
     // Cards grow when their words arrive, which would push the month away from the top.
     const near = marks.slice(Math.max(0, index - NEAR_CARDS), index + NEAR_CARDS);
     await Promise.all(near.map((mark) => days.read(mark.date)));
-    await list.current?.scrollToIndex({ index, animated: false });
+    if (list.current) await landOn(list.current, index);
   }
 
   if (marks.length === 0) {
