@@ -7,7 +7,7 @@ export { FACES, FONT_FILES, WEIGHTS } from "./faces";
 export { PALETTES } from "./palettes";
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, block: 32 } as const;
-export const CORNER = { cell: 4, chip: 8, control: 12, card: 16, sheet: 24, round: 999 } as const;
+export const CORNER = { cell: 4, control: 12, card: 16, sheet: 24, round: 999 } as const;
 export const THUMB = 44;
 export const COLUMN_WIDTH = 480;
 export const TAB_BAR_HEIGHT = 60;

@@ -8,6 +8,7 @@ import {
   shiftMonth,
 } from "@diary/core";
 import { type ReactNode, useState } from "react";
+import { View } from "react-native";
 
 import { GlyphButton } from "@/components/ui/Buttons";
 import { Page, Scroller } from "@/components/ui/Page";
@@ -40,8 +41,10 @@ export function CalendarPage(): ReactNode {
           eyebrow={counted(marksInMonth(outline, month).length, "day with an entry", "days with entries")}
           title={monthLabel(month)}
         >
-          <GlyphButton glyph="previous" label="Previous month" onPress={() => step(-1)} />
-          <GlyphButton glyph="next" label="Next month" disabled={!hasLater} onPress={() => step(1)} />
+          <View style={{ flexDirection: "row" }}>
+            <GlyphButton glyph="previous" label="Previous month" onPress={() => step(-1)} />
+            <GlyphButton glyph="next" label="Next month" disabled={!hasLater} onPress={() => step(1)} />
+          </View>
         </PageHeader>
         <MonthGrid month={month} onOpen={sheet.open} />
       </Scroller>

@@ -91,9 +91,9 @@ async function play(diary, model, action) {
   }
 }
 
-it("ends 1,000 random sessions with the last valid text that was due on each date, and nothing else changed", async () => {
+it("ends 1,000 random sequences with the last valid text that was due on each date, and nothing else changed", async () => {
   const file = diaryFile(SEEDED);
-  const session = async (steps) => {
+  const playAll = async (steps) => {
     jest.clearAllTimers();
     jest.setSystemTime(Date.parse("2026-12-31T12:00:00Z"));
     disk.reset(file);
@@ -123,7 +123,7 @@ it("ends 1,000 random sessions with the last valid text that was due on each dat
       );
     }
   };
-  await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 25, size: "max" }), session), {
+  await fc.assert(fc.asyncProperty(fc.array(step, { maxLength: 25, size: "max" }), playAll), {
     seed: 600,
     numRuns: 1000,
   });
