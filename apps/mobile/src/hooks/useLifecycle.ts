@@ -20,11 +20,16 @@ export function useLifecycle(): void {
   useEffect(() => {
     // Midnight falls on a whole minute in every zone, and a short timer also survives a changed clock.
     let timer: ReturnType<typeof setTimeout>;
-    const tick = (): void => {
-      diary.readClock();
-      timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+    const awaitNextMinute = (): void => {
+      timer = setTimeout(
+        () => {
+          diary.readClock();
+          awaitNextMinute();
+        },
+        MINUTE_MS - (Date.now() % MINUTE_MS),
+      );
     };
-    tick();
+    awaitNextMinute();
     return () => clearTimeout(timer);
   }, [diary]);
 }

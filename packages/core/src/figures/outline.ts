@@ -21,6 +21,11 @@ export function levelOf(mark: DayMark | undefined): Level {
   return scored || mark.taskCount > 0 ? 1 : 0;
 }
 
+/** Whether a day of this level has a sentence. */
+export function isWritten(level: Level): boolean {
+  return level >= 2;
+}
+
 /** How many entries are dated before `date`. */
 export function countBefore(outline: Outline, date: DiaryDate): number {
   let low = 0;

@@ -2,6 +2,7 @@ import {
   type DiaryDate,
   type DiaryMonth,
   fullDateLabel,
+  isWritten,
   levelOf,
   markOn,
   monthRows,
@@ -69,8 +70,8 @@ function DayCell({ date, onOpen }: { date: DiaryDate; onOpen: OpenDay }): ReactN
       </View>
       {level > 0 && (
         <View
-          testID={level >= 2 ? "dot-filled" : "dot-outlined"}
-          style={[styles.dot, level >= 2 && styles.filled]}
+          testID={isWritten(level) ? "dot-filled" : "dot-outlined"}
+          style={[styles.dot, isWritten(level) && styles.filled]}
         />
       )}
     </Press>

@@ -26,7 +26,7 @@ function pointAt({ mark, after }: InnerMark): string[] {
 export function SentenceHint({ text, refused, onRewrite }: SentenceHintProps): ReactNode {
   const verdict = judgeSentence(text);
   const [title, detail] = refused ? REFUSAL : verdict.kind === "inner-mark" ? pointAt(verdict) : [];
-  const rewrite = suggestRewrite(text);
+  const rewrite = verdict.kind === "inner-mark" ? suggestRewrite(text) : null;
   useAnnouncement(title ? `${title}. ${detail}` : "");
 
   return (

@@ -1,4 +1,4 @@
-import { type DiaryDate, type Level, levelsBetween, type Outline, shiftDate } from "@diary/core";
+import { type DiaryDate, isWritten, type Level, levelsBetween, type Outline, shiftDate } from "@diary/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -32,14 +32,14 @@ export function StreakCard({ nudge }: { nudge: boolean }): ReactNode {
             </Words>
             {" day streak"}
           </Words>
-          {nudge && current > 0 && todayLevel < 2 && (
+          {nudge && current > 0 && !isWritten(todayLevel) && (
             <Words face="small" tone="quiet">{`Write today to make it ${current + 1}`}</Words>
           )}
         </View>
         <View
           accessible
           role="img"
-          aria-label={`A sentence on ${week.filter((level) => level >= 2).length} of the last 7 days`}
+          aria-label={`A sentence on ${week.filter(isWritten).length} of the last 7 days`}
           style={styles.week}
         >
           {week.slice(0, 6).map((level, index) => (

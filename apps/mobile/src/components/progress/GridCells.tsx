@@ -4,6 +4,7 @@ import {
   type DiaryDate,
   fullDateLabel,
   GRID_WEEKS,
+  isWritten,
   shiftDate,
   type YearGrid,
 } from "@diary/core";
@@ -54,7 +55,7 @@ export function GridCells({ grid, paths, onOpen, onStep }: GridCellsProps): Reac
     onOpen(shiftDate(grid.start, cell));
   }
 
-  const written = grid.levels.filter((level) => level >= 2).length;
+  const written = grid.levels.filter(isWritten).length;
   return (
     <Pressable
       testID="contribution-grid"

@@ -1,4 +1,4 @@
-import { type DiaryMonth, monthLabel, monthName, monthsWithEntries } from "@diary/core";
+import { type DiaryMonth, monthLabel, monthName, monthsWithEntries, shiftMonth } from "@diary/core";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
@@ -34,7 +34,7 @@ export function MonthPicker({ onPick, onClosed }: MonthPickerProps): ReactNode {
       />
       <View style={styles.months}>
         {Array.from({ length: 12 }, (_, index) => {
-          const month = `${year}-${String(index + 1).padStart(2, "0")}`;
+          const month = shiftMonth(`${year}-01`, index);
           const empty = !months.includes(month);
           return (
             <Press
