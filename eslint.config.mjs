@@ -10,7 +10,7 @@ const TESTS = ["**/*.{test,spec}.{ts,tsx}", "**/test/**", "**/e2e/**", "**/vites
 // A layer may import only from those after it.
 const LAYERS = ["app", "providers", "components", "hooks", "lib/state", "lib/data", "lib/device", "theme"];
 const DEVICE_PACKAGES =
-  "^expo(-(constants|crypto|file-system|haptics|linking|localization|notifications|sharing|splash-screen|system-ui))?$";
+  "^expo(-(constants|crypto|document-picker|file-system|haptics|intent-launcher|linking|local-authentication|localization|navigation-bar|notifications|print|screen-capture|sharing|splash-screen|system-ui))?$";
 
 function layerRules(layer, index) {
   const patterns = [
@@ -68,7 +68,14 @@ export default defineConfig(
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: [{ regex: "^(?!\\.|unicode-segmenter)", message: "The core is pure." }] },
+        {
+          patterns: [
+            {
+              regex: "^(?!\\.|unicode-segmenter|zod|papaparse|fflate|entities|@scure/base)",
+              message: "The core is pure.",
+            },
+          ],
+        },
       ],
     },
   },

@@ -6,6 +6,9 @@ const PACKAGES_TO_TRANSFORM = [
   "@gorhom",
   "@shopify",
   "standard-navigation",
+  "nanoevents",
+  "entities",
+  "@scure",
 ];
 
 module.exports = {

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 
-import { Detour } from "@/components/shell/Detour";
+import { NotFoundPage } from "@/components/shell/NotFoundPage";
 
 export default function NotFoundRoute(): ReactNode {
-  return <Detour title="There is no such page" detail="This link doesn't lead anywhere in the diary." />;
+  return (
+    <NotFoundPage title="There is no such page" detail="This link doesn't lead anywhere in the diary." />
+  );
 }

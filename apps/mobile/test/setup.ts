@@ -9,6 +9,7 @@ jest.mock("../../../node_modules/expo-sqlite/build/SQLiteDevToolsClient", () => 
   registerDatabaseForDevToolsAsync: () => {},
 }));
 jest.mock("@/lib/device", () => ({ device: require("./stand-ins").device }));
+jest.mock("@/lib/log");
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 
 beforeEach(() => {

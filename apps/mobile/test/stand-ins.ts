@@ -1,45 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-/** The in-memory `ReminderScheduler`. */
-function createScheduler() {
-  let onTap = null;
-  const scheduler = {
-    canRing: true,
-    permission: "unasked",
-    /** What the user answers to the system's prompt. */
-    answer: "granted",
-    broken: false,
-    scheduled: [],
-    tappedBeforeLaunch: false,
-
-    async requestPermission() {
-      if (scheduler.permission === "unasked") scheduler.permission = scheduler.answer;
-      return scheduler.permission;
-    },
-    readPermission: async () => scheduler.permission,
-    async schedule(hour, minute) {
-      if (scheduler.broken) throw new Error("cannot schedule");
-      if (scheduler.permission !== "granted") return null;
-      const id = randomUUID();
-      scheduler.scheduled.push({ id, hour, minute });
-      return id;
-    },
-    async cancel(id) {
-      scheduler.scheduled = scheduler.scheduled.filter((each) => each.id !== id);
-    },
-    async cancelAll() {
-      scheduler.scheduled = [];
-    },
-    onOpen(callback) {
-      onTap = callback;
-      if (scheduler.tappedBeforeLaunch) callback();
-      return () => (onTap = null);
-    },
-    tap: () => onTap(),
-    times: () => scheduler.scheduled.map(({ hour, minute }) => [hour, minute]),
-  };
-  return scheduler;
-}
+import { createScheduler } from "./memory-scheduler";
 
 export const device = {};
 
@@ -48,13 +9,14 @@ export function resetDevice() {
     zone: "UTC",
     appVersion: "1.0.0",
     timeZone: () => device.zone,
+    region: () => ({ languageTag: "en-US", country: "US", uses24HourClock: true, weekStart: 0 }),
     newId: randomUUID,
     restart: jest.fn(),
     openSystemSettings: jest.fn(async () => {}),
     overrideScheme: jest.fn(),
     paintWindow: jest.fn(),
     hideSplash: jest.fn(),
-    haptics: { pressed: jest.fn(), lifted: jest.fn(), dayWritten: jest.fn() },
+    haptics: { pressed: jest.fn(), lifted: jest.fn(), ticked: jest.fn(), dayWritten: jest.fn() },
     scheduler: createScheduler(),
     exportFiles: { share: jest.fn(async () => {}), clear: jest.fn() },
   });

@@ -52,11 +52,20 @@ export function diaryFile(days: SeedDay[]): Buffer {
     db.exec(
       `PRAGMA secure_delete = ON; BEGIN; ${MIGRATIONS.join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`,
     );
-    db.run("INSERT INTO Settings VALUES (1, 'system', 0, 1, '2020-01-01')");
+    db.run(
+      "INSERT INTO Settings (id, theme, weekStart, onboarded, lastOpenedDate) VALUES (1, 'system', 0, 1, '2020-01-01')",
+    );
     let serial = 0;
     for (const { date, sentence = null, score = null, tasks = [] } of days) {
       const time = `${date}T20:00:00.000Z`;
-      db.run("INSERT INTO DayEntry VALUES (?, ?, ?, ?, ?)", [date, sentence, score, time, time]);
+      db.run("INSERT INTO DayEntry VALUES (?, ?, ?, ?, ?, ?)", [
+        date,
+        sentence,
+        score,
+        time,
+        time,
+        tasks.length,
+      ]);
       tasks.forEach((title, position) => {
         const id = `00000000-0000-4000-8000-${String(serial++).padStart(12, "0")}`;
         db.run("INSERT INTO Task VALUES (?, ?, ?, ?, ?)", [id, date, title, position, time]);

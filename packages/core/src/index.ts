@@ -1,12 +1,4 @@
-export * from "./calendar/dates";
-export * from "./calendar/labels";
-export * from "./calendar/months";
-export * from "./figures/grid";
-export * from "./figures/outline";
-export * from "./figures/streaks";
-export * from "./figures/weeks";
-export { countCharacters, MAX_CODE_UNITS } from "./text/characters";
-export { type InnerMark, judgeSentence, SENTENCE_LIMIT, type Verdict } from "./text/sentence";
-export * from "./text/suggestion";
-export * from "./text/title";
-export * from "./text/typing";
+export * from "./calendar";
+export * from "./figures";
+export * from "./records";
+export * from "./text";

@@ -13,13 +13,13 @@ import { useDiary } from "./useDiary";
 
 /** A style that pops once, when the first sentence of `date` commits. */
 export function useFirstSavePop(date: DiaryDate): AnimatedStyle<ViewStyle> {
-  const { store } = useDiary();
+  const { events } = useDiary();
   const scale = useSharedValue(1);
 
   useEffect(
     () =>
-      store.subscribe((state, before) => {
-        if (state.commits[date] !== "first" || before.commits[date]) return;
+      events.on("commit", (commit) => {
+        if (commit.date !== date || !commit.isFirstSentence) return;
         scale.set(
           withSequence(
             withTiming(0.2, { duration: 0 }),
@@ -28,7 +28,7 @@ export function useFirstSavePop(date: DiaryDate): AnimatedStyle<ViewStyle> {
           ),
         );
       }),
-    [store, date, scale],
+    [events, date, scale],
   );
 
   return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

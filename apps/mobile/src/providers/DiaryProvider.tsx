@@ -3,7 +3,8 @@ import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { CrashGuard, OpeningTrouble } from "@/components/shell/Trouble";
+import { CrashGuard } from "@/components/shell/CrashGuard";
+import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
 import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
 import { useLifecycle } from "@/hooks/useLifecycle";
@@ -38,7 +39,7 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
         </DiaryContext>
       ) : (
         <Theme choice="system">
-          <OpeningTrouble error={opening.error} />
+          <OpeningError error={opening.error} />
         </Theme>
       )}
     </DeviceContext>

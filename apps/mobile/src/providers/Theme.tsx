@@ -1,9 +1,9 @@
+import type { ThemeChoice } from "@diary/core";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { useColorScheme, View } from "react-native";
 
 import { useDevice } from "@/hooks/useDiary";
-import type { ThemeChoice } from "@/lib/data";
 import { PaletteContext, PALETTES } from "@/theme";
 
 /** Paints the window, and lifts the splash once the first frame has been laid out in the right theme. */

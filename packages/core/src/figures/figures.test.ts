@@ -8,16 +8,16 @@ import {
   countStreaks,
   dateInZone,
   levelOf,
-  marksInMonth,
+  summariesInMonth,
   monthsWithEntries,
   shiftDate,
   weeklyFigures,
-  withMark,
+  withSummary,
 } from "..";
 
 const TODAY = "2027-01-06";
-const mark = (date, more = {}) => ({ date, hasSentence: true, score: null, taskCount: 0, ...more });
-const january = (...days) => days.map((day) => mark(`2027-01-0${day}`));
+const summary = (date, more = {}) => ({ date, hasSentence: true, score: null, taskCount: 0, ...more });
+const january = (...days) => days.map((day) => summary(`2027-01-0${day}`));
 
 // The naive side walks the UTC calendar and shares no code with the core.
 const step = (date, days) => new Date(Date.parse(date) + days * 864e5).toISOString().slice(0, 10);
@@ -47,11 +47,11 @@ const diaries = fc
   })
   .map(({ anchor, minutes, zone, weekStart, days }) => {
     const today = dateInZone(Date.parse(anchor) + minutes * 60_000, zone);
-    const outline = days
+    const summaries = days
       .map((day, back) => ({ date: step(today, 2 - back), ...day }))
       .filter((day) => day.hasSentence || day.score !== null || day.taskCount > 0)
       .reverse();
-    return { today, weekStart, outline, byDate: new Map(outline.map((day) => [day.date, day])) };
+    return { today, weekStart, summaries, byDate: new Map(summaries.map((day) => [day.date, day])) };
   });
 const forRandomDiaries = (check) => fc.assert(fc.property(diaries, check), { numRuns: 150 });
 
@@ -70,11 +70,11 @@ describe("streaks", () => {
   });
 
   it("is broken by a day with only a score or tasks", () => {
-    const outline = withMark(
+    const summaries = withSummary(
       january(4, 6),
-      mark("2027-01-05", { hasSentence: false, score: 50, taskCount: 2 }),
+      summary("2027-01-05", { hasSentence: false, score: 50, taskCount: 2 }),
     );
-    expect(countStreaks(outline, TODAY)).toEqual({ current: 1, longest: 1 });
+    expect(countStreaks(summaries, TODAY)).toEqual({ current: 1, longest: 1 });
   });
 
   it.each([
@@ -90,18 +90,18 @@ describe("streaks", () => {
     expect(dates).toEqual([first, step(first, 1), step(first, 2)]);
     expect(
       countStreaks(
-        dates.map((date) => mark(date)),
+        dates.map((date) => summary(date)),
         dates[2],
       ).current,
     ).toBe(3);
   });
 
   it("agrees with a day-by-day count", () => {
-    forRandomDiaries(({ today, outline, byDate }) => {
+    forRandomDiaries(({ today, summaries, byDate }) => {
       const runEndingAt = (date) => (byDate.get(date)?.hasSentence ? 1 + runEndingAt(step(date, -1)) : 0);
-      expect(countStreaks(outline, today)).toEqual({
+      expect(countStreaks(summaries, today)).toEqual({
         current: runEndingAt(today) || runEndingAt(step(today, -1)),
-        longest: Math.max(0, ...outline.map((day) => runEndingAt(day.date))),
+        longest: Math.max(0, ...summaries.map((day) => runEndingAt(day.date))),
       });
     });
   });
@@ -120,29 +120,29 @@ it.each([
   expect(levelOf({ date: TODAY, hasSentence, score, taskCount })).toBe(level);
 });
 
-describe("the outline", () => {
+describe("the summaries", () => {
   it("stays in order through additions, changes and removals", () => {
     const edit = fc.record({ back: fc.nat(9), hasSentence: fc.boolean(), score: fc.constantFrom(null, 0) });
     fc.assert(
       fc.property(fc.array(edit, { maxLength: 30 }), (edits) => {
-        const marks = edits.map(({ back, ...more }) => mark(step(TODAY, -back), more));
-        const expected = [...new Map(marks.map((each) => [each.date, each])).values()]
+        const entries = edits.map(({ back, ...more }) => summary(step(TODAY, -back), more));
+        const expected = [...new Map(entries.map((each) => [each.date, each])).values()]
           .filter((each) => each.hasSentence || each.score !== null)
           .sort((a, b) => a.date.localeCompare(b.date));
-        expect(marks.reduce(withMark, [])).toEqual(expected);
+        expect(entries.reduce(withSummary, [])).toEqual(expected);
       }),
     );
   });
 
   it("keeps its identity when only the words changed", () => {
-    const outline = january(5, 6);
-    expect(withMark(outline, mark(TODAY))).toBe(outline);
+    const summaries = january(5, 6);
+    expect(withSummary(summaries, summary(TODAY))).toBe(summaries);
   });
 
   it("finds months and their entries", () => {
-    const outline = ["2025-03-31", "2026-12-01", "2026-12-31", "2027-01-01"].map((date) => mark(date));
-    expect(monthsWithEntries(outline)).toEqual(["2027-01", "2026-12", "2025-03"]);
-    expect(marksInMonth(outline, "2026-12")).toHaveLength(2);
+    const summaries = ["2025-03-31", "2026-12-01", "2026-12-31", "2027-01-01"].map((date) => summary(date));
+    expect(monthsWithEntries(summaries)).toEqual(["2027-01", "2026-12", "2025-03"]);
+    expect(summariesInMonth(summaries, "2026-12")).toHaveLength(2);
   });
 });
 
@@ -162,15 +162,15 @@ describe("the grid", () => {
     const { months } = buildYearGrid([], TODAY, 0);
     expect(months).toHaveLength(12);
     expect([months[0], months[11]]).toEqual([
-      { column: 4, name: "Feb" },
-      { column: 51, name: "Jan" },
+      { column: 4, month: "2026-02" },
+      { column: 51, month: "2027-01" },
     ]);
-    expect(buildYearGrid([], "2026-12-30", 0).months.at(-1).name).toBe("Dec");
+    expect(buildYearGrid([], "2026-12-30", 0).months.at(-1).month).toBe("2026-12");
   });
 
   it("maps every cell's position back to its own date and level", () => {
-    forRandomDiaries(({ today, weekStart, outline, byDate }) => {
-      const grid = buildYearGrid(outline, today, weekStart);
+    forRandomDiaries(({ today, weekStart, summaries, byDate }) => {
+      const grid = buildYearGrid(summaries, today, weekStart);
       const wrong = [];
       let date = today;
       for (let column = 52; column >= 0; date = step(date, -1)) {
@@ -188,9 +188,9 @@ describe("the grid", () => {
 });
 
 describe("weekly figures", () => {
-  const scored = (...scores) => scores.map((score, index) => mark(step("2027-01-02", index), { score }));
-  const lastAverages = (outline, weekStart) =>
-    weeklyFigures(outline, TODAY, weekStart)
+  const scored = (...scores) => scores.map((score, index) => summary(step("2027-01-02", index), { score }));
+  const lastAverages = (summaries, weekStart) =>
+    weeklyFigures(summaries, TODAY, weekStart)
       .map((week) => week.averageScore)
       .slice(-3);
 
@@ -205,8 +205,8 @@ describe("weekly figures", () => {
   });
 
   it("agrees with a day-by-day count", () => {
-    forRandomDiaries(({ today, weekStart, outline, byDate }) => {
-      const weeks = weeklyFigures(outline, today, weekStart);
+    forRandomDiaries(({ today, weekStart, summaries, byDate }) => {
+      const weeks = weeklyFigures(summaries, today, weekStart);
       expect(weeks).toHaveLength(12);
       weeks.forEach((week, index) => {
         const dates = Array.from({ length: 7 }, (_, day) => step(week.start, day));

@@ -1,5 +1,5 @@
 import { type DiaryDate, shiftDate, startOfLastWeeks, type WeekStart } from "../calendar/dates";
-import { marksBetween, type Outline } from "./outline";
+import { summariesBetween, type DaySummaries } from "./summaries";
 
 export const TREND_WEEKS = 12;
 
@@ -11,16 +11,20 @@ export interface WeekFigures {
 }
 
 /** This week and the eleven before it, oldest first. */
-export function weeklyFigures(outline: Outline, today: DiaryDate, weekStart: WeekStart): WeekFigures[] {
+export function weeklyFigures(
+  summaries: DaySummaries,
+  today: DiaryDate,
+  weekStart: WeekStart,
+): WeekFigures[] {
   const first = startOfLastWeeks(today, TREND_WEEKS, weekStart);
   return Array.from({ length: TREND_WEEKS }, (_, week) => {
     const start = shiftDate(first, week * 7);
-    const marks = marksBetween(outline, start, shiftDate(start, 7));
-    const scores = marks.flatMap((mark) => mark.score ?? []);
+    const entries = summariesBetween(summaries, start, shiftDate(start, 7));
+    const scores = entries.flatMap((summary) => summary.score ?? []);
     return {
       start,
       averageScore: scores.length > 0 ? Math.round((sum(scores) * 10) / scores.length) / 10 : null,
-      tasks: sum(marks.map((mark) => mark.taskCount)),
+      tasks: sum(entries.map((summary) => summary.taskCount)),
     };
   });
 }

@@ -1,33 +1,27 @@
-import {
-  counted,
-  type DiaryDate,
-  type DiaryMonth,
-  marksInMonth,
-  monthLabel,
-  monthOf,
-  shiftMonth,
-} from "@diary/core";
+import { type DiaryDate, type DiaryMonth, monthOf, shiftMonth, summariesInMonth } from "@diary/core";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { DaySheet } from "@/components/day/DaySheet";
 import { GlyphButton } from "@/components/ui/Buttons";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiaryState } from "@/hooks/useDiary";
+import { useLabels } from "@/hooks/useLabels";
 import { useSheet } from "@/hooks/useSheet";
 
-import { DaySheet } from "./DaySheet";
 import { MonthGrid } from "./MonthGrid";
 
 export function CalendarPage(): ReactNode {
+  const labels = useLabels();
   const sheet = useSheet<DiaryDate>();
   const thisMonth = useDiaryState((state) => monthOf(state.today));
-  const outline = useDiaryState((state) => state.outline);
+  const summaries = useDiaryState((state) => state.summaries);
   // Null follows today, also over the turn of a month.
   const [chosen, setChosen] = useState<DiaryMonth | null>(null);
   const month = chosen ?? thisMonth;
   // An entry written further east can lie in next month.
-  const hasLater = month < thisMonth || month < monthOf(outline[outline.length - 1]?.date ?? "");
+  const hasLater = month < thisMonth || month < monthOf(summaries[summaries.length - 1]?.date ?? "");
 
   function step(months: number): void {
     const next = shiftMonth(month, months);
@@ -38,8 +32,12 @@ export function CalendarPage(): ReactNode {
     <Page>
       <Scroller>
         <PageHeader
-          eyebrow={counted(marksInMonth(outline, month).length, "day with an entry", "days with entries")}
-          title={monthLabel(month)}
+          eyebrow={labels.counted(
+            summariesInMonth(summaries, month).length,
+            "day with an entry",
+            "days with entries",
+          )}
+          title={labels.month(month)}
         >
           <View style={{ flexDirection: "row" }}>
             <GlyphButton glyph="previous" label="Previous month" onPress={() => step(-1)} />

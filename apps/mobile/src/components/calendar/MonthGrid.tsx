@@ -1,20 +1,12 @@
-import {
-  type DiaryDate,
-  type DiaryMonth,
-  fullDateLabel,
-  isWritten,
-  levelOf,
-  markOn,
-  monthRows,
-  weekdayNames,
-} from "@diary/core";
+import { type DiaryDate, type DiaryMonth, isWritten, levelOf, monthRows, summaryOn } from "@diary/core";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { SPOKEN_LEVELS } from "@/components/ui/level-names";
 import { Press } from "@/components/ui/Press";
-import { Words } from "@/components/ui/Words";
 import { useDiaryState } from "@/hooks/useDiary";
+import { useLabels } from "@/hooks/useLabels";
 import { CORNER, SPACE, themed } from "@/theme";
 
 type OpenDay = (date: DiaryDate) => void;
@@ -26,15 +18,16 @@ export const MonthGrid = memo(function MonthGrid({
   month: DiaryMonth;
   onOpen: OpenDay;
 }): ReactNode {
+  const labels = useLabels();
   const styles = useStyles();
   const weekStart = useDiaryState((state) => state.settings.weekStart);
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.row}>
-        {weekdayNames(weekStart).map((name) => (
-          <Words key={name} face="label" tone="quiet" style={styles.weekday}>
+        {labels.weekdays(weekStart).map((name) => (
+          <AppText key={name} face="label" tone="quiet" style={styles.weekday}>
             {name[0]}
-          </Words>
+          </AppText>
         ))}
       </View>
       {monthRows(month, weekStart).map((dates, row) => (
@@ -53,20 +46,21 @@ export const MonthGrid = memo(function MonthGrid({
 });
 
 function DayCell({ date, onOpen }: { date: DiaryDate; onOpen: OpenDay }): ReactNode {
+  const labels = useLabels();
   const styles = useStyles();
   const today = useDiaryState((state) => state.today);
-  const level = useDiaryState((state) => levelOf(markOn(state.outline, date)));
+  const level = useDiaryState((state) => levelOf(summaryOn(state.summaries, date)));
   const future = date > today;
   return (
     <Press
       testID={`calendar-day-${date}`}
-      aria-label={`${date === today ? "Today, " : ""}${fullDateLabel(date, today)}: ${SPOKEN_LEVELS[level]}`}
+      aria-label={`${date === today ? "Today, " : ""}${labels.fullDate(date, today)}: ${SPOKEN_LEVELS[level]}`}
       disabled={future}
       onPress={() => onOpen(date)}
       style={styles.cell}
     >
       <View style={[styles.number, date === today && styles.ring, future && styles.future]}>
-        <Words face="numeral">{Number(date.slice(8))}</Words>
+        <AppText face="numeral">{Number(date.slice(8))}</AppText>
       </View>
       {level > 0 && (
         <View

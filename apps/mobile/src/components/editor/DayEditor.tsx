@@ -1,4 +1,4 @@
-import { dateLabel, type DiaryDate, weekdayName } from "@diary/core";
+import type { DiaryDate } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
@@ -7,9 +7,10 @@ import { useAnimatedRef } from "react-native-reanimated";
 import { GlyphButton, TextButton } from "@/components/ui/Buttons";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
-import { useDayRead } from "@/hooks/useDay";
+import { useDayLoaded } from "@/hooks/useDay";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
+import { useLabels } from "@/hooks/useLabels";
 import { useLeave } from "@/hooks/useLeave";
 import { SPACE } from "@/theme";
 
@@ -27,9 +28,10 @@ interface DayEditorProps {
 
 /** Give it `key={date}`: nothing typed or dragged on one date may carry over to another. */
 export function DayEditor({ date, place }: DayEditorProps): ReactNode {
+  const labels = useLabels();
   const goTo = useGoTo();
   const today = useDiaryState((state) => state.today);
-  const isRead = useDayRead(date);
+  const isLoaded = useDayLoaded(date);
   const scroller = useAnimatedRef<KeyboardAwareScrollViewRef>();
   useLeave(useDiary().flush);
 
@@ -37,21 +39,21 @@ export function DayEditor({ date, place }: DayEditorProps): ReactNode {
     <Page>
       <Scroller ref={scroller}>
         <PageHeader
-          eyebrow={weekdayName(date)}
-          title={dateLabel(date, today)}
+          eyebrow={labels.weekday(date)}
+          title={labels.date(date, today)}
           titleTestID="editor-date"
           onBack={place === "pushed" ? goTo.back : undefined}
         >
           {place === "tab" && <GlyphButton glyph="gear" label="Settings" onPress={goTo.settings} />}
         </PageHeader>
         {date > today && <LockedDay date={date} />}
-        {date <= today && isRead && (
+        {date <= today && isLoaded && (
           <View style={styles.blocks}>
             <SentenceField date={date} isToday={date === today} />
             {place === "tab" && date < today && (
               <TextButton
                 look="pill"
-                label={`It's now ${dateLabel(today, today)}. Turn the page`}
+                label={`It's now ${labels.date(today, today)}. Turn the page`}
                 onPress={goTo.today}
               />
             )}

@@ -2,9 +2,9 @@ import type { DiaryDate } from "@diary/core";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Press } from "@/components/ui/Press";
-import { Spread } from "@/components/ui/Spread";
-import { Words } from "@/components/ui/Words";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { latest } from "@/lib/state/store";
 import { SPACE, THUMB } from "@/theme";
@@ -24,30 +24,30 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
 
   return (
     <View>
-      <Spread style={styles.heading}>
-        <Words face="eyebrow">Day score</Words>
+      <SpaceBetween style={styles.heading}>
+        <AppText face="eyebrow">Day score</AppText>
         {score !== null && (
           <Press onPress={() => settle(null)}>
-            <Words face="small" tone="quiet">
+            <AppText face="small" tone="quiet">
               Clear score
-            </Words>
+            </AppText>
           </Press>
         )}
-      </Spread>
+      </SpaceBetween>
       <View style={styles.row}>
         <View>
           {/* Reserves the widest number, so that the track never shifts under a finger. */}
-          <Words face="title" aria-hidden style={[styles.number, styles.spacer]}>
+          <AppText face="title" aria-hidden style={[styles.number, styles.spacer]}>
             100
-          </Words>
-          <Words
+          </AppText>
+          <AppText
             face="title"
             tone={shown === null ? "quiet" : "ink"}
             testID="score-value"
             style={[styles.number, styles.over]}
           >
             {shown ?? "–"}
-          </Words>
+          </AppText>
         </View>
         <ScoreSlider score={score} shown={shown} onSlide={setSliding} onRelease={settle} />
       </View>

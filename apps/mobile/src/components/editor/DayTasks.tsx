@@ -1,13 +1,12 @@
-import type { DiaryDate } from "@diary/core";
+import type { DiaryDate, DoneTask } from "@diary/core";
 import { type ReactNode, useCallback } from "react";
 import { View } from "react-native";
 import { type KeyboardAwareScrollViewRef, KeyboardController } from "react-native-keyboard-controller";
 import type { AnimatedRef } from "react-native-reanimated";
 import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
-import type { DoneTask } from "@/lib/data";
 import { latest } from "@/lib/state/store";
 import { NEW_TASK } from "@/lib/state/tasks";
 import { SPACE } from "@/theme";
@@ -38,9 +37,9 @@ export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode 
   return (
     // A new row pushes the add field down, possibly under the keyboard.
     <View onLayout={() => KeyboardController.isVisible() && scroller.current?.assureFocusedInputVisible()}>
-      <Words face="eyebrow" style={{ marginBottom: SPACE.sm }}>
+      <AppText face="eyebrow" style={{ marginBottom: SPACE.sm }}>
         {isToday ? "Done today" : "Done that day"}
-      </Words>
+      </AppText>
       {tasks.length > 0 && (
         <Sortable.Grid
           data={tasks as DoneTask[]}

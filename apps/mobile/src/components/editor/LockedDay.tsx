@@ -1,8 +1,8 @@
 import type { DiaryDate } from "@diary/core";
 import type { ReactNode } from "react";
 
+import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
-import { Words } from "@/components/ui/Words";
 import { useStoredDay } from "@/hooks/useDay";
 import { useGoTo } from "@/hooks/useGoTo";
 
@@ -11,7 +11,7 @@ export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
   const sentence = useStoredDay(date)?.sentence;
   return (
     <>
-      {sentence && <Words face="sentence">{sentence}</Words>}
+      {sentence && <AppText face="sentence">{sentence}</AppText>}
       <Notice
         title="This day hasn't come yet"
         detail="You can write here when it does."

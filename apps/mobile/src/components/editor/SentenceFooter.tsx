@@ -3,9 +3,9 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
-import { Spread } from "@/components/ui/Spread";
-import { Words } from "@/components/ui/Words";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFirstSavePop } from "@/hooks/useFirstSavePop";
@@ -27,26 +27,26 @@ export function SentenceFooter({ date, text }: { date: DiaryDate; text: string }
   useAnnouncement(status === "saving" ? "" : STATUS_TEXT[status]);
 
   return (
-    <Spread>
+    <SpaceBetween>
       <View style={styles.status}>
         {status === "saved" && (
           <Animated.View testID="save-check" style={pop}>
             <Glyph name="check" size={16} tone="quiet" />
           </Animated.View>
         )}
-        <Words face="small" tone="quiet" testID="save-status" aria-live="polite">
+        <AppText face="small" tone="quiet" testID="save-status" aria-live="polite">
           {STATUS_TEXT[status]}
-        </Words>
+        </AppText>
       </View>
-      <Words
+      <AppText
         face="small"
         tone={full ? "limit" : "quiet"}
         weight={full ? "strong" : "regular"}
         testID="sentence-counter"
       >
         {`${count} / ${SENTENCE_LIMIT}`}
-      </Words>
-    </Spread>
+      </AppText>
+    </SpaceBetween>
   );
 }
 

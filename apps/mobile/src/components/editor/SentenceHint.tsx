@@ -2,8 +2,8 @@ import { type InnerMark, judgeSentence, suggestRewrite } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
-import { Words } from "@/components/ui/Words";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { SPACE } from "@/theme";
 
@@ -34,12 +34,12 @@ export function SentenceHint({ text, refused, onRewrite }: SentenceHintProps): R
       <View aria-live="polite" collapsable={false}>
         {title && (
           <View testID="sentence-hint" style={styles.spaced}>
-            <Words face="small" weight="strong">
+            <AppText face="small" weight="strong">
               {title}
-            </Words>
-            <Words face="small" tone="quiet">
+            </AppText>
+            <AppText face="small" tone="quiet">
               {detail}
-            </Words>
+            </AppText>
           </View>
         )}
       </View>

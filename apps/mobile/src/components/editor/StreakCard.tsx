@@ -1,18 +1,25 @@
-import { type DiaryDate, isWritten, type Level, levelsBetween, type Outline, shiftDate } from "@diary/core";
+import {
+  type DaySummaries,
+  type DiaryDate,
+  isWritten,
+  type Level,
+  levelsBetween,
+  shiftDate,
+} from "@diary/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
 
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Spread } from "@/components/ui/Spread";
-import { Words } from "@/components/ui/Words";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFigure, useStreaks } from "@/hooks/useFigures";
 import { useFirstSavePop } from "@/hooks/useFirstSavePop";
 import { CORNER, SPACE, themed, usePalette } from "@/theme";
 
-const lastSevenDays = (outline: Outline, today: DiaryDate): Level[] =>
-  levelsBetween(outline, shiftDate(today, -6), today);
+const lastSevenDays = (summaries: DaySummaries, today: DiaryDate): Level[] =>
+  levelsBetween(summaries, shiftDate(today, -6), today);
 
 export function StreakCard({ nudge }: { nudge: boolean }): ReactNode {
   const styles = useStyles();
@@ -24,16 +31,16 @@ export function StreakCard({ nudge }: { nudge: boolean }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <Spread>
+      <SpaceBetween>
         <View accessible style={styles.words}>
-          <Words>
-            <Words weight="strong" testID="streak-current">
+          <AppText>
+            <AppText weight="strong" testID="streak-current">
               {current}
-            </Words>
+            </AppText>
             {" day streak"}
-          </Words>
+          </AppText>
           {nudge && current > 0 && !isWritten(todayLevel) && (
-            <Words face="small" tone="quiet">{`Write today to make it ${current + 1}`}</Words>
+            <AppText face="small" tone="quiet">{`Write today to make it ${current + 1}`}</AppText>
           )}
         </View>
         <View
@@ -52,7 +59,7 @@ export function StreakCard({ nudge }: { nudge: boolean }): ReactNode {
             />
           </View>
         </View>
-      </Spread>
+      </SpaceBetween>
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import type { DiaryDate } from "@diary/core";
+import type { DiaryDate, DoneTask } from "@diary/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -7,7 +7,6 @@ import Sortable from "react-native-sortables";
 import { Glyph } from "@/components/ui/Glyph";
 import { TaskLine } from "@/components/ui/TaskLine";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import type { DoneTask } from "@/lib/data";
 import { themed } from "@/theme";
 
 import { TitleField } from "./TitleField";

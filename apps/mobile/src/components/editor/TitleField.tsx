@@ -3,9 +3,9 @@ import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Field } from "@/components/ui/Field";
 import { Glyph } from "@/components/ui/Glyph";
-import { Words } from "@/components/ui/Words";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { NEW_TASK, TITLE_REFUSALS, titleVerdict } from "@/lib/state/tasks";
@@ -52,9 +52,9 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
       </View>
       <View aria-live="polite" collapsable={false}>
         {refusal !== "" && (
-          <Words face="small" weight="strong" style={styles.refusal}>
+          <AppText face="small" weight="strong" style={styles.refusal}>
             {refusal}
-          </Words>
+          </AppText>
         )}
       </View>
     </View>

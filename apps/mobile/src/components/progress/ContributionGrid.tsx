@@ -1,14 +1,15 @@
-import { buildYearGrid, cellPosition, type DiaryDate, weekdayNames } from "@diary/core";
+import { buildYearGrid, cellPosition, type DiaryDate } from "@diary/core";
 import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedRef, useScrollOffset } from "react-native-reanimated";
 
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { LEVEL_NAMES } from "@/components/ui/level-names";
-import { Spread } from "@/components/ui/Spread";
-import { Words } from "@/components/ui/Words";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFigure } from "@/hooks/useFigures";
+import { useLabels } from "@/hooks/useLabels";
 import { SPACE, usePalette } from "@/theme";
 
 import { levelPaths, PITCH } from "./grid-paths";
@@ -19,11 +20,12 @@ const LABELLED_WEEKDAYS = ["Monday", "Wednesday", "Friday"];
 const WEEKDAY_WIDTH = 18;
 
 export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void }): ReactNode {
+  const labels = useLabels();
   const tones = usePalette().levels;
   const grid = useFigure(buildYearGrid);
   const paths = useMemo(() => levelPaths(grid.levels), [grid]);
   const weekStart = useDiaryState((state) => state.settings.weekStart);
-  const isEmpty = useDiaryState((state) => state.outline.length === 0);
+  const isEmpty = useDiaryState((state) => state.summaries.length === 0);
 
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const offset = useScrollOffset(scroller);
@@ -40,7 +42,7 @@ export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void
 
   return (
     <Card style={styles.card}>
-      {isEmpty && <Words weight="medium">Write today to start</Words>}
+      {isEmpty && <AppText weight="medium">Write today to start</AppText>}
       <View
         style={styles.body}
         onLayout={({ nativeEvent: { layout } }) => {
@@ -49,11 +51,11 @@ export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void
         }}
       >
         <View aria-hidden style={styles.weekdays}>
-          {weekdayNames(weekStart).map((name) => (
+          {labels.weekdays(weekStart).map((name) => (
             <View key={name} style={styles.weekday}>
-              <Words face="label" tone="quiet">
+              <AppText face="label" tone="quiet">
                 {LABELLED_WEEKDAYS.includes(name) ? name[0] : ""}
-              </Words>
+              </AppText>
             </View>
           ))}
         </View>
@@ -66,10 +68,10 @@ export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void
           >
             <View>
               <View aria-hidden style={styles.months}>
-                {grid.months.map(({ column, name }) => (
-                  <Words key={column} face="label" tone="quiet" style={[styles.month, monthPlace(column)]}>
-                    {name}
-                  </Words>
+                {grid.months.map(({ column, month }) => (
+                  <AppText key={column} face="label" tone="quiet" style={[styles.month, monthPlace(column)]}>
+                    {labels.monthName(month).slice(0, 3)}
+                  </AppText>
                 ))}
               </View>
               <GridCells
@@ -83,16 +85,16 @@ export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void
         </View>
       </View>
       <YearMiniature paths={paths} offset={offset} visibleWidth={visibleWidth} onSeek={centreOn} />
-      <Spread>
+      <SpaceBetween>
         {LEVEL_NAMES.map((name, level) => (
           <View key={name} style={styles.key}>
             <View style={[styles.swatch, { backgroundColor: tones[level] }]} />
-            <Words face="label" tone="quiet">
-              {name}
-            </Words>
+            <AppText face="label" tone="quiet">
+              {labels.monthName(month).slice(0, 3)}
+            </AppText>
           </View>
         ))}
-      </Spread>
+      </SpaceBetween>
     </Card>
   );
 }

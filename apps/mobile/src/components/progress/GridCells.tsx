@@ -1,13 +1,4 @@
-import {
-  cellAt,
-  counted,
-  type DiaryDate,
-  fullDateLabel,
-  GRID_WEEKS,
-  isWritten,
-  shiftDate,
-  type YearGrid,
-} from "@diary/core";
+import { cellAt, type DiaryDate, GRID_WEEKS, isWritten, shiftDate, type YearGrid } from "@diary/core";
 import { type ReactNode, useRef, useState } from "react";
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
@@ -15,6 +6,7 @@ import Svg, { Path } from "react-native-svg";
 import { adjustable } from "@/components/ui/adjustable";
 import { SPOKEN_LEVELS } from "@/components/ui/level-names";
 import { useDevice, useDiaryState } from "@/hooks/useDiary";
+import { useLabels } from "@/hooks/useLabels";
 import { usePalette } from "@/theme";
 
 import { cellPath, PITCH } from "./grid-paths";
@@ -33,6 +25,7 @@ interface GridCellsProps {
 
 /** The 53 × 7 cells as one control, which works the day out from where it is touched. */
 export function GridCells({ grid, paths, onOpen, onStep }: GridCellsProps): ReactNode {
+  const labels = useLabels();
   const palette = usePalette();
   const { haptics } = useDevice();
   const today = useDiaryState((state) => state.today);
@@ -64,10 +57,10 @@ export function GridCells({ grid, paths, onOpen, onStep }: GridCellsProps): Reac
       onPress={() => open(target.current)}
       style={styles.cells}
       {...adjustable({
-        label: `Last ${GRID_WEEKS} weeks: ${counted(written, "day")} with a sentence`,
+        label: `Last ${GRID_WEEKS} weeks: ${labels.counted(written, "day")} with a sentence`,
         value: cursor,
         max: last,
-        valueText: `${fullDateLabel(shiftDate(grid.start, cursor), today)}: ${SPOKEN_LEVELS[grid.levels[cursor] ?? 0]}`,
+        valueText: `${labels.fullDate(shiftDate(grid.start, cursor), today)}: ${SPOKEN_LEVELS[grid.levels[cursor] ?? 0]}`,
         sideStep: 7,
         onChange: (cell) => {
           setStepped(cell);

@@ -2,10 +2,10 @@ import { type DiaryDate, GRID_WEEKS, weeklyFigures } from "@diary/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DaySheet } from "@/components/calendar/DaySheet";
+import { DaySheet } from "@/components/day/DaySheet";
+import { AppText } from "@/components/ui/AppText";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
-import { Words } from "@/components/ui/Words";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFigure, useStreaks } from "@/hooks/useFigures";
 import { useSheet } from "@/hooks/useSheet";
@@ -31,7 +31,7 @@ export function ProgressPage(): ReactNode {
 // Memoised, so that opening the sheet does not draw the charts again.
 const Figures = memo(function Figures({ onOpen }: { onOpen: (date: DiaryDate) => void }): ReactNode {
   const { current, longest } = useStreaks();
-  const entries = useDiaryState((state) => state.outline.length);
+  const entries = useDiaryState((state) => state.summaries.length);
   const weeks = useFigure(weeklyFigures);
   return (
     <View style={styles.blocks}>
@@ -50,12 +50,12 @@ const Figures = memo(function Figures({ onOpen }: { onOpen: (date: DiaryDate) =>
 function Tile({ value, label, testID }: { value: number; label: string; testID: string }): ReactNode {
   return (
     <View accessible style={styles.tile}>
-      <Words face="figure" testID={testID}>
+      <AppText face="figure" testID={testID}>
         {value}
-      </Words>
-      <Words face="small" tone="quiet">
+      </AppText>
+      <AppText face="small" tone="quiet">
         {label}
-      </Words>
+      </AppText>
     </View>
   );
 }

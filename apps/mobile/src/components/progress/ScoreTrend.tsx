@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { CORNER, SPACE, themed, usePalette } from "@/theme";
 
 import { PLOT_HEIGHT, WeekChart, WeekValue } from "./WeekChart";
@@ -22,9 +22,9 @@ export function ScoreTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
     <View aria-hidden style={StyleSheet.absoluteFill}>
       {[0, 50, 100].map((score) => (
         <View key={score} style={[styles.rule, { bottom: rise(score) }]}>
-          <Words face="label" tone="quiet" style={styles.axis}>
+          <AppText face="label" tone="quiet" style={styles.axis}>
             {score}
-          </Words>
+          </AppText>
         </View>
       ))}
       <Svg width="100%" height={PLOT_HEIGHT} testID="score-line">

@@ -1,19 +1,21 @@
-import { counted, type WeekFigures } from "@diary/core";
+import type { WeekFigures } from "@diary/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useLabels } from "@/hooks/useLabels";
 import { themed } from "@/theme";
 
 import { PLOT_HEIGHT, WeekChart, WeekValue } from "./WeekChart";
 
 export function TaskTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
+  const labels = useLabels();
   const styles = useStyles();
   const most = Math.max(1, ...weeks.map((week) => week.tasks));
   return (
     <WeekChart
       title="Tasks completed per week"
       weeks={weeks}
-      speak={({ tasks }) => counted(tasks, "task")}
+      speak={({ tasks }) => labels.counted(tasks, "task")}
       column={({ tasks }) => {
         const height = Math.max(2, (tasks / most) * PLOT_HEIGHT);
         return (

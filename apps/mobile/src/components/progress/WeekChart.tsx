@@ -1,11 +1,12 @@
-import { dateLabel, type WeekFigures } from "@diary/core";
+import type { WeekFigures } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Spread } from "@/components/ui/Spread";
-import { Words } from "@/components/ui/Words";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDiaryState } from "@/hooks/useDiary";
+import { useLabels } from "@/hooks/useLabels";
 import { SPACE } from "@/theme";
 
 export const PLOT_HEIGHT = 96;
@@ -32,14 +33,15 @@ export function WeekChart({
   backdrop,
   margins,
 }: WeekChartProps): ReactNode {
+  const labels = useLabels();
   const today = useDiaryState((state) => state.today);
   return (
     <Card>
-      <Words face="eyebrow">{title}</Words>
+      <AppText face="eyebrow">{title}</AppText>
       {note && (
-        <Words face="small" tone="quiet">
+        <AppText face="small" tone="quiet">
           {note}
-        </Words>
+        </AppText>
       )}
       <View style={[styles.plot, margins]}>
         {backdrop}
@@ -48,21 +50,21 @@ export function WeekChart({
             key={week.start}
             accessible
             role="img"
-            aria-label={`Week of ${dateLabel(week.start, today)}: ${speak(week)}`}
+            aria-label={`Week of ${labels.date(week.start, today)}: ${speak(week)}`}
             style={styles.column}
           >
             {column(week, index)}
           </View>
         ))}
       </View>
-      <Spread aria-hidden>
-        <Words face="label" tone="quiet">
-          {dateLabel(weeks[0]?.start ?? today, today)}
-        </Words>
-        <Words face="label" tone="quiet">
+      <SpaceBetween aria-hidden>
+        <AppText face="label" tone="quiet">
+          {labels.date(weeks[0]?.start ?? today, today)}
+        </AppText>
+        <AppText face="label" tone="quiet">
           This week
-        </Words>
-      </Spread>
+        </AppText>
+      </SpaceBetween>
     </Card>
   );
 }
@@ -70,9 +72,9 @@ export function WeekChart({
 /** A week's value, written `bottom` points above the base line. It may be wider than its column. */
 export function WeekValue({ bottom, children }: { bottom: number; children: ReactNode }): ReactNode {
   return (
-    <Words face="label" style={[styles.value, { bottom }]}>
+    <AppText face="label" style={[styles.value, { bottom }]}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 
+import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { Field } from "@/components/ui/Field";
-import { Words } from "@/components/ui/Words";
 import { useDiary } from "@/hooks/useDiary";
 import { CORNER, SPACE, themed } from "@/theme";
 
@@ -21,7 +21,7 @@ export function DeleteAll(): ReactNode {
   const confirmed = typed.normalize("NFKC").replace(/\s/g, "").toLowerCase() === CONFIRMATION;
   return (
     <GroupText>
-      <Words>{`This erases every entry, task, reminder and setting, and can't be undone. Type “${CONFIRMATION}” to confirm.`}</Words>
+      <AppText>{`This erases every entry, task, reminder and setting, and can't be undone. Type “${CONFIRMATION}” to confirm.`}</AppText>
       <Field
         aria-label={`Type ${CONFIRMATION} to confirm`}
         value={typed}

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { Press } from "@/components/ui/Press";
-import { Words } from "@/components/ui/Words";
 import { SPACE } from "@/theme";
 
 /** A titled card of settings. */
@@ -18,14 +18,14 @@ export function Group({
 }): ReactNode {
   return (
     <View style={styles.group}>
-      <Words face="eyebrow" role="heading" aria-level={2}>
+      <AppText face="eyebrow" role="heading" aria-level={2}>
         {title}
-      </Words>
+      </AppText>
       <Card style={styles.card}>{children}</Card>
       {note && (
-        <Words face="small" tone="quiet">
+        <AppText face="small" tone="quiet">
           {note}
-        </Words>
+        </AppText>
       )}
     </View>
   );
@@ -41,7 +41,7 @@ export function GroupAction({
 }): ReactNode {
   return (
     <Press style={styles.inset} {...rest}>
-      <Words weight="medium">{label}</Words>
+      <AppText weight="medium">{label}</AppText>
     </Press>
   );
 }

@@ -1,10 +1,10 @@
+import type { ClockTime, Reminder } from "@diary/core";
 import type { ReactNode } from "react";
 
+import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
-import { Words } from "@/components/ui/Words";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
-import type { ClockTime, Reminder } from "@/lib/data";
 import { EVENING, isPermissionMissing, MOST_REMINDERS } from "@/lib/state/reminders";
 import { toast } from "@/lib/state/toasts";
 
@@ -30,7 +30,7 @@ export function ReminderGroup(): ReactNode {
     <Group title="Reminders" note={scheduler.canRing ? undefined : "Reminders ring only in the phone app."}>
       {blocked && (
         <GroupText>
-          <Words role="alert">Notifications are off for this app, so reminders won't ring.</Words>
+          <AppText role="alert">Notifications are off for this app, so reminders won't ring.</AppText>
           <TextButton
             label="Open system settings"
             onPress={() => void openSystemSettings().catch(() => toast("Couldn't open the system settings"))}
@@ -44,7 +44,7 @@ export function ReminderGroup(): ReactNode {
         <GroupAction label="Add a reminder" onPress={() => prompt.open("new")} />
       ) : (
         <GroupText>
-          <Words face="small" tone="quiet">{`You can have up to ${MOST_REMINDERS} reminders.`}</Words>
+          <AppText face="small" tone="quiet">{`You can have up to ${MOST_REMINDERS} reminders.`}</AppText>
         </GroupText>
       )}
       {subject && (

@@ -1,25 +1,26 @@
-import { clockLabel } from "@diary/core";
+import type { Reminder } from "@diary/core";
 import type { ReactNode } from "react";
 import { Platform, StyleSheet, Switch, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { GlyphButton } from "@/components/ui/Buttons";
 import { Press } from "@/components/ui/Press";
-import { Words } from "@/components/ui/Words";
 import { useDiary } from "@/hooks/useDiary";
-import type { Reminder } from "@/lib/data";
+import { useLabels } from "@/hooks/useLabels";
 import { SPACE, usePalette } from "@/theme";
 
 export function ReminderRow({ reminder, onRetime }: { reminder: Reminder; onRetime: () => void }): ReactNode {
+  const labels = useLabels();
   const { reminders } = useDiary();
   const palette = usePalette();
-  const time = clockLabel(reminder);
+  const time = labels.clock(reminder);
   const { id, enabled } = reminder;
   return (
     <View style={styles.row}>
       <Press aria-label={`Change the ${time} reminder`} onPress={onRetime} style={styles.time}>
-        <Words face="quote" tone={enabled ? "ink" : "quiet"}>
+        <AppText face="quote" tone={enabled ? "ink" : "quiet"}>
           {time}
-        </Words>
+        </AppText>
       </Press>
       <View>
         <Switch

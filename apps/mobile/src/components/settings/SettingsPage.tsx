@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 
+import { AppText } from "@/components/ui/AppText";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { Segments } from "@/components/ui/Segments";
-import { Words } from "@/components/ui/Words";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 
@@ -53,11 +53,11 @@ export function SettingsPage(): ReactNode {
         </Group>
         <Group title="About">
           <GroupText>
-            <Words>
+            <AppText>
               Nothing leaves this device. There is no account, tracking or cloud backup, so an export is the
               only copy of your diary.
-            </Words>
-            <Words face="small" tone="quiet">{`One Sentence Diary ${appVersion}`}</Words>
+            </AppText>
+            <AppText face="small" tone="quiet">{`One Sentence Diary ${appVersion}`}</AppText>
           </GroupText>
         </Group>
       </Scroller>

@@ -1,9 +1,8 @@
-import { clockLabel } from "@diary/core";
 import type { ReactNode } from "react";
 
 import { CORNER, FACES, SPACE, usePalette } from "@/theme";
 
-import { fromPickerDate, type TimeInputProps } from "./time-prompt";
+import { fromPickerDate, type TimeInputProps, toPickerDate } from "./time-prompt";
 
 export function TimeInput({ initial, onChange }: TimeInputProps): ReactNode {
   const palette = usePalette();
@@ -12,7 +11,7 @@ export function TimeInput({ initial, onChange }: TimeInputProps): ReactNode {
     <input
       type="time"
       aria-label="Time"
-      defaultValue={clockLabel(initial)}
+      defaultValue={toPickerDate(initial).toISOString().slice(11, 16)}
       onChange={({ currentTarget: { valueAsDate } }) => onChange(valueAsDate && fromPickerDate(valueAsDate))}
       style={{
         fontFamily,

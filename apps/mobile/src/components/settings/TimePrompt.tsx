@@ -1,9 +1,9 @@
+import type { ClockTime } from "@diary/core";
 import { type ReactNode, useState } from "react";
 
+import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { Sheet } from "@/components/ui/Sheet";
-import { Words } from "@/components/ui/Words";
-import type { ClockTime } from "@/lib/data";
 
 import type { TimePromptProps } from "./time-prompt";
 import { TimeInput } from "./TimeInput";
@@ -12,9 +12,9 @@ export function TimePrompt({ initial, onPick, onClosed }: TimePromptProps): Reac
   const [time, setTime] = useState<ClockTime | null>(initial);
   return (
     <Sheet label="Reminder time" dragByHandleOnly onClosed={onClosed}>
-      <Words face="eyebrow" role="heading">
+      <AppText face="eyebrow" role="heading">
         Reminder time
-      </Words>
+      </AppText>
       <TimeInput initial={initial} onChange={setTime} />
       <TextButton label="Set reminder" disabled={!time} onPress={() => time && onPick(time)} />
     </Sheet>

@@ -1,4 +1,4 @@
-import type { ClockTime } from "@/lib/data";
+import type { ClockTime } from "@diary/core";
 
 export interface TimePromptProps {
   initial: ClockTime;

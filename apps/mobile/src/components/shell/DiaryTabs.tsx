@@ -2,9 +2,9 @@ import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
 import { Press } from "@/components/ui/Press";
-import { Words } from "@/components/ui/Words";
 import { useCoveredStyle } from "@/hooks/useCoveredStyle";
 import { useDevice, useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
@@ -55,9 +55,9 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               style={styles.tab}
             >
               <Glyph name={glyph} tone={tone} />
-              <Words face="label" tone={tone} weight={selected ? "strong" : "regular"}>
+              <AppText face="label" tone={tone} weight={selected ? "strong" : "regular"}>
                 {label}
-              </Words>
+              </AppText>
             </Press>
           );
         })}

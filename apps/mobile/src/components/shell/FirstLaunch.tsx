@@ -1,15 +1,16 @@
-import { clockLabel } from "@diary/core";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { Page, Scroller } from "@/components/ui/Page";
-import { Words } from "@/components/ui/Words";
 import { useDiary } from "@/hooks/useDiary";
+import { useLabels } from "@/hooks/useLabels";
 import { EVENING } from "@/lib/state/reminders";
 import { SPACE } from "@/theme";
 
 export function FirstLaunch(): ReactNode {
+  const labels = useLabels();
   const diary = useDiary();
   const [answered, setAnswered] = useState(false);
 
@@ -22,18 +23,18 @@ export function FirstLaunch(): ReactNode {
     <Page>
       <Scroller>
         <View style={styles.pitch}>
-          <Words face="eyebrow">One Sentence Diary</Words>
-          <Words face="figure" role="heading">
+          <AppText face="eyebrow">One Sentence Diary</AppText>
+          <AppText face="figure" role="heading">
             One sentence a day.
-          </Words>
-          <Words tone="quiet">
+          </AppText>
+          <AppText tone="quiet">
             That is the whole diary. Write one line about your day and it saves itself. It never leaves this
             device.
-          </Words>
+          </AppText>
         </View>
         <View style={styles.choices}>
           <TextButton
-            label={`Remind me at ${clockLabel(EVENING)}`}
+            label={`Remind me at ${labels.clock(EVENING)}`}
             disabled={answered}
             onPress={() => answer(true)}
           />

@@ -5,8 +5,8 @@ import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
+import { AppText } from "@/components/ui/AppText";
 import { Press } from "@/components/ui/Press";
-import { Words } from "@/components/ui/Words";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { dismissToast, type Toast, toastStore } from "@/lib/state/toasts";
 import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
@@ -25,14 +25,14 @@ export function Toasts(): ReactNode {
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.layer, { bottom }]}>
       <View role="status" aria-live="polite" style={styles.stack}>
         {toasts.map((each) => (
-          <ToastRow key={each.key} toast={each} />
+          <ToastMessage key={each.key} toast={each} />
         ))}
       </View>
     </KeyboardStickyView>
   );
 }
 
-function ToastRow({ toast }: { toast: Toast }): ReactNode {
+function ToastMessage({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
   const { key, message, undo } = toast;
 
@@ -43,9 +43,9 @@ function ToastRow({ toast }: { toast: Toast }): ReactNode {
 
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
-      <Words tone="paper" style={styles.message}>
+      <AppText tone="paper" style={styles.message}>
         {message}
-      </Words>
+      </AppText>
       {undo && (
         <Press
           onPress={() => {
@@ -53,9 +53,9 @@ function ToastRow({ toast }: { toast: Toast }): ReactNode {
             undo();
           }}
         >
-          <Words tone="paper" weight="strong">
+          <AppText tone="paper" weight="strong">
             Undo
-          </Words>
+          </AppText>
         </Press>
       )}
     </Animated.View>

@@ -1,12 +1,13 @@
-import { type DiaryMonth, monthLabel, monthName, monthsWithEntries, shiftMonth } from "@diary/core";
+import { type DiaryMonth, monthsWithEntries, shiftMonth } from "@diary/core";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Press } from "@/components/ui/Press";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/Sheet";
-import { Words } from "@/components/ui/Words";
 import { useFigure } from "@/hooks/useFigures";
+import { useLabels } from "@/hooks/useLabels";
 import { CORNER, SPACE, themed } from "@/theme";
 
 interface MonthPickerProps {
@@ -16,6 +17,7 @@ interface MonthPickerProps {
 
 /** Offers the months that have entries, a year at a time. */
 export function MonthPicker({ onPick, onClosed }: MonthPickerProps): ReactNode {
+  const labels = useLabels();
   const styles = useStyles();
   const months = useFigure(monthsWithEntries);
   const years = [...new Set(months.map((month) => month.slice(0, 4)))];
@@ -23,9 +25,9 @@ export function MonthPicker({ onPick, onClosed }: MonthPickerProps): ReactNode {
 
   return (
     <Sheet label="Jump to month" onClosed={onClosed}>
-      <Words face="eyebrow" role="heading">
+      <AppText face="eyebrow" role="heading">
         Jump to month
-      </Words>
+      </AppText>
       <Segments
         label="Year"
         options={years.map((each) => ({ value: each, label: each }))}
@@ -39,12 +41,12 @@ export function MonthPicker({ onPick, onClosed }: MonthPickerProps): ReactNode {
           return (
             <Press
               key={index}
-              aria-label={monthLabel(month)}
+              aria-label={labels.month(month)}
               disabled={empty}
               onPress={() => onPick(month)}
               style={styles.month}
             >
-              <Words style={empty && styles.empty}>{monthName(month)}</Words>
+              <AppText style={empty && styles.empty}>{labels.monthName(month)}</AppText>
             </Press>
           );
         })}

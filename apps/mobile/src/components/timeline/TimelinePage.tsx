@@ -1,4 +1,4 @@
-import { countBefore, counted, type DayMark, type DiaryMonth, type Outline, shiftMonth } from "@diary/core";
+import { countBefore, type DaySummaries, type DaySummary, type DiaryMonth, shiftMonth } from "@diary/core";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -10,6 +10,7 @@ import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiary } from "@/hooks/useDiary";
 import { useFigure } from "@/hooks/useFigures";
 import { useGoTo } from "@/hooks/useGoTo";
+import { useLabels } from "@/hooks/useLabels";
 import { useSheet } from "@/hooks/useSheet";
 import { SPACE } from "@/theme";
 
@@ -19,27 +20,28 @@ import { MonthPicker } from "./MonthPicker";
 
 const NEAR_CARDS = 15;
 
-const newestFirst = (outline: Outline): DayMark[] => outline.slice().reverse();
-const renderCard = ({ item }: { item: DayMark }): ReactElement => <EntryCard mark={item} />;
-const dateOf = (mark: DayMark): string => mark.date;
+const newestFirst = (summaries: DaySummaries): DaySummary[] => summaries.slice().reverse();
+const renderCard = ({ item }: { item: DaySummary }): ReactElement => <EntryCard summary={item} />;
+const dateOf = (summary: DaySummary): string => summary.date;
 
 export function TimelinePage(): ReactNode {
-  const { store, days } = useDiary();
+  const labels = useLabels();
+  const { store, months } = useDiary();
   const goTo = useGoTo();
-  const marks = useFigure(newestFirst);
-  const list = useRef<FlashListRef<DayMark>>(null);
+  const entries = useFigure(newestFirst);
+  const list = useRef<FlashListRef<DaySummary>>(null);
   const picker = useSheet<true>();
 
   async function jumpTo(month: DiaryMonth): Promise<void> {
     picker.close();
-    const index = marks.length - countBefore(store.getState().outline, shiftMonth(month, 1));
+    const index = entries.length - countBefore(store.getState().summaries, shiftMonth(month, 1));
     // Cards grow when their words arrive, which would push the month away from the top.
-    const near = marks.slice(Math.max(0, index - NEAR_CARDS), index + NEAR_CARDS);
-    await Promise.all(near.map((mark) => days.read(mark.date)));
+    const near = entries.slice(Math.max(0, index - NEAR_CARDS), index + NEAR_CARDS);
+    await Promise.all(near.map((summary) => months.load(summary.date)));
     if (list.current) await landOn(list.current, index);
   }
 
-  if (marks.length === 0) {
+  if (entries.length === 0) {
     return (
       <Page>
         <Scroller>
@@ -52,12 +54,18 @@ export function TimelinePage(): ReactNode {
   return (
     <Page>
       <View style={styles.header}>
-        <PageHeader eyebrow={counted(marks.length, "entry", "entries")} title="Timeline">
+        <PageHeader eyebrow={labels.counted(entries.length, "entry", "entries")} title="Timeline">
           <TextButton look="pill" label="Jump to month" onPress={() => picker.open(true)} />
         </PageHeader>
       </View>
       {/* The list holds its place as cards change. The key makes a new top card the exception. */}
-      <FlashList key={marks[0]?.date} ref={list} data={marks} renderItem={renderCard} keyExtractor={dateOf} />
+      <FlashList
+        key={entries[0]?.date}
+        ref={list}
+        data={entries}
+        renderItem={renderCard}
+        keyExtractor={dateOf}
+      />
       {picker.subject && <MonthPicker onPick={(month) => void jumpTo(month)} onClosed={picker.close} />}
     </Page>
   );

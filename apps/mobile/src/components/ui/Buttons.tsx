@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { CORNER, SPACE, themed } from "@/theme";
 
+import { AppText } from "./AppText";
 import { Glyph, type GlyphName } from "./Glyph";
 import { Press } from "./Press";
-import { Words } from "./Words";
 
 interface Common {
   label: string;
@@ -23,14 +23,14 @@ export function TextButton({
   return (
     <View style={[look === "pill" && styles.hug, rest.disabled && styles.disabled]}>
       <Press style={[styles.button, styles[look]]} {...rest}>
-        <Words
+        <AppText
           weight={look === "solid" ? "strong" : "medium"}
           tone={look === "solid" ? "paper" : "ink"}
           face={look === "pill" ? "small" : "body"}
           style={styles.label}
         >
           {label}
-        </Words>
+        </AppText>
       </Press>
     </View>
   );

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/theme";
 
+import { AppText } from "./AppText";
 import { TextButton } from "./Buttons";
-import { Words } from "./Words";
 
 interface NoticeProps {
   title: string;
@@ -17,13 +17,13 @@ interface NoticeProps {
 export function Notice({ title, detail, action, onAction }: NoticeProps): ReactNode {
   return (
     <View style={styles.notice}>
-      <Words face="quote" role="heading" style={styles.centred}>
+      <AppText face="quote" role="heading" style={styles.centred}>
         {title}
-      </Words>
+      </AppText>
       {detail && (
-        <Words tone="quiet" style={styles.centred}>
+        <AppText tone="quiet" style={styles.centred}>
           {detail}
-        </Words>
+        </AppText>
       )}
       <View style={styles.action}>
         <TextButton label={action} onPress={onAction} />

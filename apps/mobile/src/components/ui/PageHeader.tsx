@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/theme";
 
+import { AppText } from "./AppText";
 import { GlyphButton } from "./Buttons";
-import { Words } from "./Words";
 
 interface PageHeaderProps {
   title: string;
@@ -24,10 +24,10 @@ export function PageHeader({ title, eyebrow, titleTestID, onBack, children }: Pa
         </View>
       )}
       <View style={styles.titles}>
-        {eyebrow && <Words face="eyebrow">{eyebrow}</Words>}
-        <Words face="title" role="heading" testID={titleTestID}>
+        {eyebrow && <AppText face="eyebrow">{eyebrow}</AppText>}
+        <AppText face="title" role="heading" testID={titleTestID}>
           {title}
-        </Words>
+        </AppText>
       </View>
       {children}
     </View>

@@ -3,14 +3,14 @@ import { View } from "react-native";
 
 import { CORNER, SPACE, themed } from "@/theme";
 
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 export function ScoreChip({ score }: { score: number }): ReactNode {
   return (
     <View accessible role="img" aria-label={`Score ${score}`} style={useStyles().chip}>
-      <Words face="small" weight="strong">
+      <AppText face="small" weight="strong">
         {score}
-      </Words>
+      </AppText>
     </View>
   );
 }

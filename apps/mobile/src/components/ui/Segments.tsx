@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { CORNER, SPACE, themed } from "@/theme";
 
+import { AppText } from "./AppText";
 import { Press } from "./Press";
-import { Words } from "./Words";
 
 interface SegmentsProps<Value> {
   label: string;
@@ -28,9 +28,9 @@ export function Segments<Value>({ label, options, value, onChange }: SegmentsPro
             onPress={() => onChange(option.value)}
             style={[styles.segment, chosen && styles.chosen]}
           >
-            <Words weight="medium" tone={chosen ? "paper" : "ink"}>
+            <AppText weight="medium" tone={chosen ? "paper" : "ink"}>
               {option.label}
-            </Words>
+            </AppText>
           </Press>
         );
       })}

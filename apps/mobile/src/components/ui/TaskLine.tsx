@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/theme";
 
+import { AppText } from "./AppText";
 import { Glyph } from "./Glyph";
-import { Words } from "./Words";
 
 export function TaskLine({ title }: { title: string }): ReactNode {
   return (
     <View style={styles.line}>
       <Glyph name="check" size={16} />
-      <Words style={styles.title}>{title}</Words>
+      <AppText style={styles.title}>{title}</AppText>
     </View>
   );
 }

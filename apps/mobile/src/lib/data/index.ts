@@ -1,16 +1,24 @@
-import type { DiaryDate, DiaryMonth, Outline } from "@diary/core";
+import type {
+  Day,
+  DaySummaries,
+  DiaryDate,
+  DiaryMonth,
+  MonthOfDays,
+  Reminder,
+  Settings,
+  Snapshot,
+} from "@diary/core";
 
 import { connect } from "./connection";
-import { readMonth, readOutline, readReminders, readSettings, readSnapshot } from "./reads";
-import type { Day, MonthOfDays, Reminder, Settings, Snapshot } from "./records";
+import { readMonth, readSummaries, readReminders, readSettings } from "./reads";
+import { readSnapshot } from "./snapshot";
 import { eraseRows, writeDay, writeReminders, writeSettings } from "./writes";
 
 export { NewerDiaryError } from "./connection";
 export { createQueue, type Queue } from "./queue";
-export type * from "./records";
 
 interface Overview {
-  outline: Outline;
+  summaries: DaySummaries;
   days: MonthOfDays;
   reminders: Reminder[];
   settings: Settings | null;
@@ -33,7 +41,7 @@ export async function openDiaryData(): Promise<DiaryData> {
   return {
     readOverview: (month) =>
       transact(async (db) => ({
-        outline: await readOutline(db),
+        summaries: await readSummaries(db),
         days: await readMonth(db, month),
         reminders: await readReminders(db),
         settings: await readSettings(db),

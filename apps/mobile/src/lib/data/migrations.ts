@@ -38,4 +38,27 @@ export const MIGRATIONS: readonly string[] = [
      onboarded INTEGER NOT NULL CHECK (onboarded IN (0, 1)),
      lastOpenedDate TEXT NOT NULL
    ) STRICT;`,
+
+  // Kept text has no foreign key, as it can stand beside a day that is no entry.
+  // DaySummary holds all that the figures need, so launch reads neither sentences nor tasks.
+  `CREATE TABLE KeptText (
+     id TEXT NOT NULL,
+     date TEXT NOT NULL CHECK (date IS date(date, '+0 days')),
+     position INTEGER NOT NULL,
+     kind TEXT NOT NULL CHECK (kind IN ('unfinished', 'task', 'imported', 'original')),
+     taskId TEXT,
+     createdAt TEXT NOT NULL,
+     text TEXT NOT NULL CHECK (text <> ''),
+     PRIMARY KEY (date, position)
+   ) STRICT;
+   CREATE INDEX UnfinishedDate ON KeptText (date) WHERE kind = 'unfinished';
+
+   ALTER TABLE DayEntry ADD COLUMN taskCount INTEGER NOT NULL DEFAULT 0;
+   UPDATE DayEntry SET taskCount = (SELECT count(*) FROM Task WHERE Task.date = DayEntry.date);
+   CREATE INDEX DaySummary ON DayEntry (date, sentence IS NOT NULL, score, taskCount);
+
+   ALTER TABLE Settings ADD COLUMN showOnThisDay INTEGER NOT NULL DEFAULT 1 CHECK (showOnThisDay IN (0, 1));
+   ALTER TABLE Settings ADD COLUMN lock INTEGER NOT NULL DEFAULT 0 CHECK (lock IN (0, 1));
+   ALTER TABLE Settings ADD COLUMN lastExportAt TEXT;
+   ALTER TABLE Settings ADD COLUMN exportOfferBase INTEGER NOT NULL DEFAULT 0;`,
 ];

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import type { ExportFiles } from "./types";
+import type { ExportFiles } from "./export-files.types";
 
 const folder = (): Directory => new Directory(Paths.cache, "exports");
 

@@ -1,4 +1,4 @@
-import type { ExportFiles } from "./types";
+import type { ExportFiles } from "./export-files.types";
 
 let lastUrl = "";
 

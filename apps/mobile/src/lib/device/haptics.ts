@@ -1,9 +1,16 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from "expo-haptics";
 
-import type { Touches } from "./types";
+import type { Haptics } from "./types";
 
-export const haptics: Touches = {
+export const haptics: Haptics = {
   pressed: () => void impactAsync(ImpactFeedbackStyle.Light),
   lifted: () => void impactAsync(ImpactFeedbackStyle.Medium),
+  ticked: () => void selectionAsync(),
   dayWritten: () => void notificationAsync(NotificationFeedbackType.Success),
 };

@@ -8,6 +8,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { exportFiles } from "./export-files";
 import { haptics } from "./haptics";
+import { region } from "./region";
 import { scheduler } from "./scheduler";
 import { overrideScheme } from "./scheme";
 import type { Device } from "./types";
@@ -19,6 +20,7 @@ export const device: Device = {
   appVersion: Constants.expoConfig?.version ?? "",
   // Asked of the system each time: Hermes's `Date` keeps the zone that the app started in.
   timeZone: () => getCalendars()[0].timeZone ?? undefined,
+  region,
   newId: randomUUID,
   restart: () => void reloadAppAsync(),
   openSystemSettings: openSettings,

@@ -1,6 +1,6 @@
 import * as Notifications from "expo-notifications";
 
-import type { Permission, ReminderScheduler } from "./types";
+import type { Permission, ReminderScheduler } from "./scheduler.types";
 
 const CHANNEL = "reminders";
 

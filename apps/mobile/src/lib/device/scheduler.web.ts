@@ -1,4 +1,4 @@
-import type { ReminderScheduler } from "./types";
+import type { ReminderScheduler } from "./scheduler.types";
 
 /** A page cannot schedule a local notification, so here reminders are stored but never ring. */
 export const scheduler: ReminderScheduler = {

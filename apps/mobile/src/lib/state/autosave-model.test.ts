@@ -85,7 +85,7 @@ async function play(diary, model, action) {
     const { interfere } = disk;
     if (model.date.slice(0, 7) in diary.store.getState().months) return;
     setDisk("sound");
-    void diary.days.read(model.date);
+    void diary.months.load(model.date);
     await pass(300);
     disk.interfere = interfere;
   }
@@ -109,7 +109,7 @@ it("ends 1,000 random sequences with the last valid text that was due on each da
     const state = diary.store.getState();
     const rows = Object.entries(model.due).filter(([date, value]) => value !== null || date === "2026-12-29");
     expect(disk.sentences()).toEqual(Object.fromEntries(rows));
-    expect(state.outline.map((mark) => [mark.date, mark.hasSentence])).toEqual(
+    expect(state.summaries.map((mark) => [mark.date, mark.hasSentence])).toEqual(
       rows.map(([date, value]) => [date, value !== null]).sort(),
     );
     expect(disk.rows("SELECT * FROM DayEntry WHERE date = '2026-12-01'")).toEqual(untouched);

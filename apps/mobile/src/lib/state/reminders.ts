@@ -1,14 +1,16 @@
-import { clockLabel } from "@diary/core";
+import type { ClockTime, Reminder } from "@diary/core";
 
-import { type ClockTime, createQueue, type Queue, type Reminder } from "@/lib/data";
+import { createQueue, type Queue } from "@/lib/data";
 
-import type { DiaryState, Workings } from "./store";
+import type { ActionContext } from "./context";
+import type { DiaryState } from "./store";
 import { toast } from "./toasts";
 
 export const MOST_REMINDERS = 5;
 export const EVENING: ClockTime = { hour: 21, minute: 0 };
 
 export interface Reminders {
+  answerFirstLaunch(remind: boolean): Promise<void>;
   add(time: ClockTime): Promise<void>;
   retime(id: string, time: ClockTime): Promise<void>;
   setEnabled(id: string, enabled: boolean): Promise<void>;
@@ -23,7 +25,7 @@ export function isPermissionMissing({ permission, reminders }: DiaryState): bool
   return permission === "denied" || (permission === "unasked" && reminders.some((each) => each.enabled));
 }
 
-export function createReminders({ store, data, device, writes }: Workings): Reminders {
+export function createReminders({ store, data, device, writes }: ActionContext): Reminders {
   const { scheduler } = device;
   const queue = createQueue();
   let scheduledUnder: string | null = null;
@@ -51,15 +53,15 @@ export function createReminders({ store, data, device, writes }: Workings): Remi
       if (ask) store.setState({ permission: await scheduler.requestPermission() });
       return { ...reminder, notificationId: await scheduler.schedule(reminder.hour, reminder.minute) };
     } catch {
-      toast(`Couldn't schedule the ${clockLabel(reminder)} reminder`);
+      toast(`Couldn't schedule the ${store.getState().labels.clock(reminder)} reminder`);
       return { ...unscheduled, enabled: false };
     }
   }
 
   async function put(reminder: Reminder): Promise<void> {
-    const time = clockLabel(reminder);
+    const time = store.getState().labels.clock(reminder);
     const others = othersThan(reminder.id);
-    if (others.some((each) => clockLabel(each) === time))
+    if (others.some((each) => store.getState().labels.clock(each) === time))
       return toast(`You already have a reminder at ${time}`);
     if (others.length >= MOST_REMINDERS) return toast(`You can have up to ${MOST_REMINDERS} reminders`);
     // Kept first, so that the switch moves at once and the reminder outlives an unanswered prompt.
@@ -67,6 +69,9 @@ export function createReminders({ store, data, device, writes }: Workings): Remi
     if (reminder.notificationId) await scheduler.cancel(reminder.notificationId);
     keep([...others, await arm(reminder, { ask: true })]);
   }
+
+  const add = (time: ClockTime): Promise<void> =>
+    inTurn(() => put({ id: device.newId(), ...time, enabled: true, notificationId: null }));
 
   function withReminder(id: string, job: (reminder: Reminder) => Promise<void>): Promise<void> {
     return inTurn(async () => {
@@ -78,7 +83,9 @@ export function createReminders({ store, data, device, writes }: Workings): Remi
   return {
     exclusively: queue,
 
-    add: (time) => inTurn(() => put({ id: device.newId(), ...time, enabled: true, notificationId: null })),
+    add,
+
+    answerFirstLaunch: (remind) => (remind ? add(EVENING) : Promise.resolve()),
 
     retime: (id, { hour, minute }) => withReminder(id, (reminder) => put({ ...reminder, hour, minute })),
 

@@ -1,3 +1,5 @@
+import { logFailure } from "@/lib/log";
+
 import { dismissToast, toast } from "./toasts";
 
 const FIRST_DELAY_MS = 250;
@@ -22,12 +24,18 @@ export interface Retrier {
 }
 
 /** `complaint` is shown once per spell of trouble, however many keys and attempts fail in it. */
-export function createRetrier(complaint: string): Retrier {
+export function createRetrier(complaint: string, onTrouble?: (inTrouble: boolean) => void): Retrier {
   const jobs = new Map<string, Job>();
   let held = false;
 
   const inTrouble = (): boolean => [...jobs.values()].some((job) => job.failures > 0);
   const running = (): Promise<unknown> => Promise.all([...jobs.values()].flatMap((job) => job.running ?? []));
+
+  function report(trouble: boolean): void {
+    if (trouble) toast(complaint);
+    else dismissToast(complaint);
+    onTrouble?.(trouble);
+  }
 
   function start(job: Job, key: string): void {
     clearTimeout(job.timer);
@@ -41,9 +49,10 @@ export function createRetrier(complaint: string): Retrier {
         await job.attempt();
       } while (job.again);
       jobs.delete(key);
-      if (!inTrouble()) dismissToast(complaint);
-    } catch {
-      if (!inTrouble()) toast(complaint);
+      if (job.failures > 0 && !inTrouble()) report(false);
+    } catch (error) {
+      logFailure(`The job for ${key}`, error);
+      if (!inTrouble()) report(true);
       const delay = Math.min(FIRST_DELAY_MS * 2 ** job.failures++, LONGEST_DELAY_MS);
       job.timer = setTimeout(() => start(job, key), delay);
     }
@@ -71,6 +80,7 @@ export function createRetrier(complaint: string): Retrier {
         await work();
         jobs.forEach((job) => clearTimeout(job.timer));
         jobs.clear();
+        report(false);
       } finally {
         held = false;
         jobs.forEach(start);

@@ -85,6 +85,7 @@ describe("autosave", () => {
         date: TODAY,
         sentence: "Rain",
         score: 0,
+        taskCount: 1,
         createdAt: "2027-01-06T20:00:00.000Z",
         updatedAt: "2027-01-06T12:00:00.600Z",
       },
@@ -168,7 +169,7 @@ describe("a failing write", () => {
     await write(diary, "Stuck");
     await write(diary, "Free", "2027-01-05");
     expect(disk.sentences()).toEqual({ "2027-01-05": "Free" });
-    expect(diary.store.getState().outline).toHaveLength(1);
+    expect(diary.store.getState().summaries).toHaveLength(1);
   });
 });
 
@@ -213,7 +214,7 @@ describe("dates", () => {
   it("retries reading a month", async () => {
     const diary = await launch([{ date: "2026-05-01", sentence: "Spring" }]);
     disk.fail();
-    void diary.days.read("2026-05-01");
+    void diary.months.load("2026-05-01");
     await pass();
     expect(messages()).toEqual(["Couldn't read your diary, retrying"]);
     disk.interfere = null;

@@ -1,7 +1,8 @@
 import { type DiaryDate, judgeSentence } from "@diary/core";
 
+import type { ActionContext } from "./context";
 import type { Days } from "./days";
-import { type DiaryState, isEditable, latest, storedDay, type Workings } from "./store";
+import { type DiaryState, isEditable, latest, storedDay } from "./store";
 import { dismissToast, toast } from "./toasts";
 
 const AUTOSAVE_MS = 600;
@@ -15,7 +16,6 @@ export interface Sentences {
   replace(date: DiaryDate, text: string): void;
   /** Saves what is still waiting for its pause. */
   flush(): void;
-  committed(date: DiaryDate, before: string | null, after: string | null): void;
 }
 
 export function fieldText(state: DiaryState, date: DiaryDate): string {
@@ -32,10 +32,10 @@ export function saveStatus(state: DiaryState, date: DiaryDate): SaveStatus {
     if (verdict.kind !== "accepted") return "not-saved";
     if (verdict.sentence !== stored || latest(state, date, "sentence") !== stored) return "saving";
   }
-  return stored !== null || state.commits[date] ? "saved" : "blank";
+  return stored !== null ? "saved" : "blank";
 }
 
-export function createSentences({ store, device }: Workings, days: Days): Sentences {
+export function createSentences({ store, events }: ActionContext, days: Days): Sentences {
   const timers = new Map<DiaryDate, ReturnType<typeof setTimeout>>();
   const undoKey = (date: DiaryDate): string => `cleared ${date}`;
 
@@ -66,23 +66,18 @@ export function createSentences({ store, device }: Workings, days: Days): Senten
     save(date);
   }
 
+  events.on("commit", ({ date, before: { sentence }, after }) => {
+    if (sentence === null || after.sentence !== null) return;
+    const field = judgeSentence(fieldText(store.getState(), date));
+    if (field.kind === "accepted" && field.sentence === null) {
+      toast("Sentence cleared", { key: undoKey(date), undo: () => replace(date, sentence) });
+    }
+  });
+
   return {
     type,
     replace,
 
     flush: () => [...timers.keys()].forEach(save),
-
-    committed(date, before, after) {
-      const state = store.getState();
-      const isFirst = before === null && !state.commits[date];
-      store.setState({ commits: { ...state.commits, [date]: isFirst ? "first" : "later" } });
-      if (isFirst) device.haptics.dayWritten();
-
-      if (before === null || after !== null) return;
-      const field = judgeSentence(fieldText(state, date));
-      if (field.kind === "accepted" && field.sentence === null) {
-        toast("Sentence cleared", { key: undoKey(date), undo: () => replace(date, before) });
-      }
-    },
   };
 }

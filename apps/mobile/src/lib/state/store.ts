@@ -1,10 +1,19 @@
-import { type DiaryDate, type DiaryMonth, monthOf, type Outline } from "@diary/core";
-import type { StoreApi } from "zustand/vanilla";
+import {
+  type Day,
+  type DaySummaries,
+  type DiaryDate,
+  type DiaryMonth,
+  EMPTY_DAY,
+  type Labels,
+  labelsFor,
+  monthOf,
+  type MonthOfDays,
+  type Region,
+  type Reminder,
+  type Settings,
+} from "@diary/core";
 
-import type { Day, DiaryData, MonthOfDays, Reminder, Settings } from "@/lib/data";
-import type { Device, Permission } from "@/lib/device/types";
-
-import type { Retrier } from "./retries";
+import type { Permission } from "@/lib/device/scheduler.types";
 
 export type ByDate<Value> = Readonly<Record<DiaryDate, Value>>;
 
@@ -13,9 +22,10 @@ export interface DiaryState {
   today: DiaryDate;
   /** The date on the Today tab. It catches up with `today` on focus, never under someone typing. */
   shownDate: DiaryDate;
+  labels: Labels;
 
   /** Committed: every entry without its words. All figures derive from this. */
-  outline: Outline;
+  summaries: DaySummaries;
   /** Committed: the words of the months read so far. */
   months: Readonly<Record<DiaryMonth, MonthOfDays>>;
 
@@ -27,52 +37,52 @@ export interface DiaryState {
   pending: ByDate<Partial<Day>>;
   /** Dates whose last write failed. */
   failing: ByDate<true>;
-  /** The latest sentence commit of each date since launch. */
-  commits: ByDate<"first" | "later">;
+  /** Whether any write is failing: of a day, the settings or the reminders. */
+  isSaveFailing: boolean;
 
   settings: Settings;
   reminders: readonly Reminder[];
   permission: Permission;
 }
 
-/** What each group of actions works with. */
-export interface Workings {
-  store: StoreApi<DiaryState>;
-  data: DiaryData;
-  device: Device;
-  writes: Retrier;
-}
-
-const NO_ENTRY: Day = { sentence: null, score: null, tasks: [] };
-
-export function blankState(today: DiaryDate): DiaryState {
+export function blankState(today: DiaryDate, region: Region): DiaryState {
   return {
     today,
     shownDate: today,
-    outline: [],
+    labels: labelsFor(region),
+    summaries: [],
     months: { [monthOf(today)]: {} },
     drafts: {},
     titleDrafts: {},
     pending: {},
     failing: {},
-    commits: {},
-    settings: { theme: "system", weekStart: 0, onboarded: false, lastOpenedDate: today },
+    isSaveFailing: false,
+    settings: {
+      theme: "system",
+      weekStart: region.weekStart,
+      onboarded: false,
+      lastOpenedDate: today,
+      showOnThisDay: true,
+      lock: false,
+      lastExportAt: null,
+      exportOfferBase: 0,
+    },
     reminders: [],
     permission: "unasked",
   };
 }
 
-export function isDayRead(state: DiaryState, date: DiaryDate): boolean {
+export function isDayLoaded(state: DiaryState, date: DiaryDate): boolean {
   return monthOf(date) in state.months;
 }
 
 /** Only a day that has been read may be edited, or a write could replace words that were never shown. */
 export function isEditable(state: DiaryState, date: DiaryDate): boolean {
-  return date <= state.today && isDayRead(state, date);
+  return date <= state.today && isDayLoaded(state, date);
 }
 
 export function storedDay(state: DiaryState, date: DiaryDate): Day {
-  return state.months[monthOf(date)]?.[date] ?? NO_ENTRY;
+  return state.months[monthOf(date)]?.[date] ?? EMPTY_DAY;
 }
 
 /** A part of a day as it will be once what is pending commits. */

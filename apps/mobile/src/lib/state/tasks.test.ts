@@ -23,7 +23,7 @@ it("makes the entry with the first score or task and removes it with the last", 
   expect([disk.sentences(), titles()]).toEqual([{ [TODAY]: null }, ["Gym"]]);
   diary.tasks.remove(TODAY, idOf("Gym"));
   await pass();
-  expect([disk.sentences(), diary.store.getState().outline]).toEqual([{}, []]);
+  expect([disk.sentences(), diary.store.getState().summaries]).toEqual([{}, []]);
 });
 
 it.each(["123", "null", '["a"]', "'); DROP TABLE Task;--", "雨 👍🏽 \\u0041"])(

@@ -1,9 +1,15 @@
-import { type DiaryDate, judgeTitle, TASKS_PER_DAY, TITLE_LIMIT, type TitleVerdict } from "@diary/core";
+import {
+  type DiaryDate,
+  type DoneTask,
+  judgeTitle,
+  TASKS_PER_DAY,
+  TITLE_LIMIT,
+  type TitleVerdict,
+} from "@diary/core";
 
-import type { DoneTask } from "@/lib/data";
-
+import type { ActionContext } from "./context";
 import type { Days } from "./days";
-import { type DiaryState, isEditable, latest, without, type Workings } from "./store";
+import { type DiaryState, isEditable, latest, without } from "./store";
 import { toast } from "./toasts";
 
 /** Stands in for a task's id while its title is still in the add field. */
@@ -30,7 +36,7 @@ export function titleVerdict(state: DiaryState, date: DiaryDate, id: string): Ti
   return judgeTitle(state.titleDrafts[date]?.[id] ?? "", others.length);
 }
 
-export function createTasks({ store, device }: Workings, days: Days): Tasks {
+export function createTasks({ store, device }: ActionContext, days: Days): Tasks {
   const tasksOn = (date: DiaryDate): readonly DoneTask[] => latest(store.getState(), date, "tasks");
 
   function dropDraft(date: DiaryDate, id: string): void {

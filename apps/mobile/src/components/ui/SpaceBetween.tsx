@@ -4,12 +4,12 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACE } from "@/theme";
 
 /** A row with its children pushed apart. It wraps when large text leaves no room. */
-export function Spread({ style, ...rest }: ViewProps): ReactNode {
-  return <View style={[styles.spread, style]} {...rest} />;
+export function SpaceBetween({ style, ...rest }: ViewProps): ReactNode {
+  return <View style={[styles.row, style]} {...rest} />;
 }
 
 const styles = StyleSheet.create({
-  spread: {
+  row: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

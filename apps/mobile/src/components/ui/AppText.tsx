@@ -3,14 +3,14 @@ import { Text, type TextProps } from "react-native";
 
 import { FACES, usePalette, WEIGHTS } from "@/theme";
 
-interface WordsProps extends TextProps {
+interface AppTextProps extends TextProps {
   face?: keyof typeof FACES;
   weight?: keyof typeof WEIGHTS;
   tone?: "ink" | "quiet" | "paper" | "limit";
 }
 
 /** All text in the app. */
-export function Words({ face = "body", weight, tone, style, ...rest }: WordsProps): ReactNode {
+export function AppText({ face = "body", weight, tone, style, ...rest }: AppTextProps): ReactNode {
   const color = usePalette()[tone ?? (face === "eyebrow" ? "quiet" : "ink")];
   return (
     <Text

@@ -1,22 +1,24 @@
-import { type DiaryDate, fullDateLabel } from "@diary/core";
+import type { DiaryDate } from "@diary/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { ScoreChip } from "@/components/ui/ScoreChip";
 import { Sheet } from "@/components/ui/Sheet";
-import { Spread } from "@/components/ui/Spread";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { TaskLine } from "@/components/ui/TaskLine";
-import { Words } from "@/components/ui/Words";
 import { useStoredDay } from "@/hooks/useDay";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
+import { useLabels } from "@/hooks/useLabels";
 
 /** A day at a glance, for the Calendar and the contribution grid. */
 export function DaySheet({ date, onClosed }: { date: DiaryDate; onClosed: () => void }): ReactNode {
+  const labels = useLabels();
   const goTo = useGoTo();
   const day = useStoredDay(date);
-  const label = fullDateLabel(
+  const label = labels.fullDate(
     date,
     useDiaryState((state) => state.today),
   );
@@ -29,15 +31,15 @@ export function DaySheet({ date, onClosed }: { date: DiaryDate; onClosed: () => 
 
   return (
     <Sheet label={label} testID="day-sheet" onClosed={onClosed}>
-      <Spread>
-        <Words face="eyebrow" role="heading">
+      <SpaceBetween>
+        <AppText face="eyebrow" role="heading">
           {label}
-        </Words>
+        </AppText>
         {day.score !== null && <ScoreChip score={day.score} />}
-      </Spread>
-      <Words face="quote" tone={day.sentence ? "ink" : "quiet"}>
+      </SpaceBetween>
+      <AppText face="quote" tone={day.sentence ? "ink" : "quiet"}>
         {day.sentence ?? "No sentence yet."}
-      </Words>
+      </AppText>
       <View>
         {day.tasks.map((task) => (
           <TaskLine key={task.id} title={task.title} />

@@ -20,12 +20,19 @@ describe("export", () => {
     expect(disk.sentences()[TODAY]).toContain("👨‍👩‍👧‍👦");
     expect(JSON.parse(json)).toEqual({
       format: "one-sentence-diary",
-      version: 1,
+      version: 2,
+      keptTexts: [],
       exportedAt: "2027-01-06T12:00:00.000Z",
       dayEntries: disk.rows("SELECT * FROM DayEntry ORDER BY date"),
       tasks: disk.rows("SELECT * FROM Task ORDER BY position"),
       reminders: disk.rows("SELECT * FROM Reminder").map((row) => ({ ...row, enabled: true })),
-      settings: { theme: "system", weekStart: 0, onboarded: true, lastOpenedDate: TODAY },
+      settings: {
+        theme: "system",
+        weekStart: 0,
+        onboarded: true,
+        lastOpenedDate: TODAY,
+        showOnThisDay: true,
+      },
     });
   });
 
@@ -62,7 +69,7 @@ describe("delete all", () => {
     expect(device.exportFiles.clear).toHaveBeenCalled();
     expect(disk.bytes().toString("latin1")).not.toMatch(/soup|secret|library books/);
     expect(diary.store.getState()).toMatchObject({
-      outline: [],
+      summaries: [],
       settings: { theme: "system", onboarded: false },
     });
     expect(JSON.stringify(diary.store.getState())).not.toMatch(/soup|secret|library books/);

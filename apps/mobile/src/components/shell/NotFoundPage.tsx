@@ -5,7 +5,7 @@ import { Page, Scroller } from "@/components/ui/Page";
 import { useGoTo } from "@/hooks/useGoTo";
 
 /** A link that leads nowhere, with the way back. */
-export function Detour({ title, detail }: { title: string; detail: string }): ReactNode {
+export function NotFoundPage({ title, detail }: { title: string; detail: string }): ReactNode {
   return (
     <Page>
       <Scroller>

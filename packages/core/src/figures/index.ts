@@ -1,0 +1,4 @@
+export * from "./grid";
+export * from "./summaries";
+export * from "./streaks";
+export * from "./weeks";

@@ -1,0 +1,83 @@
+import type { DiaryDate, WeekStart } from "./calendar/dates";
+
+export interface DoneTask {
+  id: string;
+  title: string;
+  createdAt: string;
+}
+
+/**
+ * - `unfinished`: typed into the sentence field, and never saved as the sentence.
+ * - `task`: a task's title that was typed and not submitted.
+ * - `imported`: an imported sentence, for a day that had another.
+ * - `original`: the whole of an imported note that is longer than its sentence.
+ */
+export const KEPT_KINDS = ["unfinished", "task", "imported", "original"] as const;
+
+/** Words that cannot be a day's sentence, kept beside the day. They don't make it an entry. */
+export interface KeptText {
+  id: string;
+  kind: (typeof KEPT_KINDS)[number];
+  text: string;
+  /** The task whose title was being edited; otherwise null. */
+  taskId: string | null;
+  createdAt: string;
+}
+
+export interface Day {
+  sentence: string | null;
+  score: number | null;
+  tasks: readonly DoneTask[];
+  kept: readonly KeptText[];
+}
+
+export const EMPTY_DAY: Day = { sentence: null, score: null, tasks: [], kept: [] };
+
+/** The days of one month. A date that is absent has neither an entry nor kept text. */
+export type MonthOfDays = Readonly<Record<DiaryDate, Day>>;
+
+export interface ClockTime {
+  hour: number;
+  minute: number;
+}
+
+export interface Reminder extends ClockTime {
+  id: string;
+  enabled: boolean;
+  notificationId: string | null;
+}
+
+export type ThemeChoice = "system" | "light" | "dark";
+
+/** The settings that travel with an export. */
+export interface ExportedSettings {
+  theme: ThemeChoice;
+  weekStart: WeekStart;
+  onboarded: boolean;
+  lastOpenedDate: DiaryDate;
+  showOnThisDay: boolean;
+}
+
+export interface Settings extends ExportedSettings {
+  lock: boolean;
+  lastExportAt: string | null;
+  /** How many entries there were at the last export, or when the offer of one was dismissed. */
+  exportOfferBase: number;
+}
+
+export const EXPORT_FORMAT = { format: "one-sentence-diary", version: 2 } as const;
+
+/** The rows of an export. */
+export interface Snapshot {
+  dayEntries: {
+    date: DiaryDate;
+    sentence: string | null;
+    score: number | null;
+    createdAt: string;
+    updatedAt: string;
+  }[];
+  tasks: (DoneTask & { date: DiaryDate; position: number })[];
+  keptTexts: (KeptText & { date: DiaryDate; position: number })[];
+  reminders: Reminder[];
+  settings: ExportedSettings | null;
+}

@@ -1,0 +1,5 @@
+export { countCharacters, MAX_CODE_UNITS } from "./characters";
+export { type InnerMark, judgeSentence, SENTENCE_LIMIT, type Verdict } from "./sentence";
+export * from "./suggestion";
+export * from "./title";
+export * from "./typing";
