@@ -45,7 +45,7 @@ describe("acceptance", () => {
 describe("first launch", () => {
   it.each([
     ["Remind me at 21:00", "granted", [[21, 0]]],
-    ["Skip", "unasked", []],
+    ["Not now", "unasked", []],
   ])("%s leads to Today", async (choice, permission, times) => {
     await start();
     await press(choice);

@@ -6,6 +6,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
+import { TapShield } from "@/components/ui/TapShield";
 import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
 import { useLifecycle } from "@/hooks/useLifecycle";
 import { device } from "@/lib/device";
@@ -54,6 +55,7 @@ function OpenDiary({ children }: { children: ReactNode }): ReactNode {
         <KeyboardProvider>
           <CrashGuard>{children}</CrashGuard>
           <Toasts />
+          <TapShield />
         </KeyboardProvider>
       </GestureHandlerRootView>
     </Theme>

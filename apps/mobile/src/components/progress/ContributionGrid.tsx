@@ -90,7 +90,7 @@ export function ContributionGrid({ onOpen }: { onOpen: (date: DiaryDate) => void
           <View key={name} style={styles.key}>
             <View style={[styles.swatch, { backgroundColor: tones[level] }]} />
             <AppText face="label" tone="quiet">
-              {labels.monthName(month).slice(0, 3)}
+              {name}
             </AppText>
           </View>
         ))}

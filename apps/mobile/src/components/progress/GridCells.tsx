@@ -5,6 +5,7 @@ import Svg, { Path } from "react-native-svg";
 
 import { adjustable } from "@/components/ui/adjustable";
 import { SPOKEN_LEVELS } from "@/components/ui/level-names";
+import { claimTap } from "@/components/ui/TapShield";
 import { useDevice, useDiaryState } from "@/hooks/useDiary";
 import { useLabels } from "@/hooks/useLabels";
 import { usePalette } from "@/theme";
@@ -54,7 +55,7 @@ export function GridCells({ grid, paths, onOpen, onStep }: GridCellsProps): Reac
       testID="contribution-grid"
       onPressIn={aim}
       onPressOut={() => setPressed(null)}
-      onPress={() => open(target.current)}
+      onPress={(event) => claimTap(event) && open(target.current)}
       style={styles.cells}
       {...adjustable({
         label: `Last ${GRID_WEEKS} weeks: ${labels.counted(written, "day")} with a sentence`,

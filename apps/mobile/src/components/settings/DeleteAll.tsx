@@ -6,7 +6,7 @@ import { Field } from "@/components/ui/Field";
 import { useDiary } from "@/hooks/useDiary";
 import { CORNER, SPACE, themed } from "@/theme";
 
-import { GroupAction, GroupText } from "./Group";
+import { ActionRow, TextRow } from "./Rows";
 
 const CONFIRMATION = "delete";
 
@@ -15,12 +15,12 @@ export function DeleteAll(): ReactNode {
   const diary = useDiary();
   const [typed, setTyped] = useState<string | null>(null);
 
-  if (typed === null) return <GroupAction label="Delete all data" onPress={() => setTyped("")} />;
+  if (typed === null) return <ActionRow glyph="trash" label="Delete all data" onPress={() => setTyped("")} />;
 
   // NFKC accepts the full-width letters of a Japanese or Chinese keyboard.
   const confirmed = typed.normalize("NFKC").replace(/\s/g, "").toLowerCase() === CONFIRMATION;
   return (
-    <GroupText>
+    <TextRow>
       <AppText>{`This erases every entry, task, reminder and setting, and can't be undone. Type “${CONFIRMATION}” to confirm.`}</AppText>
       <Field
         aria-label={`Type ${CONFIRMATION} to confirm`}
@@ -33,7 +33,7 @@ export function DeleteAll(): ReactNode {
       />
       <TextButton label="Delete everything" disabled={!confirmed} onPress={() => void diary.deleteAll()} />
       <TextButton look="bare" label="Cancel" onPress={() => setTyped(null)} />
-    </GroupText>
+    </TextRow>
   );
 }
 

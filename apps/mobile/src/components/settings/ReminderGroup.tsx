@@ -8,8 +8,9 @@ import { useSheet } from "@/hooks/useSheet";
 import { EVENING, isPermissionMissing, MOST_REMINDERS } from "@/lib/state/reminders";
 import { toast } from "@/lib/state/toasts";
 
-import { Group, GroupAction, GroupText } from "./Group";
+import { Group } from "./Group";
 import { ReminderRow } from "./ReminderRow";
+import { ActionRow, TextRow } from "./Rows";
 import { TimePrompt } from "./TimePrompt";
 
 export function ReminderGroup(): ReactNode {
@@ -29,23 +30,23 @@ export function ReminderGroup(): ReactNode {
   return (
     <Group title="Reminders" note={scheduler.canRing ? undefined : "Reminders ring only in the phone app."}>
       {blocked && (
-        <GroupText>
+        <TextRow>
           <AppText role="alert">Notifications are off for this app, so reminders won't ring.</AppText>
           <TextButton
             label="Open system settings"
             onPress={() => void openSystemSettings().catch(() => toast("Couldn't open the system settings"))}
           />
-        </GroupText>
+        </TextRow>
       )}
       {reminders.map((reminder) => (
         <ReminderRow key={reminder.id} reminder={reminder} onRetime={() => prompt.open(reminder)} />
       ))}
       {reminders.length < MOST_REMINDERS ? (
-        <GroupAction label="Add a reminder" onPress={() => prompt.open("new")} />
+        <ActionRow glyph="plus" label="Add a reminder" onPress={() => prompt.open("new")} />
       ) : (
-        <GroupText>
+        <TextRow>
           <AppText face="small" tone="quiet">{`You can have up to ${MOST_REMINDERS} reminders.`}</AppText>
-        </GroupText>
+        </TextRow>
       )}
       {subject && (
         <TimePrompt initial={subject === "new" ? EVENING : subject} onPick={pick} onClosed={prompt.close} />

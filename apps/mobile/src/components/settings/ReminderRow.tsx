@@ -1,18 +1,18 @@
 import type { Reminder } from "@diary/core";
 import type { ReactNode } from "react";
-import { Platform, StyleSheet, Switch, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { GlyphButton } from "@/components/ui/Buttons";
 import { Press } from "@/components/ui/Press";
+import { Toggle } from "@/components/ui/Toggle";
 import { useDiary } from "@/hooks/useDiary";
 import { useLabels } from "@/hooks/useLabels";
-import { SPACE, usePalette } from "@/theme";
+import { SPACE } from "@/theme";
 
 export function ReminderRow({ reminder, onRetime }: { reminder: Reminder; onRetime: () => void }): ReactNode {
   const labels = useLabels();
   const { reminders } = useDiary();
-  const palette = usePalette();
   const time = labels.clock(reminder);
   const { id, enabled } = reminder;
   return (
@@ -22,17 +22,11 @@ export function ReminderRow({ reminder, onRetime }: { reminder: Reminder; onReti
           {time}
         </AppText>
       </Press>
-      <View>
-        <Switch
-          aria-label={`Reminder at ${time}`}
-          value={enabled}
-          onValueChange={(value) => void reminders.setEnabled(id, value)}
-          trackColor={{ false: palette.levels[1], true: palette.quiet }}
-          ios_backgroundColor={palette.levels[1]}
-          thumbColor={enabled ? palette.ink : palette.levels[0]}
-          {...Platform.select({ web: { activeThumbColor: palette.ink } })}
-        />
-      </View>
+      <Toggle
+        label={`Reminder at ${time}`}
+        value={enabled}
+        onChange={(value) => void reminders.setEnabled(id, value)}
+      />
       <GlyphButton
         glyph="trash"
         label={`Delete the ${time} reminder`}

@@ -8,8 +8,10 @@ import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 
 import { DeleteAll } from "./DeleteAll";
-import { Group, GroupAction, GroupText } from "./Group";
+import { ExportRow } from "./ExportRow";
+import { Group } from "./Group";
 import { ReminderGroup } from "./ReminderGroup";
+import { TextRow } from "./Rows";
 
 const THEMES = [
   { value: "system", label: "System" },
@@ -48,17 +50,19 @@ export function SettingsPage(): ReactNode {
           />
         </Group>
         <Group title="Your data">
-          <GroupAction label="Export JSON" testID="export-json" onPress={() => void diary.exportJson()} />
+          <ExportRow />
+        </Group>
+        <Group title="Start again">
           <DeleteAll />
         </Group>
         <Group title="About">
-          <GroupText>
+          <TextRow>
             <AppText>
               Nothing leaves this device. There is no account, tracking or cloud backup, so an export is the
               only copy of your diary.
             </AppText>
             <AppText face="small" tone="quiet">{`One Sentence Diary ${appVersion}`}</AppText>
-          </GroupText>
+          </TextRow>
         </Group>
       </Scroller>
     </Page>

@@ -39,7 +39,7 @@ export function FirstLaunch(): ReactNode {
             onPress={() => answer(true)}
           />
           <TextButton
-            label="Skip"
+            label="Not now"
             look="bare"
             testID="onboarding-skip"
             disabled={answered}

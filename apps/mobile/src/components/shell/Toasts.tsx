@@ -1,13 +1,12 @@
 import { type ReactNode, useEffect } from "react";
-import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/ui/AppText";
+import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Press } from "@/components/ui/Press";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { dismissToast, type Toast, toastStore } from "@/lib/state/toasts";
 import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
 
@@ -19,15 +18,14 @@ export function Toasts(): ReactNode {
   const styles = useStyles();
   const { toasts } = useStore(toastStore);
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
-  useAnnouncement(toasts[toasts.length - 1]?.message ?? "");
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.layer, { bottom }]}>
-      <View role="status" aria-live="polite" style={styles.stack}>
+      <LiveRegion role="status" spoken={toasts[toasts.length - 1]?.message ?? ""} style={styles.stack}>
         {toasts.map((each) => (
           <ToastMessage key={each.key} toast={each} />
         ))}
-      </View>
+      </LiveRegion>
     </KeyboardStickyView>
   );
 }

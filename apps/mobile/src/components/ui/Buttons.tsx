@@ -11,6 +11,7 @@ interface Common {
   label: string;
   onPress: () => void;
   disabled?: boolean;
+  repeats?: boolean;
   testID?: string;
 }
 
@@ -36,6 +37,17 @@ export function TextButton({
   );
 }
 
+/** A few small words that act, where a button would be too loud. */
+export function LinkButton({ label, strong, ...rest }: Common & { strong?: boolean }): ReactNode {
+  return (
+    <Press style={useStyles().link} {...rest}>
+      <AppText face="small" tone={strong ? "ink" : "quiet"} weight={strong ? "strong" : "regular"}>
+        {label}
+      </AppText>
+    </Press>
+  );
+}
+
 export function GlyphButton({ glyph, label, ...rest }: Common & { glyph: GlyphName }): ReactNode {
   const styles = useStyles();
   return (
@@ -54,6 +66,7 @@ const useStyles = themed((palette) => ({
   bare: { minHeight: 48 },
   label: { textAlign: "center" },
   hug: { alignSelf: "flex-start", maxWidth: "100%" },
+  link: { flexShrink: 1 },
   centred: { alignItems: "center" },
   disabled: { opacity: 0.35 },
 }));

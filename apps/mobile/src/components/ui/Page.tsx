@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useCoveredStyle } from "@/hooks/useCoveredStyle";
 import { COLUMN_WIDTH, SPACE, themed } from "@/theme";
 
+import { SaveFailureBanner } from "./SaveFailureBanner";
+
 // Leaves room under the caret for the hint, or for a toast.
 const KEYBOARD_CLEARANCE = 112;
 
@@ -24,7 +26,10 @@ export function Page({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.page, useCoveredStyle()]}>
-      <Column>{children}</Column>
+      <Column>
+        <SaveFailureBanner />
+        {children}
+      </Column>
     </View>
   );
 }

@@ -5,17 +5,21 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { useDevice } from "@/hooks/useDiary";
 import { THUMB } from "@/theme";
 
+import { claimTap } from "./TapShield";
+
 const SpringyPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { duration: 150, dampingRatio: 0.8 };
 
 interface PressProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
   onPress: () => void;
+  /** Counts every tap, however quick, as a stepper should. Otherwise a double tap acts once. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Anything that can be tapped: big enough for a thumb, with a small spring and a light haptic. */
-export function Press({ onPress, style, ...rest }: PressProps): ReactNode {
+export function Press({ onPress, repeats, style, ...rest }: PressProps): ReactNode {
   const { haptics } = useDevice();
   const depth = useSharedValue(0);
   const pressed = useAnimatedStyle(() => ({
@@ -28,7 +32,8 @@ export function Press({ onPress, style, ...rest }: PressProps): ReactNode {
       role="button"
       onPressIn={() => depth.set(withSpring(1, SPRING))}
       onPressOut={() => depth.set(withSpring(0, SPRING))}
-      onPress={() => {
+      onPress={(event) => {
+        if (!repeats && !claimTap(event)) return;
         haptics.pressed();
         onPress();
       }}

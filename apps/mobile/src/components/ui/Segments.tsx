@@ -1,7 +1,8 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type ReactNode, useEffect, useState } from "react";
+import { type LayoutRectangle, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { CORNER, SPACE, themed } from "@/theme";
+import { CORNER, EASE, SPACE, themed } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Press } from "./Press";
@@ -9,37 +10,83 @@ import { Press } from "./Press";
 interface SegmentsProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  /** Nothing is chosen while this is none of the options. */
+  value: Value | undefined;
   onChange: (value: Value) => void;
+  /** Small and outlined, to stand beside a label. */
+  compact?: boolean;
 }
 
 /** A choice of one among a few. */
-export function Segments<Value>({ label, options, value, onChange }: SegmentsProps<Value>): ReactNode {
+export function Segments<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  compact,
+}: SegmentsProps<Value>): ReactNode {
   const styles = useStyles();
+  const [boxes, setBoxes] = useState<Record<number, LayoutRectangle>>({});
+  const chosen = options.findIndex((option) => option.value === value);
+  const box = boxes[chosen];
+
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Press
-            key={option.label}
-            role="radio"
-            aria-checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.segment, chosen && styles.chosen]}
+      {compact && <View style={styles.outline} />}
+      {box && <Selection box={box} inset={compact ? SPACE.xs : 0} />}
+      {options.map((option, index) => (
+        <Press
+          key={option.label}
+          role="radio"
+          aria-checked={index === chosen}
+          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent: { layout } }) => setBoxes((known) => ({ ...known, [index]: layout }))}
+          style={styles.segment}
+        >
+          <AppText
+            face={compact ? "small" : "body"}
+            weight="medium"
+            tone={box && index === chosen ? "paper" : "ink"}
           >
-            <AppText weight="medium" tone={chosen ? "paper" : "ink"}>
-              {option.label}
-            </AppText>
-          </Press>
-        );
-      })}
+            {option.label}
+          </AppText>
+        </Press>
+      ))}
     </View>
   );
 }
 
+function Selection({
+  box: { x, y, width, height },
+  inset,
+}: {
+  box: LayoutRectangle;
+  inset: number;
+}): ReactNode {
+  const styles = useStyles();
+  const place = useSharedValue({ left: x, top: y, width, height });
+  useEffect(
+    () => place.set(withTiming({ left: x, top: y, width, height }, EASE)),
+    [place, x, y, width, height],
+  );
+  const sliding = useAnimatedStyle(() => ({ ...place.get() }));
+  return (
+    <Animated.View style={[styles.selection, { padding: inset }, sliding]}>
+      <View style={[styles.fill, { borderRadius: CORNER.control - inset }]} />
+    </Animated.View>
+  );
+}
+
 const useStyles = themed((palette) => ({
-  group: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.xs },
-  segment: { flexGrow: 1, alignItems: "center", paddingHorizontal: SPACE.md, borderRadius: CORNER.control },
-  chosen: { backgroundColor: palette.ink },
+  group: { flexDirection: "row", flexWrap: "wrap", maxWidth: "100%" },
+  outline: {
+    position: "absolute",
+    inset: 0,
+    borderWidth: 1,
+    borderRadius: CORNER.control,
+    borderColor: palette.hairline,
+  },
+  segment: { flexGrow: 1, alignItems: "center", paddingHorizontal: SPACE.md },
+  selection: { position: "absolute" },
+  fill: { flex: 1, backgroundColor: palette.ink },
 }));

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN_WIDTH, CORNER, SPACE, themed } from "@/theme";
 
 import { Press } from "./Press";
+import { TapShield } from "./TapShield";
 
 interface SheetProps {
   label: string;
@@ -45,7 +46,7 @@ export function Sheet({ label, onClosed, dragByHandleOnly, testID, children }: S
       aria-label={label}
       onRequestClose={close}
     >
-      <GestureHandlerRootView onAccessibilityEscape={close}>
+      <GestureHandlerRootView collapsable={false} onAccessibilityEscape={close}>
         <BottomSheet
           ref={sheet}
           onClose={onClosed}
@@ -70,6 +71,7 @@ export function Sheet({ label, onClosed, dragByHandleOnly, testID, children }: S
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
+        <TapShield />
       </GestureHandlerRootView>
     </Modal>
   );

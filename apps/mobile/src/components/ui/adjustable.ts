@@ -50,6 +50,8 @@ export function adjustable({
     ],
     onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
       actionName === "activate" ? onActivate?.() : step(actionName === "increment" ? 1 : -1),
+    // VoiceOver sends this for a double tap, and without it would touch the middle of the view.
+    onAccessibilityTap: () => onActivate?.(),
     ...Platform.select({ web: { onKeyDown } as ViewProps }),
   };
 }

@@ -23,7 +23,7 @@ describe("export", () => {
       version: 2,
       keptTexts: [],
       exportedAt: "2027-01-06T12:00:00.000Z",
-      dayEntries: disk.rows("SELECT * FROM DayEntry ORDER BY date"),
+      dayEntries: disk.rows("SELECT date, sentence, score, createdAt, updatedAt FROM DayEntry ORDER BY date"),
       tasks: disk.rows("SELECT * FROM Task ORDER BY position"),
       reminders: disk.rows("SELECT * FROM Reminder").map((row) => ({ ...row, enabled: true })),
       settings: {

@@ -1,0 +1,39 @@
+import { readFileSync } from "node:fs";
+
+import { readPool } from "../tools/browser-storage";
+import { expect, test, TODAY } from "./app";
+
+test("the export downloads the rows as they are stored", async ({ app, page }) => {
+  await app.install();
+  await app.addTask('Say "hi" 👍🏽');
+  await app.field.fill("雨だった 🌧️ '); DROP TABLE x;--");
+  await app.button("Settings").tap();
+  const [download] = await Promise.all([page.waitForEvent("download"), app.id("export-json").tap()]);
+  const file = JSON.parse(readFileSync(await download.path(), "utf8"));
+  expect(download.suggestedFilename()).toBe(`one-sentence-diary-${TODAY}.json`);
+  expect([file.dayEntries[0].sentence, file.tasks[0].title]).toEqual([
+    "雨だった 🌧️ '); DROP TABLE x;--",
+    'Say "hi" 👍🏽',
+  ]);
+  expect(file.dayEntries).toEqual(
+    await app.rows("SELECT date, sentence, score, createdAt, updatedAt FROM DayEntry"),
+  );
+  expect(file.tasks).toEqual(await app.rows("SELECT * FROM Task"));
+});
+
+test("Delete all data needs the word, returns to First launch and leaves no trace", async ({ app, page }) => {
+  await app.install();
+  await app.write("A first secret");
+  await app.write("A second secret, somewhat longer");
+  await app.addTask("A secret task");
+  await app.button("Settings").tap();
+  await app.button("Delete all data").tap();
+  await page.getByLabel("Type delete to confirm").fill("delet");
+  await expect(app.button("Delete everything")).toBeDisabled();
+  await page.getByLabel("Type delete to confirm").fill("  DeLete ");
+  await app.button("Delete everything").tap();
+  await app.id("onboarding-skip").tap();
+  await expect(app.field).toHaveValue("");
+  await expect(app.id("streak-current")).toHaveText("0");
+  expect((await readPool(page)).filter(({ bytes }) => bytes.includes("secret"))).toEqual([]);
+});

@@ -1,0 +1,48 @@
+import { type ReactNode, useEffect } from "react";
+import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { create } from "zustand";
+
+const DOUBLE_TAP_MS = 400;
+/** How far a second tap strays from the first. Less than a touch target, so a neighbour can be tapped at once. */
+const REACH = 24;
+
+const useLastTap = create<{ at: { left: number; top: number } | null }>(() => ({ at: null }));
+
+/**
+ * Shields the spot of a tap, so that the second half of a double tap can't act on what appears there.
+ * Returns false for a second half that came before the shield was drawn.
+ */
+export function claimTap(event?: GestureResponderEvent): boolean {
+  const { pageX: left = 0, pageY: top = 0 } = event?.nativeEvent ?? {};
+  // A key or a screen reader presses without a position.
+  if (left === 0 && top === 0) return true;
+  const { at } = useLastTap.getState();
+  if (at && Math.abs(at.left - left) < REACH && Math.abs(at.top - top) < REACH) return false;
+  useLastTap.setState({ at: { left, top } });
+  return true;
+}
+
+/** Goes on top of each window: the app's, and a sheet's. */
+export function TapShield(): ReactNode {
+  const { at } = useLastTap();
+
+  // Timed from the drawing, since a slow screen delays the second tap too.
+  useEffect(() => {
+    if (!at) return;
+    const timer = setTimeout(() => useLastTap.setState({ at: null }), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [at]);
+
+  return at && <View collapsable={false} style={[styles.shield, at]} />;
+}
+
+const styles = StyleSheet.create({
+  shield: {
+    position: "absolute",
+    width: REACH * 2,
+    height: REACH * 2,
+    margin: -REACH,
+    // On Android, Gesture Handler looks through a view that has no background.
+    backgroundColor: "#80808001",
+  },
+});

@@ -1,0 +1,44 @@
+import { type ReactNode, useEffect, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+
+import { EASE } from "@/theme";
+
+/** Taller than any content, so that what is not yet measured takes no room. */
+const UNMEASURED = 100_000;
+
+/** Eases its child in when there is one and out when there is none, moving what lies below with it. */
+export function Unfold({ children }: { children: ReactNode }): ReactNode {
+  const isOpen = Boolean(children);
+  // The last child stays until it has folded away.
+  const [last, setLast] = useState(children);
+  if (isOpen && last !== children) setLast(children);
+
+  const progress = useSharedValue(Number(isOpen));
+  const height = useSharedValue(UNMEASURED);
+  useEffect(() => {
+    progress.set(
+      withTiming(Number(isOpen), EASE, (finished) => {
+        if (finished && !isOpen) scheduleOnRN(setLast, null);
+      }),
+    );
+  }, [isOpen, progress]);
+
+  // A margin in place of a height leaves the open content to ordinary layout.
+  const folded = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    marginBottom: (progress.get() - 1) * height.get(),
+  }));
+
+  if (!last) return null;
+  return (
+    <View aria-hidden={!isOpen} style={[styles.frame, !isOpen && styles.leaving]}>
+      <Animated.View style={folded} onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}>
+        {last}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { overflow: "hidden" }, leaving: { pointerEvents: "none" } });
