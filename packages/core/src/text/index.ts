@@ -1,4 +1,6 @@
 export { countCharacters, MAX_CODE_UNITS } from "./characters";
+export * from "./direction";
+export { keepDots } from "./dots";
 export { type InnerMark, judgeSentence, SENTENCE_LIMIT, type Verdict } from "./sentence";
 export * from "./suggestion";
 export * from "./title";

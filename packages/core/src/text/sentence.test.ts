@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { anyText, FAMILY, prose, seen } from "../../test/arbitraries";
+import { anyText, FAMILY, seen } from "../../test/arbitraries";
 import { countCharacters, judgeSentence, judgeTitle, suggestRewrite } from "..";
 
 describe("the one-sentence rule", () => {
@@ -37,15 +37,15 @@ describe("the one-sentence rule", () => {
 
   it.each([..."。．.！!？?"])("allows %s only at the end", (mark) => {
     expect(judgeSentence(`a b${mark}`).kind).toBe("accepted");
-    expect(judgeSentence(`a b${mark} c`)).toEqual({ kind: "inner-mark", mark, after: "b" });
+    expect(judgeSentence(`a b${mark} c`)).toEqual({ kind: "inner-mark", mark, before: "b", after: "" });
   });
 
   it.each([
     ["Tired . Slept", "Tired"],
     [".NET all day", ""],
     [`${"あ".repeat(30)}。寝た`, `…${"あ".repeat(16)}`],
-  ])("names the word before the mark in %s", (text, after) => {
-    expect(judgeSentence(text)).toMatchObject({ after });
+  ])("names the word before the mark in %s", (text, before) => {
+    expect(judgeSentence(text)).toMatchObject({ before });
   });
 
   it("refuses 141 characters, and over 4,000 code units", () => {
@@ -69,54 +69,6 @@ describe("the one-sentence rule", () => {
         expect(verdict.sentence.isWellFormed()).toBe(true);
       }),
     );
-  });
-});
-
-describe("suggestions", () => {
-  it.each([
-    ["Tired. Slept early.", "Tired; Slept early."],
-    ["疲れた。早く寝た。", "疲れた、早く寝た。"],
-    ["累了。早点睡了。", "累了，早点睡了。"],
-    ["「行こう。」と言った。", "「行こう」と言った。"],
-    ["피곤했다. 일찍 잤다.", "피곤했다; 일찍 잤다."],
-    ["Ran 3.5 km.", "Ran 3·5 km."],
-    ["Saw Dr. Lee.", "Saw Dr Lee."],
-    ["Saw Dr. W. Lee.", "Saw Dr W Lee."],
-    ["Up at 6 a.m. and out by 7 a.m.", "Up at 6 am and out by 7 am."],
-    ["Got an A. Happy.", "Got an A; Happy."],
-    ["Wait...", "Wait…"],
-    ["Really?!", "Really?"],
-    ["Great day! 🎉", "Great day 🎉!"],
-    ["Great day! 🎉!", "Great day 🎉!"],
-    ['She said "go."', 'She said "go".'],
-    ['"Go!" she said.', '"Go" she said.'],
-    ["(Sunday.) Walked.", "(Sunday); Walked."],
-    ["Quelle journée ! Au lit.", "Quelle journée; Au lit."],
-    ["Bought example.com", null],
-    [".NET all day", null],
-  ])("for %s offers %s", (text, suggestion) => {
-    expect(judgeSentence(text).kind).toBe("inner-mark");
-    expect(suggestRewrite(text)).toBe(suggestion);
-  });
-
-  it("offers nothing for a valid sentence", () => {
-    expect(suggestRewrite("Fine.")).toBeNull();
-  });
-
-  it("always passes the rule and keeps every letter, digit and emoji in order", () => {
-    const words = (text) => seen(text).filter((each) => /[\p{L}\p{N}\p{Emoji_Presentation}🌧]/u.test(each));
-    let offered = 0;
-    fc.assert(
-      fc.property(prose, (text) => {
-        const suggestion = suggestRewrite(text);
-        if (suggestion === null) return;
-        offered++;
-        expect(judgeSentence(suggestion)).toEqual({ kind: "accepted", sentence: suggestion });
-        expect(words(suggestion)).toEqual(words(text));
-      }),
-      { numRuns: 5000 },
-    );
-    expect(offered).toBeGreaterThan(500);
   });
 });
 

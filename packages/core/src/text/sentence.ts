@@ -11,6 +11,8 @@ export interface InnerMark {
   kind: "inner-mark";
   mark: string;
   /** The word before the mark, shortened to its end; empty when the mark comes first. */
+  before: string;
+  /** The start of what follows the mark without a space. */
   after: string;
 }
 
@@ -25,7 +27,12 @@ export function judgeSentence(text: string): Verdict {
 
   for (let index = 0; index < characters.length - 1; index++) {
     const mark = ENDING_MARK.exec(characters[index] ?? "")?.[0];
-    if (mark) return { kind: "inner-mark", mark, after: lastWord(characters.slice(0, index)) };
+    if (!mark) continue;
+    const [after = ""] = characters
+      .slice(index + 1, index + 1 + QUOTED_CHARACTERS / 2)
+      .join("")
+      .split(/\s/);
+    return { kind: "inner-mark", mark, before: lastWord(characters.slice(0, index)), after };
   }
   return { kind: "accepted", sentence: characters.join("") || null };
 }

@@ -1,54 +1,67 @@
 import { storedCharacters } from "./characters";
+import { keepDots } from "./dots";
 import { ENDING_MARKS, judgeSentence } from "./sentence";
 
+export interface Rewrite {
+  sentence: string;
+  /** Only dots were kept, sentences were joined, or marks were merged, moved or dropped. */
+  change: "dots" | "joined" | "marks";
+}
+
 const MARK = `[${ENDING_MARKS}]`;
-const CLOSERS = `["'”’»)\\]）」』]*`;
+const CLOSERS = `["'”’“»«)\\]）」』]*`;
 const KANA = "\\u3041-\\u30ff";
 const CJK = `${KANA}\\u3400-\\u9fff`;
-const ABBREVIATIONS = "Mrs|Mr|Ms|Mx|Dr|Prof|Sr|Jr|St|Mt|Capt|Rev|vs|etc|approx|[B-HJ-Z]";
-const NOT_IN_WORD = "(^|[^\\p{L}\\p{N}'’.])";
 
 const pattern = (source: string): RegExp => new RegExp(source, "gu");
 
 const ELLIPSIS = /[.。．]{3,}/g;
 const MARK_RUN = pattern(`(${MARK})(?:\\s*${MARK})+`);
-const DECIMAL_POINT = pattern("(\\p{Nd})[.．](?=\\p{Nd})");
-const DOTTED_LETTERS = pattern(`${NOT_IN_WORD}((?:[A-Za-z]\\.){2,})(?![A-Za-z])`);
-const ABBREVIATION = pattern(`${NOT_IN_WORD}(${ABBREVIATIONS})\\.(?=[\\s,;:)])`);
-const EARLY_END = pattern(`(${MARK})([^\\p{L}\\p{N}]+)$`);
-const QUOTED_SPEECH = pattern(`[!?](["”’»])(?=\\s+\\p{Ll})`);
+const END_BEFORE_CLOSER = pattern(`(${MARK})(\\s*${CLOSERS})${MARK}?$`);
+const END_BEFORE_EMOJI = pattern(`${MARK}[^\\p{L}\\p{N}]+$`);
+const INNER_MARK = pattern(`${MARK}(?!$)`);
+const QUOTED_SPEECH = pattern(`[!?](["”’»)])(?=,|\\s+\\p{Ll})`);
 const BEFORE_QUOTE_END = pattern("。(?=[」』）])");
-const CJK_BREAK = pattern(`(.)(?:[。．！？]|[.!?](?=\\s*[${CJK}]))(${CLOSERS})\\s*(?=.)`);
-const SPACED_BREAK = pattern(`(\\S)\\s*${MARK}(${CLOSERS})[,;:]?(?=\\s)`);
-const ANY_MARK = pattern(MARK);
+// Never between digits, where a comma would make one number of two.
+const CJK_BREAK = pattern(
+  `(?!\\p{Nd}.\\s*\\p{Nd})(.)(?:[。．！？]|[.!?](?=\\s*[${CJK}]))(${CLOSERS})\\s*(?=.)`,
+);
+const SPACED_BREAK = pattern(`(\\S)\\s*${MARK}(${CLOSERS})[,;:]?\\s+(?:[—–-]\\s+)?`);
 const MARK_WITH_ACCENT = new RegExp(`^${MARK}.|.${MARK}`);
 const HAS_KANA = new RegExp(`[${KANA}]`);
 
-/** Punctuation-only rewrites, from the most particular to the most general. */
-const REWRITES: ((text: string) => string)[] = [
-  (text) => text.replace(ELLIPSIS, "…"),
-  (text) => text.replace(MARK_RUN, "$1"),
-  (text) => text.replace(DECIMAL_POINT, "$1·"),
-  (text) =>
-    text.replace(DOTTED_LETTERS, (whole: string, lead: string, letters: string, at: number) => {
-      const endsSentence = at + whole.length === text.length;
-      return lead + letters.replace(/\./g, "") + (endsSentence ? "." : "");
-    }),
-  (text) => text.replace(ABBREVIATION, "$1$2"),
-  (text) =>
-    text.replace(EARLY_END, (_, mark: string, tail: string) => tail.replace(ANY_MARK, "").trimEnd() + mark),
-  (text) => text.replace(QUOTED_SPEECH, "$1").replace(BEFORE_QUOTE_END, ""),
-  (text) => text.replace(CJK_BREAK, HAS_KANA.test(text) ? "$1$2、" : "$1$2，"),
-  (text) => text.replace(SPACED_BREAK, "$1$2;"),
-];
+function tidyMarks(text: string): string {
+  return text
+    .replace(ELLIPSIS, "…")
+    .replace(MARK_RUN, "$1")
+    .replace(END_BEFORE_CLOSER, "$2$1")
+    .replace(END_BEFORE_EMOJI, (tail) => tail.replace(INNER_MARK, ""))
+    .replace(QUOTED_SPEECH, "$1")
+    .replace(BEFORE_QUOTE_END, "");
+}
 
-/** The same words as one valid sentence, or null where no plain rewrite exists (as in `example.com`). */
-export function suggestRewrite(text: string): string | null {
+function joinSentences(text: string, dash: string): string {
+  return text
+    .replace(CJK_BREAK, HAS_KANA.test(text) ? "$1$2、" : "$1$2，")
+    .replace(SPACED_BREAK, `$1$2${dash}`);
+}
+
+/** The same words as one valid sentence, or null where no safe rewrite exists (as for the `?` in a link). */
+export function suggestRewrite(text: string): Rewrite | null {
   if (judgeSentence(text).kind !== "inner-mark") return null;
   const characters = storedCharacters(text);
   // Moving such a mark would leave its accent on a neighbouring letter.
   if (characters.some((character) => MARK_WITH_ACCENT.test(character))) return null;
 
-  const verdict = judgeSentence(REWRITES.reduce((draft, rewrite) => rewrite(draft), characters.join("")));
-  return verdict.kind === "accepted" ? verdict.sentence : null;
+  const dotted = keepDots(characters.join(""));
+  const tidied = tidyMarks(dotted);
+  // A full field has no room for the space before the dash.
+  for (const dash of [" — ", "— "]) {
+    const joined = joinSentences(tidied, dash);
+    const verdict = judgeSentence(joined);
+    if (verdict.kind !== "accepted" || verdict.sentence === null) continue;
+    const change = joined !== tidied ? "joined" : tidied !== dotted ? "marks" : "dots";
+    return { sentence: verdict.sentence, change };
+  }
+  return null;
 }

@@ -16,7 +16,7 @@ interface SentenceHintProps {
 
 const REFUSAL = ["That text wasn't added", "It has too many stacked accents or hidden marks."];
 
-function pointAt({ mark, after }: InnerMark): string[] {
+function pointAt({ mark, before: after }: InnerMark): string[] {
   return [
     "One sentence only",
     `The “${mark}” ${after ? `after “${after}”` : "at the start"} ends the sentence.`,
@@ -26,7 +26,7 @@ function pointAt({ mark, after }: InnerMark): string[] {
 export function SentenceHint({ text, refused, onRewrite }: SentenceHintProps): ReactNode {
   const verdict = judgeSentence(text);
   const [title, detail] = refused ? REFUSAL : verdict.kind === "inner-mark" ? pointAt(verdict) : [];
-  const rewrite = verdict.kind === "inner-mark" ? suggestRewrite(text) : null;
+  const rewrite = verdict.kind === "inner-mark" ? suggestRewrite(text)?.sentence : null;
   useAnnouncement(title ? `${title}. ${detail}` : "");
 
   return (

@@ -1,0 +1,57 @@
+/** U+2024 looks like a dot and is no ending mark. */
+const KEPT_DOT = "\u2024";
+
+/** Scripts in which one character can be a word, and a sentence can follow a dot without a space. */
+const EAST_ASIAN = /[\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
+
+// Only those that their shape does not give away. One in lower case also matches with a capital.
+const ABBREVIATIONS = new Set(
+  `Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Okt Nov Dec Dez Mon Tue Tues Wed Thu Thur Thurs Fri Sat Sun
+   prof Capt Rev Gen Col Maj Adm Gov Sen Rep Pres Hon Esq Messrs Mme Mlle Sra Srta Dra Sig Dott Ing Dipl Mag Lic
+   Avv Univ Inst Assoc Assn Inc Corp Bros Co Ave Av Avda Ste Sta Sto Hwy Pkwy Rte Mass Calif Fla Wash Penn
+   apt dept govt approx appt etc incl inkl excl esp est misc min mins max sec secs oz yr yrs yd yds doz vol ca
+   ex ext eg ie al usw evtl tel ul ул им гг др руб тыс стр проф ген кв см श्री प्रो`.split(/\s+/),
+);
+
+const WORD_BEFORE = /[\p{L}\p{M}\p{N}'’]*$/u;
+const ONE_LETTER = /^\p{L}\p{M}*$/u;
+const NO_VOWEL = /^[b-df-hj-np-tv-xz]{2,5}$/i;
+const LETTER_OR_DIGIT_NEXT = /^[\p{L}\p{N}]/u;
+const REST_OF_ADDRESS = /^[!-~]*[A-Za-z\d/]/;
+/** No rule looks further than this from its dot, which keeps long notes linear. */
+const REACH = 60;
+
+function isAbbreviation(word: string, after: string, usesCapitals: boolean): boolean {
+  if (/\p{N}$/u.test(word) || NO_VOWEL.test(word)) return true;
+  if (ONE_LETTER.test(word)) return !EAST_ASIAN.test(word);
+  if (ABBREVIATIONS.has(word) || ABBREVIATIONS.has(word.toLowerCase())) return true;
+  // Otherwise by what follows: the sentence goes on.
+  const isShort = word.length <= 4;
+  if (/^\s*\p{N}/u.test(after)) return isShort && /^(\p{Lu}|no$)/u.test(word);
+  return (
+    /^[,;:-]/.test(after) || (word !== "" && /^\s+\p{Ll}/u.test(after) && (usesCapitals || word.length <= 2))
+  );
+}
+
+function mayNotEnd(before: string, after: string, usesCapitals: boolean): boolean {
+  const token = `${/\S*$/.exec(before)?.[0]}${/^\S*/.exec(after)?.[0]}`;
+  if (/[/@]|\d\.\d/.test(token) && REST_OF_ADDRESS.test(after)) return true;
+  if (/[.．]$/.test(before) || /^[.．]/.test(after)) return false;
+  if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) return true;
+  return isAbbreviation(WORD_BEFORE.exec(before)?.[0] ?? "", after, usesCapitals);
+}
+
+/**
+ * Turns each inner dot that may not be an ending, as in a number, an abbreviation or an address, into `KEPT_DOT`.
+ * In doubt it keeps the dot, since that changes nothing that is read. The length stays the same.
+ */
+export function keepDots(text: string): string {
+  const last = text.trimEnd().length - 1;
+  const usesCapitals = /^\P{L}*\p{Lu}/u.test(text);
+  return text.replace(/[.．]/g, (dot: string, at: number) =>
+    at < last &&
+    mayNotEnd(text.slice(Math.max(0, at - REACH), at), text.slice(at + 1, at + REACH), usesCapitals)
+      ? KEPT_DOT
+      : dot,
+  );
+}
