@@ -27,10 +27,13 @@ const ENDINGS = [
 ];
 const TASKS = ["Gym", "Email report", "Return library books", "Water the plants"];
 
+function seededRandom(seed: number): (limit: number) => number {
+  return (limit) => (seed = (seed * 48_271) % 2_147_483_647) % limit;
+}
+
 /** `count` entries that end on `last`, the same on every run. With `gaps`, about one day in seven is missed. */
 export function inventDays(count: number, last: DiaryDate, gaps: boolean): SeedDay[] {
-  let state = 7;
-  const below = (limit: number): number => (state = (state * 48_271) % 2_147_483_647) % limit;
+  const below = seededRandom(7);
   let back = -1;
   return Array.from({ length: count }, (_, index) => {
     const missable = gaps && index > 11;
@@ -46,16 +49,45 @@ export function inventDays(count: number, last: DiaryDate, gaps: boolean): SeedD
   }).reverse();
 }
 
+const SYLLABLES = "ba ce di fo gu ha jé ki lo mu na pe qui ro sü ta ve wi xo yu zan tor min sel".split(" ");
+
+/** The fullest diary that is likely: every day has 140 characters of varied words, a score and 10 to 30 tasks. */
+export function inventFullDays(count: number, last: DiaryDate): SeedDay[] {
+  const below = seededRandom(11);
+  const word = (): string =>
+    Array.from({ length: 1 + below(3) }, () => SYLLABLES[below(SYLLABLES.length)]).join("");
+  // Newest first, so that diaries of every size end on the same days.
+  return inventDays(count, last, false)
+    .reverse()
+    .map(({ date, sentence }) => {
+      let text = sentence?.slice(0, -1) ?? "";
+      while (text.length < 139) text += ` ${word()}`;
+      return {
+        date,
+        sentence: `${text.slice(0, 139)}.`,
+        score: below(101),
+        tasks: Array.from({ length: 10 + below(21) }, () => `${TASKS[below(TASKS.length)]} ${word()}`),
+      };
+    })
+    .reverse();
+}
+
 /** The database file of a diary that is past First launch and holds `days`. */
 export function diaryFile(days: SeedDay[]): Buffer {
   return withDatabase(new Uint8Array(), (db) => {
     db.exec(
-      `PRAGMA secure_delete = ON; BEGIN; ${MIGRATIONS.join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`,
+      `PRAGMA secure_delete = ON; PRAGMA cache_size = -200000; BEGIN; ${MIGRATIONS.join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`,
     );
     db.run(
       "INSERT INTO Settings (id, theme, weekStart, onboarded, lastOpenedDate) VALUES (1, 'system', 0, 1, '2020-01-01')",
     );
-    let serial = 0;
+    // Ids are scattered as real ones are, since that sets the cost of their index.
+    const below = seededRandom(3);
+    const hex = (digits: number): string =>
+      below(16 ** digits)
+        .toString(16)
+        .padStart(digits, "0");
+    const addTask = db.prepare("INSERT INTO Task VALUES (?, ?, ?, ?, ?)");
     for (const { date, sentence = null, score = null, tasks = [] } of days) {
       const time = `${date}T20:00:00.000Z`;
       db.run("INSERT INTO DayEntry VALUES (?, ?, ?, ?, ?, ?)", [
@@ -67,10 +99,11 @@ export function diaryFile(days: SeedDay[]): Buffer {
         tasks.length,
       ]);
       tasks.forEach((title, position) => {
-        const id = `00000000-0000-4000-8000-${String(serial++).padStart(12, "0")}`;
-        db.run("INSERT INTO Task VALUES (?, ?, ?, ?, ?)", [id, date, title, position, time]);
+        const id = `${hex(4)}${hex(4)}-${hex(4)}-4${hex(3)}-8${hex(3)}-${hex(6)}${hex(6)}`;
+        addTask.run([id, date, title, position, time]);
       });
     }
+    addTask.finalize();
     db.exec("COMMIT");
   }).bytes;
 }
