@@ -24,6 +24,9 @@ export interface KeptText {
   createdAt: string;
 }
 
+/** Whether the diarist typed it here and has yet to finish it. */
+export const isUnfinished = ({ kind }: KeptText): boolean => kind === "unfinished" || kind === "task";
+
 export interface Day {
   sentence: string | null;
   score: number | null;

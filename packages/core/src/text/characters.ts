@@ -14,13 +14,17 @@ const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
 /** A character is what a person sees: a grapheme. */
 export const countCharacters: (text: string) => number = countGraphemes;
 
+/** A field's text on one line and well formed, which SQLite returns as it was given. */
+export function storable(text: string): string {
+  return text.replace(SURROGATES, (units) => (units.length === 2 ? units : "\ufffd")).replace(BREAK_RUN, " ");
+}
+
 /**
  * The characters of a text as it is stored: on one line, well formed and trimmed.
  * Trimming takes whole characters, so an emoji or a word keeps its own trailing joiner or selector.
  */
 export function storedCharacters(text: string): string[] {
-  const wellFormed = text.replace(SURROGATES, (units) => (units.length === 2 ? units : "\ufffd"));
-  const characters = collectGraphemes(wellFormed.replace(BREAK_RUN, " "));
+  const characters = collectGraphemes(storable(text));
   let start = 0;
   let end = characters.length;
   while (start < end && INVISIBLE.test(characters[start] ?? "")) start++;

@@ -51,7 +51,7 @@ export const MIGRATIONS: readonly string[] = [
      text TEXT NOT NULL CHECK (text <> ''),
      PRIMARY KEY (date, position)
    ) STRICT;
-   CREATE INDEX UnfinishedDate ON KeptText (date) WHERE kind = 'unfinished';
+   CREATE INDEX UnfinishedDate ON KeptText (date) WHERE kind IN ('unfinished', 'task');
 
    ALTER TABLE DayEntry ADD COLUMN taskCount INTEGER NOT NULL DEFAULT 0;
    UPDATE DayEntry SET taskCount = (SELECT count(*) FROM Task WHERE Task.date = DayEntry.date);

@@ -50,6 +50,14 @@ export async function readMonth(db: SQLiteDatabase, month: DiaryMonth): Promise<
   return days;
 }
 
+export function readUnfinishedDates(db: SQLiteDatabase): Promise<DiaryDate[]> {
+  return readJson(
+    db,
+    `SELECT json_group_array(date)
+     FROM (SELECT DISTINCT date FROM KeptText WHERE kind IN ('unfinished', 'task') ORDER BY date)`,
+  );
+}
+
 export function readReminders(db: SQLiteDatabase): Promise<Reminder[]> {
   return readJson(
     db,
