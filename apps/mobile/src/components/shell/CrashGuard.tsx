@@ -1,5 +1,7 @@
 import { Component, type ReactNode } from "react";
 
+import { logFailure } from "@/lib/log";
+
 import { ErrorPage } from "./ErrorPage";
 
 /** Catches a screen that fails to draw. It sits inside the provider, so unsaved text outlives the retry. */
@@ -8,6 +10,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
+  }
+
+  componentDidCatch(error: unknown): void {
+    logFailure("Drawing a screen", error);
   }
 
   render(): ReactNode {
