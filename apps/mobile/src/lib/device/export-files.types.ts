@@ -1,5 +1,14 @@
+import type { FilePrintOptions } from "expo-print";
+
 export interface ExportFiles {
-  share(name: string, json: string): Promise<void>;
-  /** Removes the copies that sharing left in the cache. */
+  /** The text comes in parts, as a long diary is too large to hand to the system as one string. */
+  share(name: string, json: readonly string[]): Promise<void>;
+  /** A PDF on a phone, and the HTML itself in a browser, so `stem` has no extension. `paper` is in points. */
+  shareBook(
+    stem: string,
+    html: string,
+    paper?: Pick<FilePrintOptions, "width" | "height" | "margins">,
+  ): Promise<void>;
+  /** Removes the copies that exports, books and imports left in the cache. */
   clear(): void;
 }

@@ -18,7 +18,7 @@ describe("export", () => {
     const [name, json] = device.exportFiles.share.mock.calls[0];
     expect(name).toBe("one-sentence-diary-2027-01-06.json");
     expect(disk.sentences()[TODAY]).toContain("👨‍👩‍👧‍👦");
-    expect(JSON.parse(json)).toEqual({
+    expect(JSON.parse(json.join(""))).toEqual({
       format: "one-sentence-diary",
       version: 2,
       keptTexts: [],

@@ -22,7 +22,7 @@ export function createExporter({ store, data, device, writes }: ActionContext, e
           ...(await data.readSnapshot()),
         };
         const name = `one-sentence-diary-${store.getState().today}.json`;
-        await device.exportFiles.share(name, JSON.stringify(file, null, 2));
+        await device.exportFiles.share(name, [JSON.stringify(file)]);
       } catch (error) {
         logFailure("Exporting", error);
         toast("Couldn't export your diary");
