@@ -10,7 +10,7 @@ import type {
 } from "@diary/core";
 
 import { connect } from "./connection";
-import { readMonth, readSummaries, readReminders, readSettings } from "./reads";
+import { readMonth, readSummaries, readReminders, readSettings, readUnfinishedDates } from "./reads";
 import { readSnapshot } from "./snapshot";
 import { eraseRows, writeDay, writeReminders, writeSettings } from "./writes";
 
@@ -19,6 +19,7 @@ export { createQueue, type Queue } from "./queue";
 
 interface Overview {
   summaries: DaySummaries;
+  unfinishedDates: DiaryDate[];
   days: MonthOfDays;
   reminders: Reminder[];
   settings: Settings | null;
@@ -42,6 +43,7 @@ export async function openDiaryData(): Promise<DiaryData> {
     readOverview: (month) =>
       transact(async (db) => ({
         summaries: await readSummaries(db),
+        unfinishedDates: await readUnfinishedDates(db),
         days: await readMonth(db, month),
         reminders: await readReminders(db),
         settings: await readSettings(db),
