@@ -1,5 +1,12 @@
 import { dayNumber, type DiaryDate, type DiaryMonth, placeInWeek, shiftDate, type WeekStart } from "./dates";
 
+/** A calendar year, YYYY. */
+export type DiaryYear = string;
+
+export function yearOf(date: DiaryDate | DiaryMonth): DiaryYear {
+  return date.slice(0, 4);
+}
+
 export function monthOf(date: DiaryDate): DiaryMonth {
   return date.slice(0, 7);
 }

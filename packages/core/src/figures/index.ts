@@ -2,3 +2,4 @@ export * from "./grid";
 export * from "./summaries";
 export * from "./streaks";
 export * from "./weeks";
+export * from "./years";

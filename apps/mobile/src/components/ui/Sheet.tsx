@@ -5,7 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from "@gorhom/bottom-sheet";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -21,6 +21,8 @@ interface SheetProps {
   onClosed: () => void;
   /** For content with a vertical drag of its own. */
   dragByHandleOnly?: boolean;
+  /** Stays in view under the content, however long that is. */
+  footer?: ReactNode;
   testID?: string;
   children: ReactNode;
 }
@@ -31,11 +33,20 @@ const SLIDE = { duration: 250 };
  * A bottom sheet that is open for as long as it is rendered, so each opening starts afresh.
  * The Modal covers the tab bar, keeps a screen reader inside and reports Android's Back.
  */
-export function Sheet({ label, onClosed, dragByHandleOnly, testID, children }: SheetProps): ReactNode {
+export function Sheet({
+  label,
+  onClosed,
+  dragByHandleOnly,
+  footer,
+  testID,
+  children,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const clearance = insets.bottom + SPACE.gutter;
   const close = (): void => sheet.current?.close();
 
   return (
@@ -65,11 +76,23 @@ export function Sheet({ label, onClosed, dragByHandleOnly, testID, children }: S
           handleComponent={Handle}
           style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
         >
-          <BottomSheetScrollView>
-            <View testID={testID} style={[styles.content, { paddingBottom: insets.bottom + SPACE.gutter }]}>
-              {children}
-            </View>
-          </BottomSheetScrollView>
+          <View testID={testID} style={styles.body}>
+            {/* With its button in the footer, the content may hold nothing else for a keyboard to scroll by. */}
+            <BottomSheetScrollView focusable={footer ? true : undefined}>
+              {/* The sheet takes its height from this view, so the footer's room is kept here. */}
+              <View style={[styles.content, { paddingBottom: footer ? footerHeight : clearance }]}>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+            {footer && (
+              <View
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                style={[styles.footer, { paddingBottom: clearance }]}
+              >
+                {footer}
+              </View>
+            )}
+          </View>
         </BottomSheet>
         <TapShield />
       </GestureHandlerRootView>
@@ -114,4 +137,15 @@ const useStyles = themed((palette) => ({
   handle: { alignSelf: "center", justifyContent: "flex-start", padding: SPACE.md },
   grip: { width: 36, height: 4, borderRadius: CORNER.round, backgroundColor: palette.levels[1] },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter },
+  body: { flex: 1 },
+  footer: {
+    position: "absolute",
+    left: 0,
+    right: 0,
+    bottom: 0,
+    gap: SPACE.sm,
+    paddingTop: SPACE.lg,
+    paddingHorizontal: SPACE.gutter,
+    backgroundColor: palette.card,
+  },
 }));

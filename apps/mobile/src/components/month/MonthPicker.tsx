@@ -1,0 +1,90 @@
+import {
+  type DiaryMonth,
+  type DiaryYear,
+  monthOf,
+  shiftMonth,
+  summariesInMonth,
+  yearOf,
+  yearsWithEntries,
+} from "@diary/core";
+import { type ReactNode, useState } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Choice, ChoiceGrid } from "@/components/ui/ChoiceGrid";
+import { Sheet } from "@/components/ui/Sheet";
+import { useDiaryState } from "@/hooks/useDiary";
+import { useFigure } from "@/hooks/useFigures";
+import { useLabels } from "@/hooks/useLabels";
+import { themed } from "@/theme";
+
+/** How many years even a new diary can reach back, to fill in a memory. */
+const FEWEST_YEARS = 8;
+
+interface MonthPickerProps {
+  /** The month being read, which the picker opens on. */
+  month: DiaryMonth;
+  /** Also offers the past months that have no entry. */
+  offersEmpty?: boolean;
+  onPick: (month: DiaryMonth) => void;
+  onClosed: () => void;
+}
+
+/** A year, then a month: for the Calendar and the Timeline. */
+export function MonthPicker({ month: read, offersEmpty, onPick, onClosed }: MonthPickerProps): ReactNode {
+  const labels = useLabels();
+  const styles = useStyles();
+  const summaries = useDiaryState((state) => state.summaries);
+  const thisMonth = useDiaryState((state) => monthOf(state.today));
+  const written = useFigure(yearsWithEntries);
+  const years = offersEmpty ? withPastYears([...written, yearOf(read)], yearOf(thisMonth)) : written;
+  const [year, setYear] = useState(yearOf(read));
+
+  return (
+    <Sheet label="Jump to month" dragByHandleOnly onClosed={onClosed}>
+      <AppText face="eyebrow" role="heading">
+        Jump to month
+      </AppText>
+      <ChoiceGrid role="radiogroup" aria-label="Year" openAt={years.indexOf(year)}>
+        {years.map((each) => (
+          <Choice
+            key={each}
+            role="radio"
+            aria-checked={each === year}
+            text={each}
+            chosen={each === year}
+            faint={!written.includes(each)}
+            onPress={() => setYear(each)}
+          />
+        ))}
+      </ChoiceGrid>
+      <View style={styles.rule} />
+      <ChoiceGrid>
+        {Array.from({ length: 12 }, (_, index) => {
+          const month = shiftMonth(`${year}-01`, index);
+          const isEmpty = summariesInMonth(summaries, month).length === 0;
+          return (
+            <Choice
+              key={index}
+              aria-label={labels.month(month)}
+              text={labels.monthName(month).slice(0, 3)}
+              chosen={month === read}
+              faint={isEmpty}
+              disabled={isEmpty && !(offersEmpty && month <= thisMonth)}
+              onPress={() => onPick(month)}
+            />
+          );
+        })}
+      </ChoiceGrid>
+    </Sheet>
+  );
+}
+
+/** `years`, and every year from the oldest of them to this one; newest first. */
+function withPastYears(years: DiaryYear[], thisYear: DiaryYear): DiaryYear[] {
+  const length = Math.max(FEWEST_YEARS, Number(thisYear) - Math.min(...years.map(Number)) + 1);
+  const past = Array.from({ length }, (_, back) => String(Number(thisYear) - back));
+  return [...new Set([...years, ...past])].sort().reverse();
+}
+
+const useStyles = themed((palette) => ({ rule: { height: 1, backgroundColor: palette.hairline } }));
