@@ -1,0 +1,4 @@
+export * from "./marks";
+export * from "./on-this-day";
+export * from "./search";
+export * from "./used-titles";

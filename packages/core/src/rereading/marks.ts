@@ -1,0 +1,84 @@
+import { collectGraphemes } from "unicode-segmenter/grapheme";
+
+import { foldText } from "./fold";
+
+const CHARACTERS_BEFORE = 30;
+const CHARACTERS_AFTER = 60;
+
+export interface TextRun {
+  text: string;
+  isMatch: boolean;
+}
+
+/** Splits a short text into runs that do and don't match. A match takes in the whole of each character it touches. */
+export function markMatches(text: string, terms: readonly string[]): TextRun[] {
+  const folded = foldText(text);
+  const matched = new Uint8Array(folded.length);
+  for (const term of terms) {
+    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {
+      matched.fill(1, at, at + term.length);
+    }
+  }
+
+  const runs: TextRun[] = [];
+  let at = 0;
+  for (const character of collectGraphemes(text)) {
+    const last = runs[runs.length - 1];
+    const end = at + foldText(character).length;
+    // A character that folds to nothing goes with the one before it.
+    const isMatch = end === at ? Boolean(last?.isMatch) : matched.subarray(at, end).includes(1);
+    if (last?.isMatch === isMatch) last.text += character;
+    else runs.push({ text: character, isMatch });
+    at = end;
+  }
+  return runs;
+}
+
+/** The lines that hold a term. The first of each term leads, so that a few are enough to show them all. */
+export function linesWithTerms(text: string, terms: readonly string[]): string[] {
+  const lines = text.split("\n");
+  const folded = foldText(text).split("\n");
+  const byTerm = terms.map((term) => lines.filter((_, index) => folded[index]?.includes(term)));
+  return [...new Set([...byTerm.flatMap((found) => found.slice(0, 1)), ...byTerm.flat()])];
+}
+
+/** Where a position in the folded text lies in the text. Bisects, as a long note has too many characters to walk. */
+function unfoldedOffset(text: string, foldedOffset: number): number {
+  let low = 0;
+  let high = text.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (foldText(text.slice(0, middle)).length < foldedOffset) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** The range around a match, in whole characters, and in whole words where the text has spaces. */
+function surroundings(text: string, at: number, length: number): [from: number, to: number] {
+  const reach = (CHARACTERS_AFTER + length) * 16;
+  const before = collectGraphemes(text.slice(Math.max(0, at - reach), at)).slice(-CHARACTERS_BEFORE);
+  const after = collectGraphemes(text.slice(at, at + reach)).slice(0, length + CHARACTERS_AFTER);
+  if (before.join("").length < at) before.splice(0, before.indexOf(" ") + 1);
+  const lastSpace = after.lastIndexOf(" ");
+  if (at + after.join("").length < text.length && lastSpace > length) after.length = lastSpace;
+  return [at - before.join("").length, at + after.join("").length];
+}
+
+/** The passages around each term's first match, on one line, with "…" for the rest. Empty if none matches. */
+export function excerptWithTerms(text: string, terms: readonly string[]): string {
+  const folded = foldText(text);
+  const passages = terms
+    .filter((term) => folded.includes(term))
+    .map((term) => surroundings(text, unfoldedOffset(text, folded.indexOf(term)), term.length))
+    .sort(([a], [b]) => a - b);
+
+  let excerpt = "";
+  let end = 0;
+  for (const [from, to] of passages) {
+    excerpt += from > end ? ` … ${text.slice(from, to)}` : text.slice(end, to);
+    end = Math.max(end, to);
+  }
+  if (end > 0 && end < text.length) excerpt += " …";
+  return excerpt.replace(/[ \t\r\n]+/g, " ").trim();
+}
