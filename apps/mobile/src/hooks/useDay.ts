@@ -5,14 +5,11 @@ import { isDayLoaded, storedDay } from "@/lib/state/store";
 
 import { useDiary, useDiaryState } from "./useDiary";
 
-/** Asks for a day's words, and tells whether they have arrived. */
+/** Keeps a day's words in memory while the component is mounted, and tells whether they have arrived. */
 export function useDayLoaded(date: DiaryDate): boolean {
   const { months } = useDiary();
-  const isLoaded = useDiaryState((state) => isDayLoaded(state, date));
-  useEffect(() => {
-    if (!isLoaded) void months.load(date);
-  }, [months, date, isLoaded]);
-  return isLoaded;
+  useEffect(() => months.hold(date), [months, date]);
+  return useDiaryState((state) => isDayLoaded(state, date));
 }
 
 /** A day as it is stored; undefined for the moment that it takes to read. */

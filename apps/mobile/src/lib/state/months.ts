@@ -1,28 +1,62 @@
-import { type DiaryDate, monthOf } from "@diary/core";
+import { type DiaryDate, type DiaryMonth, monthOf } from "@diary/core";
 
 import type { ActionContext } from "./context";
 import { createRetrier } from "./retries";
-import { isDayLoaded } from "./store";
+import type { DiaryState } from "./store";
+
+/** How many months stay after their last use, so that turning back reads nothing. */
+const SPARE_MONTHS = 4;
 
 export interface Months {
-  /** Reads the words of a date's month unless they are in memory. Resolves after the first try; retries go on. */
+  /** Reads the words of a date's month, and keeps them in memory until the result is called. */
+  hold(date: DiaryDate): () => void;
+  /** Reads them for an edit that follows at once. Resolves after the first try; retries go on. */
   load(date: DiaryDate): Promise<void>;
 }
 
-export function createMonths({ store, data }: ActionContext): Months {
+export function createMonths({ store, data, events }: ActionContext): Months {
   const reads = createRetrier("Couldn't read your diary, retrying");
+  const holds = new Set<{ month: DiaryMonth }>();
+  let spare: DiaryMonth[] = [];
+
+  const isLoaded = (month: DiaryMonth): boolean => month in store.getState().months;
+
+  function stillNeeded(state: DiaryState): DiaryState["months"] {
+    const edited = Object.keys({ ...state.pending, ...state.drafts, ...state.titleDrafts });
+    const needed = new Set([state.today, state.shownDate, ...edited].map(monthOf).concat(spare));
+    holds.forEach(({ month }) => needed.add(month));
+    return Object.fromEntries(Object.entries(state.months).filter(([month]) => needed.has(month)));
+  }
+
+  function read(month: DiaryMonth): void {
+    if (isLoaded(month)) return;
+    reads.run(month, async () => {
+      if (isLoaded(month)) return;
+      const days = await data.readMonth(month);
+      store.setState((state) => ({ months: { ...stillNeeded(state), [month]: days } }));
+    });
+  }
+
+  function hold(date: DiaryDate): () => void {
+    const held = { month: monthOf(date) };
+    holds.add(held);
+    read(held.month);
+    return () => {
+      holds.delete(held);
+      spare = [...new Set([held.month, ...spare])].slice(0, SPARE_MONTHS);
+    };
+  }
+
+  events.on("reload", () => holds.forEach(({ month }) => read(month)));
 
   return {
+    hold,
+
     async load(date) {
-      const month = monthOf(date);
-      const isLoaded = (): boolean => isDayLoaded(store.getState(), date);
-      if (isLoaded()) return;
-      reads.run(month, async () => {
-        if (isLoaded()) return;
-        const days = await data.readMonth(month);
-        store.setState(({ months }) => ({ months: { ...months, [month]: days } }));
-      });
-      await reads.settle();
+      const release = hold(date);
+      if (!isLoaded(monthOf(date))) await reads.settle();
+      // A timer runs only after the caller has had its turn.
+      setTimeout(release, 0);
     },
   };
 }
