@@ -1,0 +1,49 @@
+import type { DayWords, DiaryDate } from "@diary/core";
+import type { SQLiteDatabase } from "expo-sqlite";
+
+import { readJson } from "./json";
+
+/** Few enough that a save never waits long behind one read. */
+const DAYS_PER_READ = 366;
+const RECENT_TASKS = 5000;
+
+/** The words of the next batch of days before `date`, newest first. Empty once there are no more. */
+export function readWordsBefore(db: SQLiteDatabase, date: DiaryDate): Promise<DayWords[]> {
+  const lines = (column: string, table: string): string =>
+    `SELECT group_concat(${column}, char(10))
+     FROM (SELECT ${column} FROM ${table} WHERE date = Day.date ORDER BY position)`;
+  return readJson(
+    db,
+    `SELECT json_group_array(json_object('date', date,
+       'sentence', ifnull((SELECT sentence FROM DayEntry WHERE date = Day.date), ''),
+       'tasks', ifnull((${lines("title", "Task")}), ''),
+       'kept', ifnull((${lines("text", "KeptText")}), '')))
+     FROM (SELECT date FROM DayEntry WHERE date < ?1 UNION SELECT date FROM KeptText WHERE date < ?1
+           ORDER BY date DESC LIMIT ${DAYS_PER_READ}) AS Day`,
+    date,
+  );
+}
+
+/** The sentences that `dates` have, newest first. */
+export function readSentences(
+  db: SQLiteDatabase,
+  dates: readonly DiaryDate[],
+): Promise<[DiaryDate, string][]> {
+  return readJson(
+    db,
+    `SELECT json_group_array(json_array(date, sentence)) FROM (
+       SELECT date, sentence FROM DayEntry
+       WHERE date IN (SELECT value FROM json_each(?)) AND sentence IS NOT NULL ORDER BY date DESC)`,
+    JSON.stringify(dates),
+  );
+}
+
+/** The titles of the latest tasks: the most used first, and among equals the most recent. */
+export function readUsedTitles(db: SQLiteDatabase): Promise<string[]> {
+  return readJson(
+    db,
+    `SELECT json_group_array(title) FROM (
+       SELECT title FROM (SELECT title, date FROM Task ORDER BY date DESC LIMIT ${RECENT_TASKS})
+       GROUP BY title ORDER BY count(*) DESC, max(date) DESC)`,
+  );
+}
