@@ -1,6 +1,7 @@
 import type {
   Day,
   DaySummaries,
+  DayWords,
   DiaryDate,
   DiaryMonth,
   MonthOfDays,
@@ -10,6 +11,7 @@ import type {
 } from "@diary/core";
 
 import { connect } from "./connection";
+import { readSentences, readUsedTitles, readWordsBefore } from "./lookups";
 import { readMonth, readSummaries, readReminders, readSettings, readUnfinishedDates } from "./reads";
 import { readSnapshot } from "./snapshot";
 import { eraseRows, writeDay, writeReminders, writeSettings } from "./writes";
@@ -30,6 +32,9 @@ export interface DiaryData {
   /** All that launch needs; of the words, only those of `month`. */
   readOverview(month: DiaryMonth): Promise<Overview>;
   readMonth(month: DiaryMonth): Promise<MonthOfDays>;
+  readWordsBefore(date: DiaryDate): Promise<DayWords[]>;
+  readSentences(dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]>;
+  readUsedTitles(): Promise<string[]>;
   readSnapshot(): Promise<Snapshot>;
   writeDay(date: DiaryDate, change: Partial<Day>): Promise<void>;
   writeReminders(reminders: readonly Reminder[]): Promise<void>;
@@ -49,6 +54,9 @@ export async function openDiaryData(): Promise<DiaryData> {
         settings: await readSettings(db),
       })),
     readMonth: (month) => transact((db) => readMonth(db, month)),
+    readWordsBefore: (date) => transact((db) => readWordsBefore(db, date)),
+    readSentences: (dates) => transact((db) => readSentences(db, dates)),
+    readUsedTitles: () => transact(readUsedTitles),
     readSnapshot: () => transact(readSnapshot),
     writeDay: (date, change) => transact((db) => writeDay(db, date, change)),
     writeReminders: (reminders) => transact((db) => writeReminders(db, reminders)),
