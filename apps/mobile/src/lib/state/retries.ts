@@ -3,7 +3,7 @@ import { logFailure } from "@/lib/log";
 import { dismissToast, toast } from "./toasts";
 
 const FIRST_DELAY_MS = 250;
-const LONGEST_DELAY_MS = 4000;
+const LONGEST_DELAY_MS = 2000;
 
 interface Job {
   attempt: () => Promise<void>;
