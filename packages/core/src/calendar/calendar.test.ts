@@ -1,7 +1,16 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { dateInZone, dateOfDay, dayNumber, isDiaryDate, monthRows, shiftMonth, weekdayOf } from "..";
+import {
+  dateInZone,
+  dateOfDay,
+  dayNumber,
+  hourInZone,
+  isDiaryDate,
+  monthRows,
+  shiftMonth,
+  weekdayOf,
+} from "..";
 
 it("numbers days and weekdays as the UTC calendar does", () => {
   fc.assert(
@@ -36,8 +45,26 @@ it.each([
   ["2026-12-31T10:00:00Z", "Pacific/Kiritimati", "2027-01-01"],
   ["2026-09-06T03:59:59Z", "America/Santiago", "2026-09-05"],
   ["2026-09-06T04:00:00Z", "America/Santiago", "2026-09-06"],
+  ["2027-01-05T15:59:59Z", "GMT+08:00", "2027-01-05"],
+  ["2027-01-05T16:00:00Z", "GMT+08:00", "2027-01-06"],
+  ["2027-01-05T18:30:00Z", "GMT+0530", "2027-01-06"],
+  ["2027-01-06T03:29:59Z", "GMT-03:30", "2027-01-05"],
+  ["2027-01-06T05:00:00Z", "GMT-5", "2027-01-06"],
+  ["2027-01-06T07:00:00Z", "Etc/GMT+8", "2027-01-05"],
 ])("at %s in %s the date is %s", (instant, zone, date) => {
   expect(dateInZone(Date.parse(instant), zone)).toBe(date);
+});
+
+it("takes the engine's own zone for one that it can't name", () => {
+  expect(dateInZone(0, "Etc/Unknown")).toBe(dateInZone(0, undefined));
+});
+
+it.each([
+  ["America/New_York", 0],
+  ["America/Chicago", 23],
+  ["GMT+08:00", 13],
+])("at 05:10 UTC in %s the hour is %i", (zone, hour) => {
+  expect(hourInZone(Date.parse("2027-01-06T05:10:00Z"), zone)).toBe(hour);
 });
 
 it("lays a month out from either first weekday", () => {

@@ -48,9 +48,36 @@ export function startOfLastWeeks(today: DiaryDate, weeks: number, weekStart: Wee
   return shiftDate(today, -placeInWeek(today, weekStart) - 7 * (weeks - 1));
 }
 
+/** A phone that is set to a bare offset names its zone "GMT+08:00" or "GMT+0800", which Hermes refuses. */
+const BARE_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
+
+function formatInZone(
+  epochMs: number,
+  timeZone: string | undefined,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const [, sign, hours, minutes = 0] = BARE_OFFSET.exec(timeZone ?? "") ?? [];
+  if (sign) {
+    const offsetMs = (Number(hours) * 60 + Number(minutes)) * 60_000;
+    return formatInZone(sign === "+" ? epochMs + offsetMs : epochMs - offsetMs, "UTC", options);
+  }
+  try {
+    return new Intl.DateTimeFormat("en-US", { ...options, timeZone }).format(epochMs);
+  } catch {
+    // On iOS, Hermes knows some zones only as the system's own, and not by name.
+    return new Intl.DateTimeFormat("en-US", options).format(epochMs);
+  }
+}
+
 /** The date on a wall calendar in `timeZone` at the instant `epochMs`. */
 export function dateInZone(epochMs: number, timeZone: string | undefined): DiaryDate {
-  const options = { timeZone, year: "numeric", month: "2-digit", day: "2-digit" } as const;
-  const [month, day, year] = new Intl.DateTimeFormat("en-US", options).format(epochMs).split("/");
+  const options = { year: "numeric", month: "2-digit", day: "2-digit" } as const;
+  const [month, day, year] = formatInZone(epochMs, timeZone, options).split("/");
   return `${year}-${month}-${day}`;
+}
+
+/** The hour on a wall clock there, from 0 to 23. */
+export function hourInZone(epochMs: number, timeZone: string | undefined): number {
+  // Hermes on Android can write midnight as 24.
+  return parseInt(formatInZone(epochMs, timeZone, { hour: "numeric", hourCycle: "h23" }), 10) % 24;
 }

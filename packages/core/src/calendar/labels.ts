@@ -9,7 +9,7 @@ export interface Region {
   weekStart: WeekStart;
 }
 
-/** English words, in the order and with the digits of a region. The examples are for the US. */
+/** English words and Latin digits, with a region's order, clock and separators. The examples are for the US. */
 export interface Labels {
   /** "Wednesday" */
   weekday(date: DiaryDate): string;
@@ -34,30 +34,53 @@ export interface Labels {
 
 const A_SUNDAY = "2023-01-01";
 
-function createLabels({ languageTag, country, uses24HourClock }: Region): Labels {
-  const locale = country ? `en-${country}` : "en";
-  // Built on first use and kept: building a formatter costs far more than using it.
-  function format(options: Intl.DateTimeFormatOptions): (instant: string | number) => string {
-    let formatter: Intl.DateTimeFormat | undefined;
-    return (instant) =>
-      (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" })).format(
-        new Date(instant),
-      );
-  }
+/** Built on first use and kept: building a formatter costs far more than using it. */
+function dateFormat(
+  locale: string,
+  options: Intl.DateTimeFormatOptions,
+): (instant: string | number) => string {
+  let formatter: Intl.DateTimeFormat | undefined;
+  return (instant) =>
+    (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" })).format(
+      new Date(instant),
+    );
+}
+
+/** A tag that Intl accepts, whatever the system sent: "en_US", "en-US@posix" and "C" would each throw. */
+function localeOf({ languageTag, country }: Region): string {
+  const language = /^[a-z]{2,3}(?![a-z])/i.exec(languageTag)?.[0] ?? "en";
+  return /^([a-z]{2}|\d{3})$/i.test(country ?? "") ? `${language}-${country}` : language;
+}
+
+function writesMonthFirst(locale: string): boolean {
+  return /^(11|\p{L})/u.test(dateFormat(locale, { month: "long", day: "numeric" })("2001-11-22"));
+}
+
+function numberFormat(locale: string, decimals: number): Intl.NumberFormat {
+  const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
+  const regional = new Intl.NumberFormat(locale, options);
+  return regional.format(1).startsWith("1") ? regional : new Intl.NumberFormat("en-US", options);
+}
+
+function createLabels(region: Region): Labels {
+  const locale = localeOf(region);
+  // Only these two are safe. For an English that Android lacks, as "en-JP", Hermes takes the phone's language.
+  const english = writesMonthFirst(locale) ? "en-US" : "en-GB";
+  const format = dateFormat.bind(null, english);
   const weekday = format({ weekday: "long" });
   const withYear = format({ year: "numeric", month: "long", day: "numeric" });
   const withoutYear = format({ month: "long", day: "numeric" });
-  const hourCycle = uses24HourClock === null ? undefined : uses24HourClock ? "h23" : "h12";
-  const clock = format({ hour: "numeric", minute: "2-digit", hourCycle });
+  const is24Hour =
+    region.uses24HourClock ?? !new Intl.DateTimeFormat(locale, { hour: "numeric" }).resolvedOptions().hour12;
+  const clock = is24Hour
+    ? dateFormat("en-GB", { hour: "2-digit", minute: "2-digit" })
+    : dateFormat("en-US", { hour: "numeric", minute: "2-digit" });
   const numbers: Intl.NumberFormat[] = [];
 
   const date: Labels["date"] = (day, today) =>
     (today?.startsWith(day.slice(0, 4)) ? withoutYear : withYear)(day);
   const number: Labels["number"] = (value, decimals = 0) =>
-    (numbers[decimals] ??= new Intl.NumberFormat(languageTag, {
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    })).format(value);
+    (numbers[decimals] ??= numberFormat(locale, decimals)).format(value);
 
   return {
     weekday,
@@ -68,7 +91,11 @@ function createLabels({ languageTag, country, uses24HourClock }: Region): Labels
     shortDate: format({ month: "short", day: "numeric" }),
     date,
     fullDate: (day, today) => `${weekday(day)}, ${date(day, today)}`,
-    clock: ({ hour, minute }) => clock(Date.UTC(2001, 0, 1, hour, minute)),
+    // Engines differ in the space before "PM", and Hermes on Android can write midnight as 24.
+    clock: ({ hour, minute }) =>
+      clock(Date.UTC(2001, 0, 1, hour, minute))
+        .replace(/\s/, " ")
+        .replace(/^24/, "00"),
     number,
     counted: (count, one, many = `${one}s`) => `${number(count)} ${count === 1 ? one : many}`,
   };
