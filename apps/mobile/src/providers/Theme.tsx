@@ -1,9 +1,9 @@
 import type { ThemeChoice } from "@diary/core";
-import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { useColorScheme, View } from "react-native";
 
 import { useDevice } from "@/hooks/useDiary";
+import { SystemBars } from "@/lib/device/SystemBars";
 import { PaletteContext, PALETTES } from "@/theme";
 
 /** Paints the window, and lifts the splash once the first frame has been laid out in the right theme. */
@@ -17,7 +17,7 @@ export function Theme({ choice, children }: { choice: ThemeChoice; children: Rea
 
   return (
     <PaletteContext value={palette}>
-      <StatusBar style={palette.scheme === "dark" ? "light" : "dark"} />
+      <SystemBars icons={palette.scheme === "dark" ? "light" : "dark"} />
       <View style={{ flex: 1, backgroundColor: palette.paper }} onLayout={device.hideSplash}>
         {children}
       </View>

@@ -12,7 +12,14 @@ const PUSHED = Platform.select({ web: { presentation: "transparentModal" } as co
 export function DiaryStack(): ReactNode {
   const onboarded = useDiaryState((state) => state.settings.onboarded);
   return (
-    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: usePalette().paper } }}>
+    <Stack
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a drag anywhere would go back, also one that is meant for the slider.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: usePalette().paper },
+      }}
+    >
       <Stack.Protected guard={onboarded}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="day/[date]" options={PUSHED} />
