@@ -40,6 +40,46 @@ const HERMES = "Hermes lacks this.";
 const OFFLINE = "Nothing leaves the device.";
 const NETWORK = ["fetch", "XMLHttpRequest", "WebSocket", "EventSource"];
 
+const element = (name) => `JSXOpeningElement:matches([name.name=${name}], [name.property.name=${name}])`;
+const prop = (name) => `JSXAttribute[name.name=${name}]`;
+const having = (selector) => `:has(> ${selector})`;
+const lacking = (selector) => `:not(${having(selector)})`;
+const role = (pattern) => `${prop("role")}[value.value=${pattern}]`;
+const outside = (component) => `:not(FunctionDeclaration[id.name=${component}] *)`;
+
+// Each of these passes in a browser and fails with VoiceOver, TalkBack or the lock.
+const PHONE_ACCESS = [
+  {
+    selector: `:matches(${prop("/^(aria-live|accessibilityLiveRegion)$/")}, Identifier[name=/^announceForAccessibility/])${outside("LiveRegion")}`,
+    message:
+      "Use LiveRegion: iOS has no live regions, Android flattens them, and the lock must silence them.",
+  },
+  {
+    selector: `JSXOpeningElement[name.name!=LiveRegion] > ${role("/^(alert|status|log)$/")}`,
+    message: "A phone announces nothing for this role. Use LiveRegion.",
+  },
+  {
+    selector: `${element("/^(Switch|Svg|ActivityIndicator|DateTimePicker|Fla(sh|t)List|.*ScrollView)$/")} > ${prop("/^aria-(?!hidden)/")}`,
+    message: "This component drops aria-* props on a phone. Use accessibility* props, or a View around it.",
+  },
+  {
+    selector: `${element("View")}${lacking(prop("accessible"))}${lacking(role("/group$|list$|^(navigation|region|search)$/"))} > :matches(${prop("/^aria-(label|value)/")}, ${prop("accessibilityActions")})`,
+    message: "A phone's screen reader stops on a View only if it is `accessible`.",
+  },
+  {
+    selector: `JSXOpeningElement${lacking(prop("collapsable"))} > ${prop("onAccessibilityEscape")}`,
+    message: "Add collapsable={false}, or the view is flattened away with its handler.",
+  },
+  {
+    selector: `JSXOpeningElement${lacking(prop("onAccessibilityTap"))} > ${prop("accessibilityActions")}, ObjectExpression${lacking("[key.name=onAccessibilityTap]")} > [key.name=accessibilityActions]`,
+    message: "Add onAccessibilityTap: VoiceOver's double tap does not send the `activate` action.",
+  },
+  {
+    selector: `${element("Modal")}${outside("Sheet")}, [object.name=Alert]`,
+    message: "Use Sheet: another native window would lie above the lock.",
+  },
+];
+
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "**/test-results", `${APP}/{android,ios}`]),
   js.configs.recommended,
@@ -112,6 +152,11 @@ export default defineConfig(
           selector: "JSXAttribute[name.name='maxLength']",
           message: "It counts code units and breaks composition.",
         },
+        {
+          selector: "Identifier[name=/^toLocale(Date|Time)?String$/]",
+          message: "This follows the phone's language, digits and calendar. Use the core's labels.",
+        },
+        ...PHONE_ACCESS,
       ],
     },
   },

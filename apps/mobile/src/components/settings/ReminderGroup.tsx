@@ -31,7 +31,7 @@ export function ReminderGroup(): ReactNode {
     <Group title="Reminders" note={scheduler.canRing ? undefined : "Reminders ring only in the phone app."}>
       {blocked && (
         <TextRow>
-          <AppText role="alert">Notifications are off for this app, so reminders won't ring.</AppText>
+          <AppText>Notifications are off for this app, so reminders won't ring.</AppText>
           <TextButton
             label="Open system settings"
             onPress={() => void openSystemSettings().catch(() => toast("Couldn't open the system settings"))}
