@@ -1,0 +1,7 @@
+import type { Diary } from "@/lib/state/diary";
+
+/**
+ * What lasts as long as the JavaScript runtime. Android mounts the root again when it recreates the activity,
+ * and a second diary would compete with the first one's connection, retries and unsaved text.
+ */
+export const runtime: { diary?: Promise<Diary> } = {};
