@@ -1,0 +1,138 @@
+// Metro bundles all of a package's entry point: 0.14 MB of bytecode for this one, and 0.7 MB for zod/mini.
+import { z } from "zod/v3";
+
+import { type DiaryDate, isDiaryDate } from "../calendar";
+import { EXPORT_FORMAT, KEPT_KINDS, MOST_REMINDERS, type Reminder } from "../records";
+import { judgeSentence } from "../text";
+import { addTask, blankDay, byDate, hasContent, setNote } from "./days";
+import { storableLines } from "./note-text";
+import { forEachPaced, type Pace, paceOfStep } from "./pace";
+import { Refusal } from "./refusal";
+import type { ImportedDay, ImportedDiary, LeftOutRow, Reader, RowFault } from "./types";
+
+/** An id or a timestamp. */
+const token = z.string().regex(/^[ -~]{1,200}$/);
+const upTo = (most: number): z.ZodNumber => z.number().int().min(0).max(most);
+const list = z.custom<unknown[]>(Array.isArray);
+const dated = { id: token, date: z.string(), position: z.number(), createdAt: token };
+
+const header = z.object({ format: z.literal(EXPORT_FORMAT.format), version: z.number() });
+const body = z.object({
+  exportedAt: z.string().datetime().nullable().catch(null),
+  dayEntries: list,
+  tasks: list,
+  keptTexts: list.default([]),
+  reminders: list.default([]),
+  settings: z
+    .object({
+      theme: z.enum(["system", "light", "dark"]),
+      weekStart: z.union([z.literal(0), z.literal(1)]),
+      lastOpenedDate: z.string().refine(isDiaryDate),
+      showOnThisDay: z.boolean(),
+    })
+    .partial()
+    .catch({}),
+});
+const entryRow = z.object({
+  date: z.string(),
+  sentence: z.string().nullable(),
+  score: upTo(100).nullable(),
+  createdAt: token,
+  updatedAt: token,
+});
+const taskRow = z.object({ ...dated, title: z.string() });
+const keptRow = z.object({
+  ...dated,
+  kind: z.enum(KEPT_KINDS),
+  text: z.string().min(1),
+  taskId: token.nullable(),
+});
+const reminderRow = z.object({ id: token, hour: upTo(23), minute: upTo(59), enabled: z.boolean() });
+
+function faultOf(row: unknown, { issues }: z.ZodError): RowFault {
+  const field = issues[0]?.path[0];
+  if (field === "score")
+    return { reason: "bad-score", value: JSON.stringify((row as { score: unknown }).score) };
+  return { reason: field === "date" ? "no-date" : "unreadable" };
+}
+
+async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<ImportedDiary> {
+  const days = new Map<DiaryDate, ImportedDay>();
+  const leftOut: LeftOutRow[] = [];
+  const reminders: Reminder[] = [];
+
+  const readRows = <Row>(
+    name: LeftOutRow["list"],
+    rows: unknown[],
+    schema: z.ZodType<Row>,
+    step: Pace,
+    take: (row: Row) => RowFault | void,
+  ): Promise<void> =>
+    forEachPaced(rows, step, (row, index) => {
+      const parsed = schema.safeParse(row);
+      const fault = parsed.success ? take(parsed.data) : faultOf(row, parsed.error);
+      if (fault) leftOut.push({ ...fault, list: name, number: index + 1 });
+    });
+
+  // Any row can begin a day: an export from a damaged diary may hold tasks without their entry.
+  const onItsDay =
+    <Row extends { date: string }>(take: (row: Row, day: ImportedDay) => RowFault | void) =>
+    (row: Row): RowFault | void => {
+      if (!days.has(row.date) && isDiaryDate(row.date)) days.set(row.date, blankDay(row.date));
+      const day = days.get(row.date);
+      return day ? take(row, day) : { reason: "bad-date", value: row.date };
+    };
+
+  async function inPosition<Row extends { date: string; position: number }>(
+    name: LeftOutRow["list"],
+    rows: unknown[],
+    schema: z.ZodType<Row>,
+    step: Pace,
+    add: (day: ImportedDay, row: Row) => void,
+  ): Promise<void> {
+    const found: [ImportedDay, Row][] = [];
+    const collect = onItsDay<Row>((row, day) => void found.push([day, row]));
+    await readRows(name, rows, schema, paceOfStep(step, 0, 0.5), collect);
+    found.sort(([, a], [, b]) => (a.date === b.date ? a.position - b.position : a.date < b.date ? -1 : 1));
+    await forEachPaced(found, paceOfStep(step, 0.5, 1), ([day, row]) => add(day, row));
+  }
+
+  await readRows("entry", file.dayEntries, entryRow, paceOfStep(pace, 0, 0.4), onItsDay(takeEntry));
+  await inPosition("task", file.tasks, taskRow, paceOfStep(pace, 0.4, 0.9), addTask);
+  await inPosition("kept", file.keptTexts, keptRow, paceOfStep(pace, 0.9, 1), addKept);
+  await readRows("reminder", file.reminders, reminderRow, paceOfStep(pace, 1, 1), (row) => {
+    const isTwin = ({ id, hour, minute }: Reminder): boolean =>
+      id === row.id || (hour === row.hour && minute === row.minute);
+    if (reminders.some(isTwin)) return { reason: "repeated" };
+    if (reminders.length === MOST_REMINDERS) return { reason: "unreadable" };
+    reminders.push({ ...row, notificationId: null });
+  });
+
+  return {
+    source: "export",
+    days: [...days.values()].filter(hasContent).sort(byDate),
+    leftOut,
+    backup: { exportedAt: file.exportedAt, settings: file.settings, reminders },
+  };
+}
+
+function takeEntry({ sentence, ...rest }: z.infer<typeof entryRow>, day: ImportedDay): RowFault | void {
+  if (day.createdAt !== undefined) return { reason: "repeated" };
+  Object.assign(day, rest);
+  const verdict = judgeSentence(sentence ?? "");
+  if (verdict.kind === "accepted") day.sentence = verdict.sentence;
+  else setNote(day, sentence ?? "");
+}
+
+function addKept(day: ImportedDay, { id, kind, text, taskId, createdAt }: z.infer<typeof keptRow>): void {
+  day.kept.push({ id, kind, text: storableLines(text), taskId, createdAt });
+}
+
+export function recogniseExport(json: unknown): Reader | null {
+  const version = header.safeParse(json).data?.version;
+  if (version === undefined) return null;
+  if (version > EXPORT_FORMAT.version) throw new Refusal("newer-export");
+  const file = body.safeParse(json).data;
+  if (!file) throw new Refusal("cut-off");
+  return ({ pace }) => readExport(file, pace);
+}

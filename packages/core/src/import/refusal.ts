@@ -1,0 +1,7 @@
+export type RefusalReason =
+  "empty" | "file-too-large" | "text-too-large" | "not-utf-8" | "cut-off" | "newer-export" | "unknown";
+
+/** Why a whole file can't be imported. It is thrown inside the readers, and returned by `openDiaryFile`. */
+export class Refusal {
+  constructor(readonly reason: RefusalReason) {}
+}
