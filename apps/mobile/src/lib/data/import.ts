@@ -1,0 +1,81 @@
+import {
+  type Day,
+  type DiaryDate,
+  type DiaryMonth,
+  monthOf,
+  type Reminder,
+  type Settings,
+} from "@diary/core";
+import type { ImportedDay, Merge, Pace, StoredDays } from "@diary/core/import";
+import type { SQLiteDatabase } from "expo-sqlite";
+
+import { readJson } from "./json";
+import { readMonth } from "./reads";
+import { writeReminders, writeSettings } from "./writes";
+
+const ROWS_PER_STATEMENT = 4000;
+
+export interface ImportRows extends Omit<Merge, "counts"> {
+  settings: Settings;
+  reminders: readonly Reminder[];
+}
+
+/** Reads only the months that the diary shares with the file. */
+export async function readOverlap(
+  db: SQLiteDatabase,
+  imported: readonly ImportedDay[],
+  pace: Pace,
+): Promise<StoredDays> {
+  const stored = await readJson<DiaryMonth[]>(
+    db,
+    `SELECT json_group_array(month) FROM (
+       SELECT substr(date, 1, 7) AS month FROM DayEntry UNION SELECT substr(date, 1, 7) FROM KeptText)`,
+  );
+  const days: Record<DiaryDate, Day> = {};
+  if (stored.length === 0) return { days, taskIds: [] };
+
+  const wanted = new Set(imported.map(({ date }) => monthOf(date)));
+  const shared = stored.filter((month) => wanted.has(month));
+  for (const [index, month] of shared.entries()) {
+    await pace(index / shared.length);
+    Object.assign(days, await readMonth(db, month));
+  }
+  const taskIds = await readJson<string[]>(
+    db,
+    "SELECT json_group_array(id) FROM Task WHERE id IN (SELECT value FROM json_each(?))",
+    JSON.stringify(imported.flatMap(({ tasks }) => tasks.flatMap(({ id }) => id ?? []))),
+  );
+  return { days, taskIds };
+}
+
+export async function writeImport(db: SQLiteDatabase, rows: ImportRows, pace: Pace): Promise<void> {
+  const total = rows.dayEntries.length + rows.tasks.length + rows.keptTexts.length;
+  let written = 0;
+
+  async function insert<Row>(
+    table: string,
+    all: Row[],
+    columns: (keyof Row & string)[],
+    upsert = "",
+  ): Promise<void> {
+    const values = columns.map((_, index) => `value ->> ${index}`);
+    const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true ${upsert}`;
+    for (let start = 0; start < all.length; start += ROWS_PER_STATEMENT) {
+      const batch = all.slice(start, start + ROWS_PER_STATEMENT);
+      await db.runAsync(sql, JSON.stringify(batch.map((row) => columns.map((column) => row[column]))));
+      await pace((written += batch.length) / total);
+    }
+  }
+
+  await insert(
+    "DayEntry",
+    rows.dayEntries,
+    ["date", "sentence", "score", "taskCount", "createdAt", "updatedAt"],
+    `ON CONFLICT (date) DO UPDATE SET sentence = ifnull(sentence, excluded.sentence),
+       score = ifnull(score, excluded.score), taskCount = excluded.taskCount, updatedAt = excluded.updatedAt`,
+  );
+  await insert("Task", rows.tasks, ["id", "date", "title", "position", "createdAt"]);
+  await insert("KeptText", rows.keptTexts, ["id", "date", "position", "kind", "taskId", "createdAt", "text"]);
+  await writeReminders(db, rows.reminders);
+  await writeSettings(db, rows.settings);
+}

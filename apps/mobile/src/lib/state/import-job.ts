@@ -1,0 +1,107 @@
+import { openDiaryFile, type Pace, paceOfStep, Refusal } from "@diary/core/import";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { PickedFile } from "@/lib/device/file-picker.types";
+import { logFailure } from "@/lib/log";
+
+import type { ActionContext } from "./context";
+import type { Editing } from "./editing";
+import { type ImportPlan, planImport, preferencesAfter } from "./import-plan";
+import { reload } from "./loading";
+import type { Reminders } from "./reminders";
+import { toast, toastStore } from "./toasts";
+
+/** How long the work may hold the screen before it lets a frame through. */
+const SLICE_MS = 50;
+
+export interface ImportState {
+  stage: "reading" | "waiting" | "writing" | "done";
+  /** The share of the reading or writing that is done. */
+  progress: number;
+  plan: ImportPlan | null;
+  fault: Refusal | "read-failed" | "write-failed" | null;
+}
+
+/** The import of one file. Nothing is written before `confirm`. */
+export interface ImportJob {
+  state: StoreApi<ImportState>;
+  confirm(): Promise<void>;
+  /** Stops the reading. A write runs to its end. */
+  cancel(): void;
+}
+
+const SUPERSEDED = new Error("This work is no longer wanted.");
+
+export function startImport(
+  context: ActionContext,
+  editing: Editing,
+  reminders: Reminders,
+  file: PickedFile,
+): ImportJob {
+  const { store, data, device, writes, events } = context;
+  const state = createStore<ImportState>(() => ({ stage: "reading", progress: 0, plan: null, fault: null }));
+  let turn = 0;
+  let isPlanStale = false;
+  const stopListening = events.on("commit", () => (isPlanStale = true));
+
+  /** Starting other work ends this one at its next pause, unless it is writing. */
+  async function run(
+    stage: "reading" | "writing",
+    work: (pace: Pace) => Promise<Partial<ImportState>>,
+  ): Promise<void> {
+    const mine = ++turn;
+    let drawnAt = Date.now();
+    const pace: Pace = (progress) => {
+      if (mine !== turn && stage === "reading") throw SUPERSEDED;
+      if (Date.now() - drawnAt < SLICE_MS) return;
+      state.setState({ progress });
+      return new Promise((resolve) => setTimeout(resolve, 0)).then(() => void (drawnAt = Date.now()));
+    };
+    state.setState({ stage, progress: 0, fault: null });
+    const outcome = await work(pace).catch((error: unknown): Partial<ImportState> => {
+      if (error !== SUPERSEDED) logFailure("Importing", error);
+      return { fault: stage === "reading" ? "read-failed" : "write-failed" };
+    });
+    if (mine === turn) state.setState({ stage: "waiting", ...outcome });
+  }
+
+  async function open(pace: Pace): Promise<Partial<ImportState>> {
+    const reader = await openDiaryFile(file, paceOfStep(pace, 0, 0.25)).finally(file.close);
+    if (reader instanceof Refusal) return { fault: reader };
+    const diary = await reader({ pace: paceOfStep(pace, 0.25, 0.8) });
+    isPlanStale = false;
+    return { plan: await planImport(context, diary, paceOfStep(pace, 0.8, 1)) };
+  }
+
+  async function write(shown: ImportPlan, pace: Pace): Promise<Partial<ImportState>> {
+    // The reload would drop whatever is still unsaved.
+    editing.flush();
+    if (!(await writes.settle())) return { fault: "write-failed" };
+    const plan = isPlanStale ? await planImport(context, shown.diary, paceOfStep(pace, 0, 0)) : shown;
+    await data.writeImport({ ...plan.merge, ...preferencesAfter(store.getState(), plan) }, pace);
+    // Editing on from the old state would write over what was just imported.
+    await reload(context).catch(device.restart);
+
+    // So would an Undo from before the import.
+    toastStore.setState({ toasts: [] });
+    const added = plan.diary.days.length - plan.merge.counts.same;
+    toast(added > 0 ? `Imported ${store.getState().labels.counted(added, "day")}` : "Settings restored");
+    return { stage: "done" };
+  }
+
+  void run("reading", open);
+  return {
+    state,
+
+    async confirm() {
+      const { stage, plan } = state.getState();
+      if (stage !== "waiting" || !plan) return;
+      await run("writing", (pace) => reminders.exclusively(() => write(plan, pace)));
+    },
+
+    cancel() {
+      turn++;
+      stopListening();
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { logFailure } from "@/lib/log";
+
+import type { ActionContext } from "./context";
+import type { Editing } from "./editing";
+import type * as Job from "./import-job";
+import type { Reminders } from "./reminders";
+import { toast } from "./toasts";
+
+export interface Importer {
+  /** The import of the file that was chosen last, until its page is left. */
+  current: StoreApi<Job.ImportJob | null>;
+  /** Opens the file chooser, and starts reading. Tells whether a file was chosen. */
+  choose(): Promise<boolean>;
+  close(): void;
+}
+
+export function createImporter(context: ActionContext, editing: Editing, reminders: Reminders): Importer {
+  const current = createStore<Job.ImportJob | null>(() => null);
+
+  function replace(job: Job.ImportJob | null): void {
+    current.getState()?.cancel();
+    current.setState(job, true);
+  }
+
+  return {
+    current,
+    close: () => replace(null),
+
+    async choose() {
+      try {
+        const file = await context.device.pickFile();
+        if (!file) return false;
+        // eslint-disable-next-line @typescript-eslint/no-require-imports -- Keeps the readers' libraries out of launch.
+        const { startImport } = require("./import-job") as typeof Job;
+        replace(startImport(context, editing, reminders, file));
+        return true;
+      } catch (error) {
+        logFailure("Choosing a file", error);
+        toast("Couldn't open that file");
+        return false;
+      }
+    },
+  };
+}
