@@ -1,4 +1,4 @@
-// The specification's checks. 9 and 10 need the notification stand-in, so they are in test/screens.test.tsx.
+// The specification's checks. 9 and 10 need the notification stand-in, so they are in test/reminders.test.tsx.
 import { expect, test, TODAY, written } from "./app";
 
 test("1. First sentence", async ({ app, page }) => {

@@ -51,7 +51,7 @@ export class App {
 
   async write(text) {
     await this.field.fill(text);
-    await expect(this.status).toHaveText("Saved");
+    await expect(this.status).toHaveText(text ? "Saved" : "");
   }
 
   async addTask(title) {
@@ -74,6 +74,12 @@ export class App {
     );
   }
 
+  async resumeAt(instant) {
+    await this.setVisible(false);
+    await this.setTime(instant);
+    await this.setVisible(true);
+  }
+
   /** The box of an element, once it has stopped moving. */
   async box(locator) {
     await locator.scrollIntoViewIfNeeded();
@@ -82,7 +88,7 @@ export class App {
   }
 
   /** A finger that lands on the middle of an element, rests for `hold` ms, moves and lifts. */
-  async drag(locator, { x: dx = 0, y: dy = 0, hold = 0 }) {
+  async drag(locator, { x: dx = 0, y: dy = 0, hold = 0, end = "touchEnd" }) {
     const box = await this.box(locator);
     const cdp = await this.page.context().newCDPSession(this.page);
     const at = (part) => [{ x: box.x + box.width / 2 + dx * part, y: box.y + box.height / 2 + dy * part }];
@@ -94,7 +100,7 @@ export class App {
     }
     // Lifting at speed starts a fling, and Chromium spends the next tap on stopping it.
     await this.page.waitForTimeout(150);
-    await cdp.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    await cdp.send("Input.dispatchTouchEvent", { type: end, touchPoints: [] });
   }
 
   async openSheet(target, position) {

@@ -46,18 +46,13 @@ test("a fortnight with a missed day, a backfill, a month's end and a flight", as
 }) => {
   const cdp = await context.newCDPSession(page);
   const beIn = (timezoneId) => cdp.send("Emulation.setTimezoneOverride", { timezoneId });
-  const resumeAt = async (instant) => {
-    await app.setVisible(false);
-    await app.setTime(instant);
-    await app.setVisible(true);
-  };
   const streak = app.id("streak-current");
   await beIn("Asia/Tokyo");
   await app.install();
 
   for (let day = 19; day <= 31; day++) {
     if (day === 24) continue;
-    await resumeAt(`2027-01-${day}T21:00:00+09:00`);
+    await app.resumeAt(`2027-01-${day}T21:00:00+09:00`);
     await expect(app.id("editor-date")).toHaveText(`January ${day}`);
     await expect(streak).toHaveText(String(day < 24 ? day - 19 : day - 25));
     await app.write(`Day ${day}`);
@@ -68,14 +63,14 @@ test("a fortnight with a missed day, a backfill, a month's end and a flight", as
   await app.field.fill("Filled in later");
   await app.button("Back").tap();
 
-  await resumeAt("2027-02-01T09:00:00+09:00");
+  await app.resumeAt("2027-02-01T09:00:00+09:00");
   await expect(app.text("February 2027")).toBeVisible();
   await app.tab("today");
   await app.write("Flying east");
   await expect(streak).toHaveText("14");
 
   await beIn("America/Los_Angeles");
-  await resumeAt("2027-01-31T23:00:00-08:00");
+  await app.resumeAt("2027-01-31T23:00:00-08:00");
   await expect(app.field).toHaveValue("Day 31");
   await app.tab("progress");
   await expect(streak).toHaveText("13");
@@ -86,7 +81,7 @@ test("a fortnight with a missed day, a backfill, a month's end and a flight", as
   await expect(app.text("This day hasn't come yet")).toBeVisible();
   await expect(app.text("Flying east")).toBeVisible();
 
-  await resumeAt("2027-02-01T07:00:00-08:00");
+  await app.resumeAt("2027-02-01T07:00:00-08:00");
   await expect(app.field).toHaveValue("Flying east");
   await expect(streak).toHaveText("14");
 });

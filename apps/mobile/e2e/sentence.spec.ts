@@ -12,14 +12,14 @@ test("a tap anywhere in the writing area starts typing", async ({ app, page }) =
 test("the rewrite is applied only on a tap", async ({ app, page }) => {
   await app.install();
   await app.field.fill("Tired. Slept early.");
-  await expect(app.id("sentence-hint")).toContainText("The “.” after “Tired” ends the sentence.");
+  await expect(app.id("sentence-hint")).toContainText("The dot in “Tired.” reads as an ending.");
   await app.tab("calendar");
   await app.tab("today");
   await expect(app.field).toHaveValue("Tired. Slept early.");
   await app.id("sentence-suggestion").tap();
   await expect(app.status).toHaveText("Saved");
   await page.reload();
-  await expect(app.field).toHaveValue("Tired; Slept early.");
+  await expect(app.field).toHaveValue("Tired — Slept early.");
 });
 
 test("a composition spans an autosave", async ({ app, page, context }) => {
@@ -105,7 +105,10 @@ test("only the first save plays the check and fills today's cell", async ({ app 
   await app.open(written(4, 5));
   await expect(app.text("Write today to make it 3")).toBeVisible();
   expect(await checkPlays(app, "Rain")).toBe(true);
-  await expect(app.id("streak-today")).toHaveCSS("background-color", "rgb(113, 113, 122)");
+  await expect(app.id(`streak-day-${TODAY}`).getByTestId("streak-cell")).toHaveCSS(
+    "background-color",
+    "rgb(113, 113, 122)",
+  );
   await expect(app.page.getByText("Write today")).toHaveCount(0);
   expect(await checkPlays(app, "Rain again")).toBe(false);
 });
@@ -114,6 +117,13 @@ test("reduce-motion is read live", async ({ app, page }) => {
   await app.install();
   await page.emulateMedia({ reducedMotion: "reduce" });
   expect(await checkPlays(app, "Rain")).toBe(false);
+});
+
+test("mostly Arabic text reads right to left, whatever its first word", async ({ app }) => {
+  await app.install();
+  await app.write("iPhone الجديد وصل اليوم");
+  await expect(app.field).toHaveCSS("direction", "rtl");
+  await expect(app.field).not.toHaveCSS("unicode-bidi", "plaintext");
 });
 
 test("clearing can be undone", async ({ app, page }) => {

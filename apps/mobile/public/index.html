@@ -35,15 +35,13 @@
       input[type="range"] {
         appearance: none;
         margin: 0;
-        background: var(--track) center / 100% 3px no-repeat;
+        background: none;
       }
       input[type="range"]::-webkit-slider-thumb {
         appearance: none;
         width: 24px;
         height: 24px;
-        border: 1px solid var(--rim);
-        border-radius: 50%;
-        background: var(--thumb);
+        opacity: 0;
       }
     </style>
   </head>

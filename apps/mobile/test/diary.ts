@@ -1,5 +1,5 @@
 import { openDiary } from "@/lib/state/diary";
-import { toastStore } from "@/lib/state/toasts";
+import { dismissToast, toastStore } from "@/lib/state/toasts";
 
 import { diaryFile } from "../tools/seed";
 import { disk } from "./disk";
@@ -19,4 +19,24 @@ export async function launch(days) {
   await pass();
   disk.log = [];
   return diary;
+}
+
+/** Ends the app as the system would: timers stop, and only what has committed is left. */
+export async function kill() {
+  await pass();
+  jest.clearAllTimers();
+  disk.reset(disk.bytes());
+  toastStore.setState({ toasts: [] });
+}
+
+export async function restart() {
+  await kill();
+  return launch();
+}
+
+export async function undo(message) {
+  const { key, undo } = toasts().find((toast) => toast.message === message);
+  dismissToast(key);
+  undo();
+  await pass();
 }

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from "expo-router/testing-library";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { State } from "react-native-gesture-handler";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 import * as hint from "@/components/editor/SentenceHint";
 import { AppText } from "@/components/ui/AppText";
@@ -6,6 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { TODAY } from "./diary";
 import { disk } from "./disk";
 import { announced, field, press, screenReader, setAppState, start, wait } from "./screen";
+import { device } from "./stand-ins";
 
 jest.mock("@/components/ui/AppText", () => ({
   AppText: jest.fn(jest.requireActual("@/components/ui/AppText").AppText),
@@ -61,7 +64,7 @@ describe("the editor", () => {
     expect(announced().at(-1)).toBe("Saved");
     fireEvent.changeText(field(), "Tired. Slept");
     expect(announced().slice(-2)).toEqual([
-      "One sentence only. The “.” after “Tired” ends the sentence.",
+      "One sentence only. The dot in “Tired.” reads as an ending.",
       "Not saved",
     ]);
   });
@@ -80,17 +83,42 @@ describe("the editor", () => {
     expect(field()).toHaveDisplayValue("Tired. Slept");
   });
 
-  it("writes a score on release, not while sliding", async () => {
-    await start([]);
-    const slider = screen.getByTestId("score-slider", { includeHiddenElements: true });
-    disk.log = [];
-    fireEvent(slider, "valueChange", 71);
+  it.each([
+    ["lifted", State.END, 72],
+    ["cancelled", State.CANCELLED, 88],
+  ])("ticks at tens, and takes a %s drag for what it is", async (_, end, score) => {
+    await start([{ date: TODAY, score: 88 }]);
+    fireEvent(screen.getByTestId("score-slider"), "layout", { nativeEvent: { layout: { width: 124 } } });
     await wait();
-    expect(screen.getByTestId("score-value")).toHaveTextContent("71");
-    expect(disk.log).toEqual([]);
-    fireEvent(slider, "slidingComplete", 72);
+    const moves = [55, 58, 61, 65, 72].map((value) => ({ state: State.ACTIVE, x: value + 12 }));
+    act(() => fireGestureHandler(getByGestureTestId("score-slide"), [...moves, { state: end, x: 84 }]));
+    await wait();
+    expect(screen.getByTestId("score-value")).toHaveTextContent(String(score));
+    expect(device.haptics.ticked).toHaveBeenCalledTimes(2);
     await screenReader(screen.getByLabelText("Day score"), "increment");
-    expect(disk.rows("SELECT score FROM DayEntry")).toEqual([{ score: 73 }]);
+    expect(disk.rows("SELECT score FROM DayEntry")).toEqual([{ score: score + 1 }]);
+  });
+
+  it("writes the sentence when iOS goes inactive, but neither turns the date nor submits a task", async () => {
+    await start([]);
+    fireEvent.changeText(screen.getByTestId("task-add"), "Call the pl");
+    fireEvent.changeText(field(), "Rain");
+    await setAppState("inactive");
+    expect([disk.sentences(), disk.rows("SELECT * FROM Task")]).toEqual([{ [TODAY]: "Rain" }, []]);
+    jest.setSystemTime(Date.parse("2027-01-07T00:00:10Z"));
+    await setAppState("active");
+    expect(screen.getByTestId("editor-date")).toHaveTextContent("January 6");
+
+    for (const state of ["inactive", "background", "active"]) await setAppState(state);
+    expect(screen.getByTestId("editor-date")).toHaveTextContent("January 7");
+    expect(disk.rows("SELECT * FROM Task")).toEqual([]);
+  });
+
+  it("adds a typed task on Back", async () => {
+    await start([], "/day/2027-01-05");
+    fireEvent.changeText(screen.getByTestId("task-add"), "Gym");
+    await press("Back");
+    expect(disk.rows("SELECT date, title FROM Task")).toEqual([{ date: "2027-01-05", title: "Gym" }]);
   });
 
   it("gives a screen reader an action for each task gesture", async () => {

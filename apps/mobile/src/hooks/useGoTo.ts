@@ -1,5 +1,5 @@
 import type { DiaryDate } from "@diary/core";
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 
 import { useDiary } from "./useDiary";
@@ -13,6 +13,7 @@ interface Destinations {
 
 export function useGoTo(): Destinations {
   const diary = useDiary();
+  const { date: openDay } = useLocalSearchParams<{ date?: DiaryDate }>();
   return useMemo(
     () => ({
       today() {
@@ -20,10 +21,15 @@ export function useGoTo(): Destinations {
         if (router.canDismiss()) router.dismissAll();
         router.navigate("/");
       },
-      day: (date) => router.navigate(`/day/${date}`),
+      day(date) {
+        if (!openDay) return router.navigate(`/day/${date}`);
+        // One day takes the place of another, so that they don't pile up behind Back.
+        diary.tasks.submitTitles(openDay);
+        router.setParams({ date });
+      },
       settings: () => router.navigate("/settings"),
       back: () => (router.canGoBack() ? router.back() : router.replace("/")),
     }),
-    [diary],
+    [diary, openDay],
   );
 }

@@ -11,9 +11,13 @@ export function useLifecycle(): void {
 
   useEffect(() => {
     diary.resume();
-    const subscription = AppState.addEventListener("change", (state) =>
-      state === "active" ? diary.resume() : diary.flush(),
-    );
+    let wasAway = AppState.currentState === "background";
+    const subscription = AppState.addEventListener("change", (state) => {
+      if (state !== "active") diary.flush();
+      else if (wasAway) diary.resume();
+      // iOS is only "inactive" under Control Centre or Face ID. The diarist has not left, so the date must not turn.
+      if (state !== "inactive") wasAway = state === "background";
+    });
     return () => subscription.remove();
   }, [diary]);
 

@@ -1,37 +1,43 @@
 import type { DiaryDate } from "@diary/core";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Press } from "@/components/ui/Press";
+import { LinkButton } from "@/components/ui/Buttons";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
-import { useDiary, useDiaryState } from "@/hooks/useDiary";
+import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { latest } from "@/lib/state/store";
 import { SPACE, THUMB } from "@/theme";
 
+import { KNOB } from "./score-scale";
 import { ScoreSlider } from "./ScoreSlider";
+import { ScoreTrack } from "./ScoreTrack";
 
 export function DayScore({ date }: { date: DiaryDate }): ReactNode {
   const { days } = useDiary();
+  const { haptics } = useDevice();
   const score = useDiaryState((state) => latest(state, date, "score"));
   const [sliding, setSliding] = useState<number | null>(null);
+  const lastTen = useRef<number>(null);
   const shown = sliding ?? score;
 
-  function settle(value: number | null): void {
-    days.setScore(date, value);
-    setSliding(null);
+  function slide(value: number | null): void {
+    const ten = value === null ? null : Math.floor(value / 10);
+    if (ten !== null && lastTen.current !== null && ten !== lastTen.current) haptics.ticked();
+    lastTen.current = ten;
+    setSliding(value);
   }
 
   return (
-    <View>
+    <View style={styles.block}>
       <SpaceBetween style={styles.heading}>
         <AppText face="eyebrow">Day score</AppText>
-        {score !== null && (
-          <Press onPress={() => settle(null)}>
-            <AppText face="small" tone="quiet">
-              Clear score
-            </AppText>
-          </Press>
+        {score === null ? (
+          <AppText face="small" tone="quiet">
+            Optional
+          </AppText>
+        ) : (
+          <LinkButton label="Clear score" onPress={() => days.setScore(date, null)} />
         )}
       </SpaceBetween>
       <View style={styles.row}>
@@ -49,15 +55,21 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
             {shown ?? "–"}
           </AppText>
         </View>
-        <ScoreSlider score={score} shown={shown} onSlide={setSliding} onRelease={settle} />
+        <View style={styles.slider}>
+          <ScoreTrack score={shown} />
+          <ScoreSlider shown={shown} onSlide={slide} onRelease={(value) => days.setScore(date, value)} />
+        </View>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The heading is as tall as a thumb, which is gap enough.
+  block: { marginTop: -SPACE.md },
   heading: { minHeight: THUMB },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  slider: { flex: 1, marginRight: -KNOB / 2, marginLeft: SPACE.xs },
   number: { fontVariant: ["tabular-nums"] },
   spacer: { opacity: 0 },
   over: { position: "absolute" },

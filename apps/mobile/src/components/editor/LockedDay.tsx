@@ -1,17 +1,41 @@
 import type { DiaryDate } from "@diary/core";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { TextButton } from "@/components/ui/Buttons";
+import { DiaryText } from "@/components/ui/DiaryText";
+import { KeptTextBlock } from "@/components/ui/KeptTextBlock";
 import { Notice } from "@/components/ui/Notice";
+import { ScoreChip } from "@/components/ui/ScoreChip";
+import { TaskLine } from "@/components/ui/TaskLine";
 import { useStoredDay } from "@/hooks/useDay";
+import { useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
+import { SPACE } from "@/theme";
 
-/** A future date. It can hold a sentence that was written further east. */
+/** A future date. It can hold an entry that was written further east, or under a wrong clock. */
 export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
-  const sentence = useStoredDay(date)?.sentence;
+  const { days } = useDiary();
+  const day = useStoredDay(date);
+  const hasContent =
+    day && (day.sentence !== null || day.score !== null || day.tasks.length + day.kept.length > 0);
   return (
     <>
-      {sentence && <AppText face="sentence">{sentence}</AppText>}
+      {hasContent && (
+        <View style={styles.entry}>
+          {day.sentence && <DiaryText face="sentence" selectable text={day.sentence} />}
+          <View style={styles.chip}>{day.score !== null && <ScoreChip score={day.score} />}</View>
+          <View>
+            {day.tasks.map((task) => (
+              <TaskLine key={task.id} title={task.title} />
+            ))}
+          </View>
+          {day.kept.map((kept) => (
+            <KeptTextBlock key={kept.id} kept={kept} />
+          ))}
+          <TextButton look="pill" label="Delete this entry" onPress={() => days.remove(date)} />
+        </View>
+      )}
       <Notice
         title="This day hasn't come yet"
         detail="You can write here when it does."
@@ -21,3 +45,8 @@ export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { gap: SPACE.sm, paddingTop: SPACE.gutter },
+  chip: { alignSelf: "flex-start" },
+});

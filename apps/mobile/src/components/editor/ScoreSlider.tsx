@@ -1,42 +1,52 @@
-import Slider from "@react-native-community/slider";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { adjustable } from "@/components/ui/adjustable";
-import { THUMB, usePalette } from "@/theme";
+import { THUMB } from "@/theme";
 
-import { RESTING_SCORE, type ScoreSliderProps, spokenScore, TOP_SCORE } from "./score-scale";
+import { MIDDLE_SCORE, scoreAt, type ScoreSliderProps, spokenScore, TOP_SCORE } from "./score-scale";
 
-export function ScoreSlider({ score, shown, onSlide, onRelease }: ScoreSliderProps): ReactNode {
-  const palette = usePalette();
-  const value = score ?? RESTING_SCORE;
+const SLOP = 6;
+
+/**
+ * Takes touches over the track. The systems' own sliders report a cancelled drag as a release,
+ * so scrolling past one would overwrite the score.
+ */
+export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): ReactNode {
+  const [width, setWidth] = useState(0);
+  const release = ({ x }: { x: number }, lifted: boolean): void => {
+    if (lifted) onRelease(scoreAt(x, width));
+  };
+  const slide = Gesture.Pan()
+    .withTestId("score-slide")
+    .runOnJS(true)
+    .activeOffsetX([-SLOP, SLOP])
+    .failOffsetY([-SLOP, SLOP])
+    .onUpdate(({ x }) => onSlide(scoreAt(x, width)))
+    .onEnd(release)
+    .onFinalize(() => onSlide(null));
+  const tap = Gesture.Tap()
+    .withTestId("score-tap")
+    .runOnJS(true)
+    .maxDistance(SLOP * 2)
+    .onEnd(release);
+
   return (
-    // The native slider reports no release when a screen reader moves it, so the wrapper takes those steps.
-    <View
-      style={{ flex: 1 }}
-      {...adjustable({
-        label: "Day score",
-        value,
-        max: TOP_SCORE,
-        valueText: spokenScore(score),
-        onChange: onRelease,
-      })}
-    >
-      <Slider
+    <GestureDetector gesture={Gesture.Race(slide, tap)}>
+      <View
         testID="score-slider"
-        importantForAccessibility="no-hide-descendants"
-        minimumValue={0}
-        maximumValue={TOP_SCORE}
-        step={1}
-        value={value}
-        tapToSeek
-        onValueChange={onSlide}
-        onSlidingComplete={onRelease}
-        minimumTrackTintColor={shown === null ? palette.hairline : palette.ink}
-        maximumTrackTintColor={palette.hairline}
-        thumbTintColor={shown === null ? palette.levels[1] : palette.ink}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height: THUMB }}
+        {...adjustable({
+          label: "Day score",
+          value: shown ?? MIDDLE_SCORE,
+          max: TOP_SCORE,
+          valueText: spokenScore(shown),
+          onChange: onRelease,
+        })}
       />
-    </View>
+    </GestureDetector>
   );
 }

@@ -1,17 +1,19 @@
-import type { CSSProperties, ReactNode } from "react";
+import { type PointerEvent, type ReactNode, useRef } from "react";
 
-import { THUMB, usePalette } from "@/theme";
+import { THUMB } from "@/theme";
 
-import { RESTING_SCORE, type ScoreSliderProps, spokenScore, TOP_SCORE } from "./score-scale";
+import { MIDDLE_SCORE, scoreAt, type ScoreSliderProps, spokenScore, TOP_SCORE } from "./score-scale";
 
-/** The community slider has no keys or spoken value in a browser. `public/index.html` draws this one's parts. */
+function scoreUnder({ clientX, currentTarget }: PointerEvent): number {
+  const { left, width } = currentTarget.getBoundingClientRect();
+  return scoreAt(clientX - left, width);
+}
+
+/** An unseen range input over the track, which brings keys and a spoken value. */
 export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): ReactNode {
-  const palette = usePalette();
-  const look = {
-    "--track": `linear-gradient(to right, ${palette.ink} ${shown ?? 0}%, ${palette.hairline} 0)`,
-    "--thumb": shown === null ? palette.paper : palette.ink,
-    "--rim": shown === null ? palette.quiet : palette.ink,
-  } as CSSProperties;
+  const isSliding = useRef(false);
+  // The input goes on changing under a finger that the browser has taken for scrolling.
+  const isTouched = useRef(false);
 
   return (
     <input
@@ -20,15 +22,25 @@ export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): Re
       aria-label="Day score"
       aria-valuetext={spokenScore(shown)}
       max={TOP_SCORE}
-      value={shown ?? RESTING_SCORE}
-      onChange={(event) => onSlide(event.currentTarget.valueAsNumber)}
-      // A tap on the resting thumb changes nothing, yet it is a score.
-      onPointerUp={(event) => onRelease(event.currentTarget.valueAsNumber)}
-      // React's onChange is the browser's "input"; the browser's "change" is the release.
-      ref={(input) => {
-        if (input) input.onchange = () => onRelease(input.valueAsNumber);
+      value={shown ?? MIDDLE_SCORE}
+      onChange={(event) =>
+        isSliding.current || isTouched.current || onRelease(event.currentTarget.valueAsNumber)
+      }
+      onTouchStart={() => (isTouched.current = true)}
+      onTouchEnd={() => setTimeout(() => (isTouched.current = false))}
+      onTouchCancel={() => (isTouched.current = false)}
+      onPointerDown={(event) => (isSliding.current = event.button === 0)}
+      onPointerMove={(event) => isSliding.current && onSlide(scoreUnder(event))}
+      onPointerUp={(event) => {
+        if (isSliding.current) onRelease(scoreUnder(event));
+        isSliding.current = false;
+        onSlide(null);
       }}
-      style={{ flex: 1, minWidth: 0, height: THUMB, ...look }}
+      onPointerCancel={() => {
+        isSliding.current = false;
+        onSlide(null);
+      }}
+      style={{ height: THUMB, touchAction: "pan-y" }}
     />
   );
 }

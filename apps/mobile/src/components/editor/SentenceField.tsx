@@ -1,5 +1,5 @@
 import { type DiaryDate, fitEdit, type TextRange } from "@diary/core";
-import { type ReactNode, useRef, useState } from "react";
+import { type ReactNode, type RefObject, useRef, useState } from "react";
 import {
   Platform,
   Pressable,
@@ -11,26 +11,36 @@ import {
 
 import { Field } from "@/components/ui/Field";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { fieldText } from "@/lib/state/sentences";
+import { fieldText } from "@/lib/state/drafts";
+import { storedDay } from "@/lib/state/store";
 import { SPACE } from "@/theme";
 
 import { SentenceFooter } from "./SentenceFooter";
 import { SentenceHint } from "./SentenceHint";
 
 /** The only part of the editor that a keystroke re-renders. */
-export function SentenceField({ date, isToday }: { date: DiaryDate; isToday: boolean }): ReactNode {
+export function SentenceField({
+  date,
+  input,
+}: {
+  date: DiaryDate;
+  input: RefObject<TextInput | null>;
+}): ReactNode {
   const { store, sentences } = useDiary();
   const text = useDiaryState((state) => fieldText(state, date));
-  const input = useRef<TextInput>(null);
+  const isToday = useDiaryState((state) => date >= state.shownDate);
+  // A missed day is opened in order to write it. Kept text would lie under the keyboard, though.
+  const [isMissed] = useState(() => !isToday && !text && storedDay(store.getState(), date).kept.length === 0);
   const selected = useRef<TextRange>(undefined);
   // Set only after a rewrite: a controlled selection at any other time would break composition.
   const [caret, setCaret] = useState<TextRange>();
-  const [refused, setRefused] = useState(false);
+  // The text that stayed when an edit was refused. The message goes once the text changes, by any means.
+  const [refusedAt, setRefusedAt] = useState<string | null>(null);
 
   function handleChange(typed: string): void {
     const edit = fitEdit(fieldText(store.getState(), date), typed, selected.current);
     setCaret(edit.caret === null ? undefined : { start: edit.caret, end: edit.caret });
-    setRefused(edit.refused);
+    setRefusedAt(edit.refused ? edit.text : null);
     sentences.type(date, edit.text);
   }
 
@@ -53,6 +63,7 @@ export function SentenceField({ date, isToday }: { date: DiaryDate; isToday: boo
           placeholder={isToday ? "How was today?" : "How was this day?"}
           value={text}
           selection={caret}
+          autoFocus={isMissed}
           multiline
           scrollEnabled={false}
           submitBehavior="blurAndSubmit"
@@ -64,13 +75,14 @@ export function SentenceField({ date, isToday }: { date: DiaryDate; isToday: boo
           }}
           onKeyPress={handleKey}
           onSubmitEditing={sentences.flush}
+          onFocus={() => sentences.focus(date)}
           onBlur={sentences.flush}
           style={styles.field}
         />
         <SentenceHint
           text={text}
-          refused={refused}
-          onRewrite={(rewrite) => sentences.replace(date, rewrite)}
+          refused={refusedAt === text}
+          onRewrite={(rewrite) => sentences.rewrite(date, rewrite)}
         />
       </Pressable>
       <SentenceFooter date={date} text={text} />

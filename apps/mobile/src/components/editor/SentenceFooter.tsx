@@ -1,15 +1,15 @@
 import { countCharacters, type DiaryDate, SENTENCE_LIMIT } from "@diary/core";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/AppText";
 import { Glyph } from "@/components/ui/Glyph";
+import { LiveRegion } from "@/components/ui/LiveRegion";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFirstSavePop } from "@/hooks/useFirstSavePop";
-import { type SaveStatus, saveStatus } from "@/lib/state/sentences";
+import { type SaveStatus, saveStatus } from "@/lib/state/drafts";
 import { SPACE } from "@/theme";
 
 const STATUS_TEXT: Record<SaveStatus, string> = {
@@ -24,20 +24,19 @@ export function SentenceFooter({ date, text }: { date: DiaryDate; text: string }
   const pop = useFirstSavePop(date);
   const count = countCharacters(text);
   const full = count >= SENTENCE_LIMIT;
-  useAnnouncement(status === "saving" ? "" : STATUS_TEXT[status]);
 
   return (
     <SpaceBetween>
-      <View style={styles.status}>
+      <LiveRegion spoken={status === "saving" ? "" : STATUS_TEXT[status]} style={styles.status}>
         {status === "saved" && (
           <Animated.View testID="save-check" style={pop}>
             <Glyph name="check" size={16} tone="quiet" />
           </Animated.View>
         )}
-        <AppText face="small" tone="quiet" testID="save-status" aria-live="polite">
+        <AppText face="small" tone="quiet" testID="save-status">
           {STATUS_TEXT[status]}
         </AppText>
-      </View>
+      </LiveRegion>
       <AppText
         face="small"
         tone={full ? "limit" : "quiet"}

@@ -7,9 +7,11 @@ import Sortable from "react-native-sortables";
 import { Glyph } from "@/components/ui/Glyph";
 import { TaskLine } from "@/components/ui/TaskLine";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
+import { isBeingEdited } from "@/lib/state/task-titles";
 import { themed } from "@/theme";
 
 import { TitleField } from "./TitleField";
+import { useTaskKeys } from "./useTaskKeys";
 
 const ACTIONS = [
   { name: "activate", label: "Edit" },
@@ -30,8 +32,8 @@ export function SwipeTask({
 }): ReactNode {
   const styles = useStyles();
   const { tasks } = useDiary();
-  const editing = useDiaryState((state) => state.titleDrafts[date]?.[task.id] !== undefined);
-  const edit = (): void => tasks.typeTitle(date, task.id, task.title);
+  const editing = useDiaryState((state) => isBeingEdited(state, date, task.id));
+  const edit = (): void => tasks.edit(task.id);
   const remove = (): void => tasks.remove(date, task.id);
 
   function act(name: string): void {
@@ -39,6 +41,8 @@ export function SwipeTask({
     else if (name === "delete") remove();
     else tasks.move(date, task.id, position + (name === "up" ? -1 : 1));
   }
+
+  const keys = useTaskKeys(act);
 
   if (editing) {
     return (
@@ -57,16 +61,19 @@ export function SwipeTask({
       overshootFriction={8}
       onSwipeableWillOpen={remove}
     >
-      <Sortable.Touchable
-        accessible
-        role="button"
-        aria-label={task.title}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
-        onTap={edit}
-        style={styles.row}
-      >
-        <TaskLine title={task.title} />
+      <Sortable.Touchable onTap={edit}>
+        <View
+          accessible
+          role="button"
+          aria-label={task.title}
+          accessibilityActions={ACTIONS}
+          onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
+          onAccessibilityTap={edit}
+          style={styles.row}
+          {...keys}
+        >
+          <TaskLine title={task.title} />
+        </View>
       </Sortable.Touchable>
     </Swipeable>
   );

@@ -1,29 +1,41 @@
-import type { DiaryDate } from "@diary/core";
+import { type DiaryDate, MAX_CODE_UNITS } from "@diary/core";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { AppState, Platform, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Field } from "@/components/ui/Field";
 import { Glyph } from "@/components/ui/Glyph";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { LiveRegion } from "@/components/ui/LiveRegion";
+import { Unfold } from "@/components/ui/Unfold";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { NEW_TASK, TITLE_REFUSALS, titleVerdict } from "@/lib/state/tasks";
+import { NEW_TASK } from "@/lib/state/drafts";
+import { titleText, titleVerdict } from "@/lib/state/task-titles";
+import { TITLE_REFUSALS } from "@/lib/state/tasks";
 import { SPACE } from "@/theme";
+
+/** A field also loses focus when another app or window takes it. The diarist has not finished then. */
+const isInFront = (): boolean =>
+  AppState.currentState === "active" && (Platform.OS !== "web" || document.hasFocus());
 
 /** The add field, or a task being edited. Return or leaving the field saves it. */
 export function TitleField({ date, id }: { date: DiaryDate; id: string }): ReactNode {
   const { tasks } = useDiary();
   // Today can be open in two editors at once, and the covered one must not take the keyboard.
   const onScreen = useIsFocused();
+  const wasTapped = useDiaryState((state) => state.editedTask === id);
   const isNew = id === NEW_TASK;
-  const text = useDiaryState((state) => state.titleDrafts[date]?.[id] ?? "");
+  const text = useDiaryState((state) => titleText(state, date, id));
   const kind = useDiaryState((state) => titleVerdict(state, date, id).kind);
-  // An empty add field is no mistake until Return is pressed on it.
-  const [sentEmpty, setSentEmpty] = useState(false);
-  const refusal =
-    kind === "accepted" || (kind === "empty" && isNew && !sentEmpty) ? "" : TITLE_REFUSALS[kind];
-  useAnnouncement(refusal);
+  // Answers what the text itself doesn't show: Return on an empty add field, or a paste that was not taken.
+  const [answer, setAnswer] = useState("");
+  const refusal = answer || (kind === "accepted" || (kind === "empty" && isNew) ? "" : TITLE_REFUSALS[kind]);
+
+  function handleChange(typed: string): void {
+    const isHuge = typed.length > MAX_CODE_UNITS;
+    setAnswer(isHuge ? `That text wasn't added. ${TITLE_REFUSALS["too-long"]}` : "");
+    if (!isHuge) tasks.typeTitle(date, id, typed);
+  }
 
   return (
     <View>
@@ -34,29 +46,30 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
           aria-label={isNew ? "Add a task" : "Task title"}
           placeholder={isNew ? "Add a task" : undefined}
           value={text}
-          autoFocus={!isNew && onScreen}
+          autoFocus={wasTapped && onScreen}
           // The keyboard stays up, ready for the next task or for a correction.
           submitBehavior="submit"
           blurOnSubmit={Platform.select({ web: false })}
-          onChangeText={(typed) => {
-            setSentEmpty(false);
-            tasks.typeTitle(date, id, typed);
-          }}
-          onSubmitEditing={() => (kind === "empty" ? setSentEmpty(true) : tasks.submitTitle(date, id))}
+          onChangeText={handleChange}
+          onSubmitEditing={() =>
+            kind === "empty" ? setAnswer(TITLE_REFUSALS.empty) : tasks.submitTitle(date, id)
+          }
           onBlur={() => {
-            setSentEmpty(false);
-            tasks.submitTitle(date, id);
+            setAnswer("");
+            if (isInFront()) tasks.submitTitle(date, id);
           }}
           style={styles.field}
         />
       </View>
-      <View aria-live="polite" collapsable={false}>
-        {refusal !== "" && (
-          <AppText face="small" weight="strong" style={styles.refusal}>
-            {refusal}
-          </AppText>
-        )}
-      </View>
+      <LiveRegion spoken={refusal}>
+        <Unfold>
+          {refusal !== "" && (
+            <AppText face="small" weight="strong" style={styles.refusal}>
+              {refusal}
+            </AppText>
+          )}
+        </Unfold>
+      </LiveRegion>
     </View>
   );
 }
@@ -64,5 +77,5 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   field: { flex: 1, minWidth: 0, paddingVertical: SPACE.md },
-  refusal: { marginLeft: SPACE.lg + SPACE.md, marginBottom: SPACE.sm },
+  refusal: { paddingLeft: SPACE.lg + SPACE.md, paddingBottom: SPACE.sm },
 });

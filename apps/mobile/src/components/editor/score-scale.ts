@@ -1,16 +1,23 @@
 export const TOP_SCORE = 100;
 
-/** Where the thumb rests on a day without a score. */
-export const RESTING_SCORE = 50;
+/** Where a key or a screen reader starts on a day without a score. */
+export const MIDDLE_SCORE = 50;
+
+export const KNOB = 24;
 
 export interface ScoreSliderProps {
-  score: number | null;
   /** The score, or the value under the finger while sliding. */
   shown: number | null;
-  onSlide: (value: number) => void;
+  /** Null when the slide is over, also if it was cancelled. */
+  onSlide: (value: number | null) => void;
   onRelease: (value: number) => void;
 }
 
 export function spokenScore(score: number | null): string {
   return score === null ? "Not scored" : `${score} out of ${TOP_SCORE}`;
+}
+
+/** The score under a finger that is `x` points into a slider. */
+export function scoreAt(x: number, width: number): number {
+  return Math.round(Math.max(0, Math.min(1, (x - KNOB / 2) / (width - KNOB))) * TOP_SCORE);
 }

@@ -27,10 +27,14 @@ export function FirstLaunch(): ReactNode {
           <AppText face="figure" role="heading">
             One sentence a day.
           </AppText>
+          <AppText face="quote" style={styles.example}>
+            “Rain all day, but the soup was good.”
+          </AppText>
           <AppText tone="quiet">
             That is the whole diary. Write one line about your day and it saves itself. It never leaves this
             device.
           </AppText>
+          <AppText tone="quiet">An ending mark (. ! ?) goes only at the end.</AppText>
         </View>
         <View style={styles.choices}>
           <TextButton
@@ -53,5 +57,6 @@ export function FirstLaunch(): ReactNode {
 
 const styles = StyleSheet.create({
   pitch: { flexGrow: 1, justifyContent: "center", gap: SPACE.md, paddingVertical: SPACE.block },
+  example: { marginVertical: SPACE.sm },
   choices: { gap: SPACE.sm },
 });

@@ -1,7 +1,10 @@
+import { MAX_CODE_UNITS } from "@diary/core";
 import type { ReactNode, Ref } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { FACES, usePalette } from "@/theme";
+
+import { directionOf } from "./direction";
 
 interface FieldProps extends TextInputProps {
   face?: "sentence" | "body";
@@ -24,8 +27,10 @@ export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode 
       // Keeps the diary away from autofill services.
       autoComplete="off"
       importantForAutofill="no"
+      // eslint-disable-next-line no-restricted-syntax -- Far past any limit: it only keeps a huge paste from being laid out.
+      maxLength={MAX_CODE_UNITS * 2}
       returnKeyType="done"
-      style={[FACES[face].style, styles.bare, { color: palette.ink }, style]}
+      style={[FACES[face].style, styles.bare, { color: palette.ink }, directionOf(rest.value ?? ""), style]}
       {...rest}
     />
   );

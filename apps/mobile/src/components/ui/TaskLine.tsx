@@ -3,14 +3,14 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACE } from "@/theme";
 
-import { AppText } from "./AppText";
+import { DiaryText } from "./DiaryText";
 import { Glyph } from "./Glyph";
 
 export function TaskLine({ title }: { title: string }): ReactNode {
   return (
     <View style={styles.line}>
       <Glyph name="check" size={16} />
-      <AppText style={styles.title}>{title}</AppText>
+      <DiaryText text={title} style={styles.title} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ActionContext } from "./context";
 import type { Editing } from "./editing";
-import { currentDate } from "./loading";
+import { readTime } from "./loading";
 
 export interface Clock {
   /** Notices a new date without moving the Today tab forward. */
@@ -11,8 +11,7 @@ export interface Clock {
 
 export function createClock({ store, device }: ActionContext, editing: Editing): Clock {
   function readClock(): void {
-    const today = currentDate(device);
-    if (today !== store.getState().today) store.setState({ today });
+    store.setState(readTime(device));
   }
 
   return {

@@ -38,7 +38,8 @@ export async function openDiary(device: Device): Promise<Diary> {
   );
 
   const context: ActionContext = { store, data, device, writes, events };
-  const editing = createEditing(context);
+  const months = createMonths(context);
+  const editing = createEditing(context, months);
   const clock = createClock(context, editing);
   const reminders = createReminders(context);
 
@@ -49,7 +50,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     ...createEraser(context, editing, reminders),
     store,
     events,
-    months: createMonths(context),
+    months,
     reminders,
     changeSettings: (change) => changeSettings(context, change),
 

@@ -1,5 +1,7 @@
 import type { ActionContext } from "./context";
 import { createDays, type Days } from "./days";
+import { createKept, type Kept } from "./kept";
+import type { Months } from "./months";
 import { createSentences, type Sentences } from "./sentences";
 import { createTasks, type Tasks } from "./tasks";
 
@@ -8,12 +10,13 @@ export interface Editing {
   days: Days;
   sentences: Sentences;
   tasks: Tasks;
-  /** Saves all that is typed, now. Called on leaving an editor or the app. */
+  kept: Kept;
+  /** Saves or keeps all that is typed, now. Called on leaving an editor or the app. */
   flush(): void;
 }
 
-export function createEditing(context: ActionContext): Editing {
-  const days = createDays(context);
+export function createEditing(context: ActionContext, months: Months): Editing {
+  const days = createDays(context, months);
   const sentences = createSentences(context, days);
   const tasks = createTasks(context, days);
   context.events.on(
@@ -25,6 +28,7 @@ export function createEditing(context: ActionContext): Editing {
     days,
     sentences,
     tasks,
+    kept: createKept(context, days),
     flush() {
       sentences.flush();
       tasks.flush();

@@ -1,4 +1,4 @@
-import { dateInZone, type DiaryDate, monthOf } from "@diary/core";
+import { dateInZone, hourInZone, monthOf } from "@diary/core";
 
 import type { DiaryData } from "@/lib/data";
 import type { Device } from "@/lib/device/types";
@@ -6,16 +6,21 @@ import type { Device } from "@/lib/device/types";
 import type { ActionContext } from "./context";
 import { blankState, type DiaryState } from "./store";
 
-export function currentDate(device: Device): DiaryDate {
-  return dateInZone(Date.now(), device.timeZone());
+const MORNING_HOUR = 4;
+
+export function readTime(device: Device): Pick<DiaryState, "today" | "isSmallHours"> {
+  const now = Date.now();
+  const zone = device.timeZone();
+  return { today: dateInZone(now, zone), isSmallHours: hourInZone(now, zone) < MORNING_HOUR };
 }
 
 /** The state of a diary that has just been opened. */
 export async function readState(data: DiaryData, device: Device): Promise<DiaryState> {
-  const blank = blankState(currentDate(device), device.region());
+  const time = readTime(device);
+  const blank = blankState(time.today, device.region());
   const month = monthOf(blank.today);
   const { days, settings, ...stored } = await data.readOverview(month);
-  return { ...blank, ...stored, months: { [month]: days }, settings: settings ?? blank.settings };
+  return { ...blank, ...time, ...stored, months: { [month]: days }, settings: settings ?? blank.settings };
 }
 
 /** Reads the store afresh after an import or an erase. Whatever is typed or pending must be written first. */

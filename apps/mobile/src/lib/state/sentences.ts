@@ -1,83 +1,113 @@
-import { type DiaryDate, judgeSentence } from "@diary/core";
+import { type DiaryDate, judgeSentence, type KeptText, storable } from "@diary/core";
 
 import type { ActionContext } from "./context";
 import type { Days } from "./days";
-import { type DiaryState, isEditable, latest, storedDay } from "./store";
-import { dismissToast, toast } from "./toasts";
+import { createSentenceDrafts } from "./sentence-drafts";
+import { type Draft, latest } from "./store";
 
-const AUTOSAVE_MS = 600;
+const UNDO = "sentence";
 
-export type SaveStatus = "blank" | "saving" | "saved" | "not-saved";
-
+/** The ways to change a day's sentence. Each one that can cost words offers Undo. */
 export interface Sentences {
+  /** Starts a round of editing: Undo goes back to the sentence as it is now. */
+  focus(date: DiaryDate): void;
   /** Records a keystroke. The text is saved once typing has stopped, if it is valid then. */
   type(date: DiaryDate, text: string): void;
-  /** Sets the whole text and saves it at once. */
-  replace(date: DiaryDate, text: string): void;
+  rewrite(date: DiaryDate, text: string): void;
+  continueKept(date: DiaryDate, kept: KeptText): void;
+  /** Moves a sentence to a loaded day that has none. */
+  move(from: DiaryDate, to: DiaryDate): void;
   /** Saves what is still waiting for its pause. */
   flush(): void;
 }
 
-export function fieldText(state: DiaryState, date: DiaryDate): string {
-  return state.drafts[date] ?? storedDay(state, date).sentence ?? "";
-}
+export function createSentences(context: ActionContext, days: Days): Sentences {
+  const { store, events } = context;
+  const drafts = createSentenceDrafts(context, days);
+  const sentenceOn = (date: DiaryDate): string | null => latest(store.getState(), date, "sentence");
 
-/** Derived by comparing the field with what has committed, so "saved" cannot be shown early. */
-export function saveStatus(state: DiaryState, date: DiaryDate): SaveStatus {
-  if (state.failing[date]) return "not-saved";
-  const stored = storedDay(state, date).sentence;
-  const draft = state.drafts[date];
-  if (draft !== undefined) {
-    const verdict = judgeSentence(draft);
-    if (verdict.kind !== "accepted") return "not-saved";
-    if (verdict.sentence !== stored || latest(state, date, "sentence") !== stored) return "saving";
-  }
-  return stored !== null ? "saved" : "blank";
-}
+  /** For each date that is being typed on: the sentence at focus, and the longest one saved since. */
+  const rounds = new Map<DiaryDate, { atFocus: string | null; longest: string }>();
+  events.on("reload", () => rounds.clear());
 
-export function createSentences({ store, events }: ActionContext, days: Days): Sentences {
-  const timers = new Map<DiaryDate, ReturnType<typeof setTimeout>>();
-  const undoKey = (date: DiaryDate): string => `cleared ${date}`;
-
-  function save(date: DiaryDate): void {
-    clearTimeout(timers.get(date));
-    timers.delete(date);
-    const state = store.getState();
-    const verdict = judgeSentence(fieldText(state, date));
-    if (verdict.kind === "accepted" && verdict.sentence !== latest(state, date, "sentence")) {
-      days.change(date, { sentence: verdict.sentence });
-    }
+  function put(date: DiaryDate, draft: Pick<Draft, "text"> | Draft): void {
+    rounds.delete(date);
+    drafts.put(date, draft);
   }
 
-  function type(date: DiaryDate, text: string): void {
-    if (!isEditable(store.getState(), date)) return;
-    // Undo would now overwrite new words.
-    dismissToast(undoKey(date));
-    store.setState(({ drafts }) => ({ drafts: { ...drafts, [date]: text } }));
-    clearTimeout(timers.get(date));
-    timers.set(
-      date,
-      setTimeout(() => save(date), AUTOSAVE_MS),
-    );
-  }
+  events.on("commit", ({ date, before, after: { sentence } }) => {
+    const round = rounds.get(date);
+    if (!round || sentence === before.sentence) return;
+    if (sentence && sentence.length >= round.longest.length) round.longest = sentence;
 
-  function replace(date: DiaryDate, text: string): void {
-    type(date, text);
-    save(date);
-  }
-
-  events.on("commit", ({ date, before: { sentence }, after }) => {
-    if (sentence === null || after.sentence !== null) return;
-    const field = judgeSentence(fieldText(store.getState(), date));
-    if (field.kind === "accepted" && field.sentence === null) {
-      toast("Sentence cleared", { key: undoKey(date), undo: () => replace(date, sentence) });
+    const text = round.atFocus ?? round.longest;
+    const undo = (): void => put(date, { ...drafts.current(date), text });
+    if (sentence === null) {
+      const field = judgeSentence(drafts.current(date).text);
+      if (field.kind === "accepted" && field.sentence === null)
+        days.offerUndo(date, UNDO, "Sentence cleared", undo);
+    } else if (date < store.getState().shownDate && round.atFocus && !sentence.includes(round.atFocus)) {
+      days.offerUndo(date, UNDO, "Sentence changed", undo);
     }
   });
 
-  return {
-    type,
-    replace,
+  /** Returns what puts the field, and the sentence behind it, back as they are now. */
+  function checkpoint(date: DiaryDate): () => void {
+    drafts.flush();
+    const sentence = sentenceOn(date);
+    const draft = drafts.current(date);
+    return () => {
+      put(date, draft);
+      days.change(date, { sentence });
+    };
+  }
 
-    flush: () => [...timers.keys()].forEach(save),
+  function move(from: DiaryDate, to: DiaryDate, onMoved?: () => void): void {
+    drafts.flush();
+    const text = sentenceOn(from);
+    if (text === null || sentenceOn(to) !== null) return;
+    // The words leave one day only once they are safe on the other.
+    const stop = events.on("commit", ({ date, after }) => {
+      if (date !== to || after.sentence === null) return;
+      stop();
+      if (after.sentence !== text || sentenceOn(from) !== text) return;
+      put(from, { text: "" });
+      onMoved?.();
+    });
+    put(to, { text });
+  }
+
+  return {
+    flush: drafts.flush,
+
+    focus: (date) => void rounds.delete(date),
+
+    type(date, text) {
+      if (!rounds.has(date)) rounds.set(date, { atFocus: sentenceOn(date), longest: "" });
+      // Undo would now overwrite new words.
+      days.withdrawUndo(date, UNDO);
+      drafts.type(date, text);
+    },
+
+    rewrite(date, text) {
+      days.offerUndo(date, UNDO, "Sentence rewritten", checkpoint(date));
+      put(date, { ...drafts.current(date), text });
+    },
+
+    continueKept(date, kept) {
+      const restore = checkpoint(date);
+      const replaced = sentenceOn(date);
+      put(date, { text: storable(kept.text), keptId: kept.id });
+      if (replaced === null || sentenceOn(date)?.includes(replaced)) return;
+      days.offerUndo(date, UNDO, "Sentence replaced", () => {
+        restore();
+        days.change(date, { kept: [...latest(store.getState(), date, "kept"), kept] });
+      });
+    },
+
+    move: (from, to) =>
+      move(from, to, () =>
+        days.offerUndo(to, UNDO, `Moved to ${store.getState().labels.weekday(to)}`, () => move(to, from)),
+      ),
   };
 }

@@ -17,22 +17,35 @@ import type { Permission } from "@/lib/device/scheduler.types";
 
 export type ByDate<Value> = Readonly<Record<DiaryDate, Value>>;
 
+/** A field's text as typed, valid or not. */
+export interface Draft {
+  text: string;
+  /** The kept text that holds a copy for as long as the draft is not saved. */
+  keptId: string;
+}
+
 export interface DiaryState {
   /** The device's date. */
   today: DiaryDate;
   /** The date on the Today tab. It catches up with `today` on focus, never under someone typing. */
   shownDate: DiaryDate;
+  /** Whether it is so soon after midnight that the diarist may still mean yesterday. */
+  isSmallHours: boolean;
   labels: Labels;
 
   /** Committed: every entry without its words. All figures derive from this. */
   summaries: DaySummaries;
+  /** Committed: the dates that have unfinished text, oldest first. */
+  unfinishedDates: readonly DiaryDate[];
   /** Committed: the words of the months read so far. */
   months: Readonly<Record<DiaryMonth, MonthOfDays>>;
 
-  /** The sentence field as typed, valid or not. */
-  drafts: ByDate<string>;
+  /** The sentence fields that have been typed in. */
+  drafts: ByDate<Draft>;
   /** Task titles being typed, by task id or `NEW_TASK`. */
-  titleDrafts: ByDate<Readonly<Record<string, string>>>;
+  titleDrafts: ByDate<Readonly<Record<string, Draft>>>;
+  /** The task that was last tapped to be edited, until its title is submitted. */
+  editedTask: string | null;
   /** Valid changes that are due to be written and have not committed yet. */
   pending: ByDate<Partial<Day>>;
   /** Dates whose last write failed. */
@@ -49,11 +62,14 @@ export function blankState(today: DiaryDate, region: Region): DiaryState {
   return {
     today,
     shownDate: today,
+    isSmallHours: false,
     labels: labelsFor(region),
     summaries: [],
+    unfinishedDates: [],
     months: { [monthOf(today)]: {} },
     drafts: {},
     titleDrafts: {},
+    editedTask: null,
     pending: {},
     failing: {},
     isSaveFailing: false,
@@ -76,9 +92,14 @@ export function isDayLoaded(state: DiaryState, date: DiaryDate): boolean {
   return monthOf(date) in state.months;
 }
 
+/** The Today tab's date stays open if the zone moves west under it, so that a sentence can be finished. */
+export function isFuture(state: DiaryState, date: DiaryDate): boolean {
+  return date > state.today && date > state.shownDate;
+}
+
 /** Only a day that has been read may be edited, or a write could replace words that were never shown. */
 export function isEditable(state: DiaryState, date: DiaryDate): boolean {
-  return date <= state.today && isDayLoaded(state, date);
+  return !isFuture(state, date) && isDayLoaded(state, date);
 }
 
 export function storedDay(state: DiaryState, date: DiaryDate): Day {

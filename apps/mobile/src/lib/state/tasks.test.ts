@@ -1,6 +1,6 @@
 import { launch, messages, pass, toasts, TODAY } from "../../../test/diary";
 import { disk } from "../../../test/disk";
-import { NEW_TASK } from "./tasks";
+import { NEW_TASK } from "./drafts";
 
 const titles = () => disk.rows("SELECT title FROM Task ORDER BY position").map((row) => row.title);
 const idOf = (title) => disk.rows("SELECT * FROM Task").find((row) => row.title === title).id;
@@ -57,13 +57,13 @@ it.each([
 ])("with %i tasks refuses %s and keeps the text", async (count, text) => {
   const diary = await launch([{ date: TODAY, score: 1, tasks: numbered(count) }]);
   await submit(diary, text);
-  expect([titles().length, diary.store.getState().titleDrafts[TODAY]]).toEqual([count, { [NEW_TASK]: text }]);
+  expect([titles().length, diary.store.getState().titleDrafts[TODAY][NEW_TASK].text]).toEqual([count, text]);
 });
 
-it("saves a title that is still being typed on leaving", async () => {
+it("saves a title that is still being typed on leaving the screen", async () => {
   const diary = await launch([]);
   diary.tasks.typeTitle(TODAY, NEW_TASK, "Gym");
-  diary.flush();
+  diary.tasks.submitTitles(TODAY);
   await pass();
   expect(titles()).toEqual(["Gym"]);
 });

@@ -1,19 +1,10 @@
-import {
-  type DiaryDate,
-  type DoneTask,
-  judgeTitle,
-  TASKS_PER_DAY,
-  TITLE_LIMIT,
-  type TitleVerdict,
-} from "@diary/core";
+import { type DiaryDate, type DoneTask, TASKS_PER_DAY, TITLE_LIMIT, type TitleVerdict } from "@diary/core";
 
 import type { ActionContext } from "./context";
 import type { Days } from "./days";
-import { type DiaryState, isEditable, latest, without } from "./store";
+import { latest } from "./store";
+import { createTaskTitles, type TaskTitles } from "./task-titles";
 import { toast } from "./toasts";
-
-/** Stands in for a task's id while its title is still in the add field. */
-export const NEW_TASK = "new";
 
 export const TITLE_REFUSALS: Record<Exclude<TitleVerdict["kind"], "accepted">, string> = {
   empty: "A task needs a title.",
@@ -21,28 +12,27 @@ export const TITLE_REFUSALS: Record<Exclude<TitleVerdict["kind"], "accepted">, s
   "day-full": `A day can have up to ${TASKS_PER_DAY} tasks.`,
 };
 
-export interface Tasks {
-  typeTitle(date: DiaryDate, id: string, text: string): void;
-  /** Saves a typed title. Refused words stay in their field. */
-  submitTitle(date: DiaryDate, id: string): void;
-  /** Submits every title that is being typed. */
-  flush(): void;
+export interface Tasks extends TaskTitles {
   remove(date: DiaryDate, id: string): void;
   move(date: DiaryDate, id: string, position: number): void;
 }
 
-export function titleVerdict(state: DiaryState, date: DiaryDate, id: string): TitleVerdict {
-  const others = latest(state, date, "tasks").filter((task) => task.id !== id);
-  return judgeTitle(state.titleDrafts[date]?.[id] ?? "", others.length);
+/** Where `id` goes among `ids`: after the last one that came before it in `order`. */
+function positionBy(order: string[], ids: string[], id: string): number {
+  return Math.max(-1, ...order.slice(0, order.indexOf(id)).map((earlier) => ids.indexOf(earlier))) + 1;
 }
 
-export function createTasks({ store, device }: ActionContext, days: Days): Tasks {
-  const tasksOn = (date: DiaryDate): readonly DoneTask[] => latest(store.getState(), date, "tasks");
+export function createTasks(context: ActionContext, days: Days): Tasks {
+  const tasksOn = (date: DiaryDate): readonly DoneTask[] => latest(context.store.getState(), date, "tasks");
+  const idsOn = (date: DiaryDate): string[] => tasksOn(date).map(({ id }) => id);
+  /** Each day's ids with the deleted ones still in place, so that Undo works in any order. */
+  const orders = new Map<DiaryDate, string[]>();
 
-  function dropDraft(date: DiaryDate, id: string): void {
-    store.setState(({ titleDrafts }) => ({
-      titleDrafts: { ...titleDrafts, [date]: without(titleDrafts[date] ?? {}, id) },
-    }));
+  function rememberOrder(date: DiaryDate): void {
+    const old = orders.get(date) ?? [];
+    const ids = idsOn(date);
+    for (const id of old) if (!ids.includes(id)) ids.splice(positionBy(old, ids, id), 0, id);
+    orders.set(date, ids);
   }
 
   function place(date: DiaryDate, task: DoneTask, position: number): void {
@@ -51,44 +41,18 @@ export function createTasks({ store, device }: ActionContext, days: Days): Tasks
     days.change(date, { tasks: [...others.slice(0, position), task, ...others.slice(position)] });
   }
 
-  function submitTitle(date: DiaryDate, id: string): void {
-    const verdict = titleVerdict(store.getState(), date, id);
-    if (verdict.kind === "accepted" || verdict.kind === "empty") dropDraft(date, id);
-    if (verdict.kind !== "accepted") return;
-
-    const { title } = verdict;
-    const tasks = tasksOn(date);
-    if (id === NEW_TASK) {
-      place(date, { id: device.newId(), title, createdAt: new Date().toISOString() }, tasks.length);
-    } else if (tasks.some((task) => task.id === id && task.title !== title)) {
-      days.change(date, { tasks: tasks.map((task) => (task.id === id ? { ...task, title } : task)) });
-    }
-  }
-
   return {
-    submitTitle,
-
-    typeTitle(date, id, text) {
-      if (!isEditable(store.getState(), date)) return;
-      store.setState(({ titleDrafts }) => ({
-        titleDrafts: { ...titleDrafts, [date]: { ...titleDrafts[date], [id]: text } },
-      }));
-    },
-
-    flush() {
-      for (const [date, drafts] of Object.entries(store.getState().titleDrafts)) {
-        for (const id of Object.keys(drafts)) submitTitle(date, id);
-      }
-    },
+    ...createTaskTitles(context, days),
 
     remove(date, id) {
       const tasks = tasksOn(date);
-      const position = tasks.findIndex((task) => task.id === id);
-      const task = tasks[position];
+      const task = tasks.find((each) => each.id === id);
       if (!task) return;
-      dropDraft(date, id);
+      rememberOrder(date);
       days.change(date, { tasks: tasks.filter((other) => other !== task) });
-      toast("Task deleted", { key: id, undo: () => place(date, task, position) });
+      days.offerUndo(date, id, `Deleted “${task.title}”`, () =>
+        place(date, task, positionBy(orders.get(date) ?? [], idsOn(date), id)),
+      );
     },
 
     move(date, id, position) {
