@@ -1,4 +1,5 @@
 export * from "./calendar";
 export * from "./figures";
 export * from "./records";
+export * from "./rereading";
 export * from "./text";

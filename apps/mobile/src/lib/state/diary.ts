@@ -11,9 +11,11 @@ import { createEditing, type Editing } from "./editing";
 import { createEraser, type Eraser } from "./erase";
 import { createExporter, type Exporter } from "./export";
 import { readState } from "./loading";
+import { createLookups, type Lookups } from "./lookups";
 import { createMonths, type Months } from "./months";
 import { createReminders, type Reminders } from "./reminders";
 import { createRetrier } from "./retries";
+import { createSearch, type Search } from "./search";
 import { changeSettings } from "./settings";
 import type { DiaryState } from "./store";
 
@@ -21,6 +23,8 @@ export interface Diary extends Editing, Clock, Exporter, Eraser {
   store: StoreApi<DiaryState>;
   events: DiaryEvents;
   months: Months;
+  search: Search;
+  lookups: Lookups;
   reminders: Reminders;
   changeSettings(change: Partial<Settings>): void;
   finishFirstLaunch(options: { remind: boolean }): Promise<void>;
@@ -51,6 +55,8 @@ export async function openDiary(device: Device): Promise<Diary> {
     store,
     events,
     months,
+    search: createSearch(context),
+    lookups: createLookups(context),
     reminders,
     changeSettings: (change) => changeSettings(context, change),
 
