@@ -28,6 +28,7 @@ export function DiaryStack(): ReactNode {
       <Stack.Protected guard={!onboarded}>
         <Stack.Screen name="welcome" />
       </Stack.Protected>
+      <Stack.Screen name="import" options={PUSHED} />
     </Stack>
   );
 }
