@@ -18,4 +18,6 @@ test("reminders are kept in the browser, which says that they won't ring", async
   await page.getByLabel("Reminder at 07:03").uncheck();
   await app.button("Delete the 21:00 reminder").tap();
   await expect(page.getByRole("switch")).toHaveCount(1);
+  await app.button("Undo").tap();
+  await expect(page.getByLabel("Reminder at 21:00", { exact: true })).toBeChecked();
 });

@@ -42,6 +42,27 @@ describe("acceptance", () => {
   });
 });
 
+it("starts a new reminder at a free time", async () => {
+  await start([], "/settings");
+  for (let count = 0; count < 2; count++) {
+    await press("Add a reminder");
+    await press("Set reminder");
+  }
+  expect(device.scheduler.times().map(([hour]) => hour)).toEqual([21, 20]);
+  expect(screen.getByLabelText("Reminder at 20:00").props.value).toBe(true);
+});
+
+it("offers the alarm setting once a reminder is scheduled, and reconciles on returning", async () => {
+  device.scheduler.openAlarmSetting = jest.fn(device.scheduler.cancelAll);
+  await start([], "/settings");
+  expect(screen.queryByText(/arriving late/)).toBeNull();
+  await press("Add a reminder");
+  await press("Set reminder");
+  await press(/arriving late/);
+  expect(device.scheduler.openAlarmSetting).toHaveBeenCalled();
+  expect(device.scheduler.times()).toEqual([[21, 0]]);
+});
+
 describe("first launch", () => {
   it.each([
     ["Remind me at 21:00", "granted", [[21, 0]]],

@@ -5,7 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
-import { EVENING, isPermissionMissing, MOST_REMINDERS } from "@/lib/state/reminders";
+import { logFailure } from "@/lib/log";
+import { freeTime, isPermissionMissing, MOST_REMINDERS } from "@/lib/state/reminders";
 import { toast } from "@/lib/state/toasts";
 
 import { Group } from "./Group";
@@ -13,11 +14,17 @@ import { ReminderRow } from "./ReminderRow";
 import { ActionRow, TextRow } from "./Rows";
 import { TimePrompt } from "./TimePrompt";
 
+function complain(error: unknown): void {
+  logFailure("Opening the system settings", error);
+  toast("Couldn't open the system settings");
+}
+
 export function ReminderGroup(): ReactNode {
   const diary = useDiary();
   const { scheduler, openSystemSettings } = useDevice();
   const reminders = useDiaryState((state) => state.reminders);
   const blocked = useDiaryState(isPermissionMissing) && scheduler.canRing;
+  const { openAlarmSetting } = scheduler;
   const prompt = useSheet<Reminder | "new">();
   const { subject } = prompt;
 
@@ -34,7 +41,7 @@ export function ReminderGroup(): ReactNode {
           <AppText>Notifications are off for this app, so reminders won't ring.</AppText>
           <TextButton
             label="Open system settings"
-            onPress={() => void openSystemSettings().catch(() => toast("Couldn't open the system settings"))}
+            onPress={() => void openSystemSettings().catch(complain)}
           />
         </TextRow>
       )}
@@ -48,8 +55,20 @@ export function ReminderGroup(): ReactNode {
           <AppText face="small" tone="quiet">{`You can have up to ${MOST_REMINDERS} reminders.`}</AppText>
         </TextRow>
       )}
+      {openAlarmSetting && reminders.some((each) => each.notificationId) && (
+        <ActionRow
+          glyph="clock"
+          label="Reminders arriving late?"
+          detail="Allow alarms, and they ring on the minute."
+          onPress={() => void openAlarmSetting().then(diary.reminders.reconcile, complain)}
+        />
+      )}
       {subject && (
-        <TimePrompt initial={subject === "new" ? EVENING : subject} onPick={pick} onClosed={prompt.close} />
+        <TimePrompt
+          initial={subject === "new" ? freeTime(reminders) : subject}
+          onPick={pick}
+          onClosed={prompt.close}
+        />
       )}
     </Group>
   );

@@ -3,17 +3,17 @@ import { type ReactNode, useState } from "react";
 
 import { fromPickerDate, PICKER_ZONE, type TimePromptProps, toPickerDate } from "./time-prompt";
 
-/** Android's picker is a dialog of its own. */
+/** Android's picker is a dialog of its own, and follows the phone's 12 or 24 hour setting. */
 export function TimePrompt({ initial, onPick, onClosed }: TimePromptProps): ReactNode {
   // Built once, as the picker opens its dialog again whenever a prop changes.
   const [picker] = useState(() => (
     <DateTimePicker
       mode="time"
-      is24Hour
       timeZoneName={PICKER_ZONE}
       value={toPickerDate(initial)}
       onValueChange={(_, date) => onPick(fromPickerDate(date))}
       onDismiss={onClosed}
+      onError={onClosed}
     />
   ));
   return picker;

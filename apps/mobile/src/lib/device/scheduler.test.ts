@@ -18,9 +18,8 @@ jest.mock("../../../../../node_modules/expo-notifications/build/NotificationsEmi
   clearLastNotificationResponse: () => (mockNative.lastResponse = null),
 }));
 
-// Its notices about Expo Go and Android channels don't concern these tests.
+// Its notices about Expo Go don't concern these tests.
 jest.spyOn(console, "warn").mockImplementation(() => {});
-jest.spyOn(console, "debug").mockImplementation(() => {});
 
 const { scheduler } = require("./scheduler");
 
@@ -28,7 +27,7 @@ it("schedules one daily local notification with the spec's text", async () => {
   await scheduler.schedule(21, 5);
   const [, content, trigger] = mockNative.schedule.mock.lastCall;
   expect(content.title).toBe("One sentence for today?");
-  expect(trigger).toEqual({ type: "daily", hour: 21, minute: 5, channelId: "reminders" });
+  expect(trigger).toEqual({ type: "daily", hour: 21, minute: 5, channelId: "daily-reminders" });
 });
 
 it.each([

@@ -1,8 +1,21 @@
+import Constants from "expo-constants";
+import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
+import { getCalendars } from "expo-localization";
 import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
 
 import type { Permission, ReminderScheduler } from "./scheduler.types";
 
-const CHANNEL = "reminders";
+const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes } = Notifications;
+
+const CHANNEL = "daily-reminders";
+/** Release 1.0.0's channel. It shows no banner, and an app can't raise a channel's importance. */
+const QUIET_CHANNEL = "reminders";
+/** A reminder whose next time is further off than this fell due lately, and Android may still deliver it. */
+const JUST_DUE_MS = 22 * 3_600_000;
+
+/** The ids scheduled since launch. */
+const armed = new Set<string>();
 
 // Without a handler, a reminder that falls due while the app is open is dropped.
 Notifications.setNotificationHandler({
@@ -15,40 +28,82 @@ Notifications.setNotificationHandler({
     }),
 });
 
-/** Android needs the channel before it will prompt or ring. The call does nothing on iOS. */
-async function createChannel(): Promise<void> {
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
-    name: "Reminders",
-    importance: Notifications.AndroidImportance.DEFAULT,
-  });
+/** Android needs the channel before it will prompt or ring. Returns whether the diarist has muted it. */
+async function prepareChannel(): Promise<{ isMuted: boolean }> {
+  if (Platform.OS !== "android") return { isMuted: false };
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  const known = channel ?? (await Notifications.getNotificationChannelAsync(QUIET_CHANNEL));
+  const isMuted = known?.importance === AndroidImportance.NONE;
+  if (!channel) {
+    const importance = isMuted ? AndroidImportance.NONE : AndroidImportance.HIGH;
+    await Notifications.setNotificationChannelAsync(CHANNEL, { name: "Reminders", importance });
+    await Notifications.deleteNotificationChannelAsync(QUIET_CHANNEL);
+  }
+  return { isMuted };
 }
 
 async function readPermission(): Promise<Permission> {
+  if ((await prepareChannel()).isMuted) return "denied";
   // Android reports "denied" before it has ever asked, so only `canAskAgain` tells the two apart.
   const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (status === Notifications.PermissionStatus.GRANTED) return "granted";
+  if (status === PermissionStatus.GRANTED) return "granted";
   return canAskAgain ? "unasked" : "denied";
+}
+
+/** Names the zone too, since Android fixes an alarm's instant and does not move it after a flight. */
+function idFor(hour: number, minute: number): string {
+  return `daily-${hour}-${minute}-${getCalendars()[0].timeZone}`;
+}
+
+/** A forced stop clears an Android app's alarms, and leaves them in the library's list. */
+async function needsRenewal({ identifier, trigger }: Notifications.NotificationRequest): Promise<boolean> {
+  if (Platform.OS !== "android" || armed.has(identifier)) return false;
+  const next = await Notifications.getNextTriggerDateAsync(trigger as Notifications.DailyTriggerInput);
+  return next !== null && next - Date.now() < JUST_DUE_MS;
+}
+
+async function openAlarmSetting(): Promise<void> {
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
+    data: `package:${Constants.expoConfig?.android?.package}`,
+  });
+  // An alarm is exact only if that was allowed when it was set.
+  armed.clear();
 }
 
 export const scheduler: ReminderScheduler = {
   canRing: true,
   readPermission,
+  idFor,
+  // From Android 14, exact alarms start out denied.
+  openAlarmSetting: Platform.OS === "android" && Platform.Version >= 34 ? openAlarmSetting : undefined,
 
   async requestPermission() {
-    await createChannel();
+    const { isMuted } = await prepareChannel();
     const { status } = await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true },
     });
-    return status === Notifications.PermissionStatus.GRANTED ? "granted" : "denied";
+    return status === PermissionStatus.GRANTED && !isMuted ? "granted" : "denied";
   },
 
   async schedule(hour, minute) {
     if ((await readPermission()) !== "granted") return null;
-    await createChannel();
-    return Notifications.scheduleNotificationAsync({
+    const id = await Notifications.scheduleNotificationAsync({
+      identifier: idFor(hour, minute),
       content: { title: "One sentence for today?", sound: true },
-      trigger: { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour, minute, channelId: CHANNEL },
+      trigger: { type: SchedulableTriggerInputTypes.DAILY, hour, minute, channelId: CHANNEL },
     });
+    armed.add(id);
+    return id;
+  },
+
+  async listScheduled() {
+    const requests = await Notifications.getAllScheduledNotificationsAsync();
+    return Promise.all(
+      requests.map(async (each) => ({
+        notificationId: each.identifier,
+        needsRenewal: await needsRenewal(each),
+      })),
+    );
   },
 
   cancel: (notificationId) => Notifications.cancelScheduledNotificationAsync(notificationId),

@@ -9,4 +9,6 @@ export const scheduler: ReminderScheduler = {
   cancel: () => Promise.resolve(),
   cancelAll: () => Promise.resolve(),
   onOpen: () => () => undefined,
+  idFor: (hour, minute) => `${hour}:${minute}`,
+  listScheduled: () => Promise.resolve([]),
 };

@@ -3,6 +3,7 @@ import type { ClockTime, Reminder } from "@diary/core";
 import { createQueue, type Queue } from "@/lib/data";
 
 import type { ActionContext } from "./context";
+import { createReminderSchedule } from "./reminder-schedule";
 import type { DiaryState } from "./store";
 import { toast } from "./toasts";
 
@@ -10,6 +11,7 @@ export const MOST_REMINDERS = 5;
 export const EVENING: ClockTime = { hour: 21, minute: 0 };
 
 export interface Reminders {
+  /** Leaves the evening reminder or none, whatever an earlier answer that was cut short left behind. */
   answerFirstLaunch(remind: boolean): Promise<void>;
   add(time: ClockTime): Promise<void>;
   retime(id: string, time: ClockTime): Promise<void>;
@@ -17,101 +19,98 @@ export interface Reminders {
   remove(id: string): Promise<void>;
   /** Brings the system's schedule in line after a launch, or a change of permission or time zone. */
   reconcile(): Promise<void>;
-  /** Runs `work` between reminder changes, so that none can finish after it and bring a reminder back. */
+  /** Holds back changes to the reminders while `work` replaces their rows. It never waits for the system. */
   exclusively: Queue;
 }
+
+const minuteOfDay = ({ hour, minute }: ClockTime): number => hour * 60 + minute;
+const isAt = (time: ClockTime) => (each: ClockTime) => minuteOfDay(each) === minuteOfDay(time);
 
 export function isPermissionMissing({ permission, reminders }: DiaryState): boolean {
   return permission === "denied" || (permission === "unasked" && reminders.some((each) => each.enabled));
 }
 
-export function createReminders({ store, data, device, writes }: ActionContext): Reminders {
-  const { scheduler } = device;
-  const queue = createQueue();
-  let scheduledUnder: string | null = null;
+/** The evening, or the nearest earlier hour that has no reminder. */
+export function freeTime(reminders: readonly Reminder[], time = EVENING): ClockTime {
+  return reminders.some(isAt(time)) ? freeTime(reminders, { ...time, hour: time.hour - 1 }) : time;
+}
+
+export function createReminders(context: ActionContext): Reminders {
+  const { store, data, device, writes, events } = context;
+  const exclusively = createQueue();
+  const schedule = createReminderSchedule(context, update);
 
   const all = (): readonly Reminder[] => store.getState().reminders;
+  const find = (id: string): Reminder | undefined => all().find((each) => each.id === id);
   const othersThan = (id: string): Reminder[] => all().filter((each) => each.id !== id);
 
-  function inTurn(job: () => Promise<void>): Promise<void> {
-    return queue(job).catch(() => {
-      scheduledUnder = null;
-      toast("Couldn't update your reminders");
-    });
-  }
-
   function keep(reminders: Reminder[]): void {
-    reminders.sort((a, b) => a.hour - b.hour || a.minute - b.minute);
-    store.setState({ reminders });
+    store.setState({ reminders: reminders.sort((a, b) => minuteOfDay(a) - minuteOfDay(b)) });
     writes.run("reminders", () => data.writeReminders(all()));
   }
 
-  async function arm(reminder: Reminder, { ask }: { ask: boolean }): Promise<Reminder> {
-    const unscheduled = { ...reminder, notificationId: null };
-    if (!reminder.enabled) return unscheduled;
-    try {
-      if (ask) store.setState({ permission: await scheduler.requestPermission() });
-      return { ...reminder, notificationId: await scheduler.schedule(reminder.hour, reminder.minute) };
-    } catch {
-      toast(`Couldn't schedule the ${store.getState().labels.clock(reminder)} reminder`);
-      return { ...unscheduled, enabled: false };
-    }
-  }
-
-  async function put(reminder: Reminder): Promise<void> {
-    const time = store.getState().labels.clock(reminder);
+  /** Stores a reminder, or says why not. */
+  function put(reminder: Reminder): boolean {
     const others = othersThan(reminder.id);
-    if (others.some((each) => store.getState().labels.clock(each) === time))
-      return toast(`You already have a reminder at ${time}`);
-    if (others.length >= MOST_REMINDERS) return toast(`You can have up to ${MOST_REMINDERS} reminders`);
-    // Kept first, so that the switch moves at once and the reminder outlives an unanswered prompt.
-    keep([...others, reminder]);
-    if (reminder.notificationId) await scheduler.cancel(reminder.notificationId);
-    keep([...others, await arm(reminder, { ask: true })]);
+    const refusal = others.some(isAt(reminder))
+      ? `You already have a reminder at ${store.getState().labels.clock(reminder)}`
+      : others.length >= MOST_REMINDERS && `You can have up to ${MOST_REMINDERS} reminders`;
+    if (refusal) toast(refusal);
+    else keep([...others, reminder]);
+    return !refusal;
   }
 
-  const add = (time: ClockTime): Promise<void> =>
-    inTurn(() => put({ id: device.newId(), ...time, enabled: true, notificationId: null }));
-
-  function withReminder(id: string, job: (reminder: Reminder) => Promise<void>): Promise<void> {
-    return inTurn(async () => {
-      const reminder = all().find((each) => each.id === id);
-      if (reminder) await job(reminder);
+  /** Does nothing once the reminder is gone, so a slow answer from the system can't bring it back. */
+  function update(id: string, change: Partial<Reminder>): Promise<boolean> {
+    return exclusively(async () => {
+      const reminder = find(id);
+      return reminder !== undefined && put({ ...reminder, ...change });
     });
   }
 
+  async function insert(reminder: Omit<Reminder, "notificationId">): Promise<void> {
+    const isStored = await exclusively(async () => put({ ...reminder, notificationId: null }));
+    if (isStored && reminder.enabled) await schedule.askAndReconcile(reminder.id);
+  }
+
+  /** Shows the change at once, and takes it back if the old schedule can't be cancelled. */
+  async function edit(id: string, change: Partial<Reminder>): Promise<void> {
+    const before = find(id);
+    if (!before || !(await update(id, change))) return;
+    if (!(await schedule.cancel(before))) await update(id, before);
+    else if (find(id)?.enabled) await schedule.askAndReconcile(id);
+  }
+
+  const add = (time: ClockTime): Promise<void> => insert({ id: device.newId(), ...time, enabled: true });
+  const drop = (id: string): Promise<void> => exclusively(async () => keep(othersThan(id)));
+
+  // An erase leaves no reminders. An import can bring some to a phone that has never been asked.
+  events.on(
+    "reload",
+    () => void (all().some((each) => each.enabled) ? schedule.askAndReconcile() : schedule.cancelAll()),
+  );
+
   return {
-    exclusively: queue,
-
+    exclusively,
     add,
+    reconcile: schedule.reconcile,
+    retime: (id, { hour, minute }) => edit(id, { hour, minute }),
+    setEnabled: (id, enabled) => edit(id, { enabled }),
 
-    answerFirstLaunch: (remind) => (remind ? add(EVENING) : Promise.resolve()),
+    async answerFirstLaunch(remind) {
+      const earlier = all().find(isAt(EVENING));
+      if (earlier) await drop(earlier.id);
+      if (remind) await add(EVENING);
+      else if (earlier) void schedule.reconcile();
+    },
 
-    retime: (id, { hour, minute }) => withReminder(id, (reminder) => put({ ...reminder, hour, minute })),
-
-    setEnabled: (id, enabled) => withReminder(id, (reminder) => put({ ...reminder, enabled })),
-
-    remove: (id) =>
-      withReminder(id, async ({ notificationId }) => {
-        if (notificationId) await scheduler.cancel(notificationId);
-        keep(othersThan(id));
-      }),
-
-    reconcile: () =>
-      inTurn(async () => {
-        const permission = await scheduler.readPermission();
-        store.setState({ permission });
-        // Rebuilding on every return would cancel a reminder that Android is about to deliver late.
-        const conditions = `${permission} ${device.timeZone()}`;
-        const missing =
-          permission === "granted" && all().some((each) => each.enabled && !each.notificationId);
-        if (conditions === scheduledUnder && !missing) return;
-
-        await scheduler.cancelAll();
-        const armed: Reminder[] = [];
-        for (const reminder of all()) armed.push(await arm(reminder, { ask: false }));
-        if (armed.length > 0) keep(armed);
-        scheduledUnder = conditions;
-      }),
+    async remove(id) {
+      const reminder = find(id);
+      if (!reminder || !(await schedule.cancel(reminder)) || !find(id)) return;
+      await drop(id);
+      toast(`Deleted the ${store.getState().labels.clock(reminder)} reminder`, {
+        undo: () => void insert(reminder),
+      });
+    },
   };
 }
