@@ -50,6 +50,8 @@ export interface Reminder extends ClockTime {
   notificationId: string | null;
 }
 
+export const MOST_REMINDERS = 5;
+
 export type ThemeChoice = "system" | "light" | "dark";
 
 /** The settings that travel with an export. */

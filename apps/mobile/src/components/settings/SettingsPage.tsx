@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { ImportRow } from "@/components/import/ImportButtons";
 import { AppText } from "@/components/ui/AppText";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -51,6 +52,7 @@ export function SettingsPage(): ReactNode {
         </Group>
         <Group title="Your data">
           <ExportRow />
+          <ImportRow />
         </Group>
         <Group title="Start again">
           <DeleteAll />

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ImportLink } from "@/components/import/ImportButtons";
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { Page, Scroller } from "@/components/ui/Page";
@@ -49,6 +50,7 @@ export function FirstLaunch(): ReactNode {
             disabled={answered}
             onPress={() => answer(false)}
           />
+          <ImportLink disabled={answered} />
         </View>
       </Scroller>
     </Page>

@@ -7,6 +7,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
 
 import { exportFiles } from "./export-files";
+import { pickFile } from "./file-picker";
 import { haptics } from "./haptics";
 import { region } from "./region";
 import { scheduler } from "./scheduler";
@@ -30,4 +31,5 @@ export const device: Device = {
   haptics,
   scheduler,
   exportFiles,
+  pickFile,
 };

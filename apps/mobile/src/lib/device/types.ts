@@ -1,6 +1,7 @@
 import type { Region } from "@diary/core";
 
 import type { ExportFiles } from "./export-files.types";
+import type { FilePicker } from "./file-picker.types";
 import type { ReminderScheduler } from "./scheduler.types";
 
 export interface Haptics {
@@ -25,4 +26,5 @@ export interface Device {
   haptics: Haptics;
   scheduler: ReminderScheduler;
   exportFiles: ExportFiles;
+  pickFile: FilePicker;
 }

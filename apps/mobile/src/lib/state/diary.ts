@@ -10,6 +10,7 @@ import type { ActionContext, DiaryEvents } from "./context";
 import { createEditing, type Editing } from "./editing";
 import { createEraser, type Eraser } from "./erase";
 import { createExporter, type Exporter } from "./export";
+import { createImporter, type Importer } from "./import";
 import { readState } from "./loading";
 import { createLookups, type Lookups } from "./lookups";
 import { createMonths, type Months } from "./months";
@@ -22,6 +23,7 @@ import type { DiaryState } from "./store";
 export interface Diary extends Editing, Clock, Exporter, Eraser {
   store: StoreApi<DiaryState>;
   events: DiaryEvents;
+  importer: Importer;
   months: Months;
   search: Search;
   lookups: Lookups;
@@ -57,6 +59,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     months,
     search: createSearch(context),
     lookups: createLookups(context),
+    importer: createImporter(context, editing, reminders),
     reminders,
     changeSettings: (change) => changeSettings(context, change),
 
