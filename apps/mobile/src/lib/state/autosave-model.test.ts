@@ -136,7 +136,7 @@ const PLAY = {
 
 const property = (file) =>
   fc.asyncProperty(steps, async (sequence) => {
-    await kill();
+    jest.clearAllTimers();
     jest.setSystemTime(Date.parse("2026-12-31T12:00:00Z"));
     disk.reset(file);
     const run = await start();
