@@ -154,14 +154,12 @@ const property = (file) =>
     expect(content(readDays())).toEqual(due);
     expect(run.model.lostFrom(readDays())).toEqual([]);
     expect(state.summaries).toEqual(
-      due
-        .filter(isEntry)
-        .map(({ date, sentence, score, tasks }) => ({
-          date,
-          hasSentence: sentence !== null,
-          score,
-          taskCount: tasks.length,
-        })),
+      due.filter(isEntry).map(({ date, sentence, score, tasks }) => ({
+        date,
+        hasSentence: sentence !== null,
+        score,
+        taskCount: tasks.length,
+      })),
     );
     for (const [date, text] of Object.entries(run.model.typed)) {
       const value = SENTENCES.get(text);

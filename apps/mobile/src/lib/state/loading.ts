@@ -4,11 +4,11 @@ import type { DiaryData } from "@/lib/data";
 import type { Device } from "@/lib/device/types";
 
 import type { ActionContext } from "./context";
-import { blankState, type DiaryState } from "./store";
+import { blankState, type DeviceTime, type DiaryState } from "./store";
 
 const MORNING_HOUR = 4;
 
-export function readTime(device: Device): Pick<DiaryState, "today" | "isSmallHours"> {
+export function readTime(device: Device): DeviceTime {
   const now = Date.now();
   const zone = device.timeZone();
   return { today: dateInZone(now, zone), isSmallHours: hourInZone(now, zone) < MORNING_HOUR };
@@ -16,15 +16,23 @@ export function readTime(device: Device): Pick<DiaryState, "today" | "isSmallHou
 
 /** The state of a diary that has just been opened. */
 export async function readState(data: DiaryData, device: Device): Promise<DiaryState> {
-  const time = readTime(device);
-  const blank = blankState(time.today, device.region());
+  const blank = blankState(readTime(device), device.region());
   const month = monthOf(blank.today);
   const { days, settings, ...stored } = await data.readOverview(month);
-  return { ...blank, ...time, ...stored, months: { [month]: days }, settings: settings ?? blank.settings };
+  return { ...blank, ...stored, months: { [month]: days }, settings: { ...blank.settings, ...settings } };
 }
 
-/** Reads the store afresh after an import or an erase. Whatever is typed or pending must be written first. */
-export async function reload({ store, data, device, events }: ActionContext): Promise<void> {
-  store.setState({ ...(await readState(data, device)), permission: store.getState().permission });
+/** Reads the store afresh after an import. Whatever is typed or pending must be written first. */
+export async function reload(context: ActionContext): Promise<void> {
+  replaceState(context, await readState(context.data, context.device));
+}
+
+/** The same for a diary that is known to be empty. It needs no database, which may not fit on a full disk. */
+export function reloadEmpty(context: ActionContext): void {
+  replaceState(context, blankState(readTime(context.device), context.device.region()));
+}
+
+function replaceState({ store, events }: ActionContext, state: DiaryState): void {
+  store.setState({ ...state, permission: store.getState().permission });
   events.emit("reload");
 }

@@ -58,11 +58,13 @@ export interface DiaryState {
   permission: Permission;
 }
 
-export function blankState(today: DiaryDate, region: Region): DiaryState {
+export type DeviceTime = Pick<DiaryState, "today" | "isSmallHours">;
+
+export function blankState({ today, isSmallHours }: DeviceTime, region: Region): DiaryState {
   return {
     today,
     shownDate: today,
-    isSmallHours: false,
+    isSmallHours,
     labels: labelsFor(region),
     summaries: [],
     unfinishedDates: [],
