@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Press } from "@/components/ui/Press";
+import { useIsLocked } from "@/hooks/useIsLocked";
 import { dismissToast, type Toast, toastStore } from "@/lib/state/toasts";
 import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
 
@@ -33,11 +34,13 @@ export function Toasts(): ReactNode {
 function ToastMessage({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
   const { key, message, undo } = toast;
+  const isLocked = useIsLocked();
 
   useEffect(() => {
+    if (isLocked) return;
     const timer = setTimeout(() => dismissToast(toast.key), toast.undo ? UNDO_MS : READ_MS);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isLocked]);
 
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>

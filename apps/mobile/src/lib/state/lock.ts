@@ -6,6 +6,7 @@ import { logFailure } from "@/lib/log";
 
 import type { ActionContext } from "./context";
 import { changeSettings } from "./settings";
+import type { DiaryState } from "./store";
 import { toast } from "./toasts";
 
 const GRACE_MS = 60_000;
@@ -20,6 +21,7 @@ interface LockState {
 
 export interface DiaryLock {
   store: StoreApi<LockState>;
+  isEnabled(state: DiaryState): boolean;
   followAppState(state: AppStateStatus): void;
   unlock(): Promise<void>;
   setEnabled(enabled: boolean): Promise<void>;
@@ -34,7 +36,7 @@ function startGrace(): () => boolean {
 
 export function createLock(context: ActionContext): DiaryLock {
   const { screenLock } = context.device;
-  const isEnabled = (): boolean => screenLock !== null && context.store.getState().settings.lock;
+  const isEnabled = (state = context.store.getState()): boolean => screenLock !== null && state.settings.lock;
   const store = createStore<LockState>(() => ({ isLocked: isEnabled(), isAway: false, hasFailed: false }));
 
   let isGraceOver: (() => boolean) | null = null;
@@ -49,11 +51,10 @@ export function createLock(context: ActionContext): DiaryLock {
       ?.authenticate(reason)
       .catch((error) => logFailure("Authenticating", error));
     isPrompting = false;
-    if (result === "passed" || result === "no-passcode") {
-      // Android's passcode screen can answer before the app is back in front.
-      isGraceOver &&= startGrace();
-      store.setState({ isLocked: false });
-    }
+    const opens = result === "passed" || result === "no-passcode";
+    // Android's passcode screen can answer before the app is back in front. The time spent there is no absence.
+    if (opens || store.getState().isLocked) isGraceOver &&= startGrace();
+    if (opens) store.setState({ isLocked: false });
     if (result === "no-passcode") {
       if (isEnabled()) changeSettings(context, { lock: false });
       toast("The lock is off, because this phone has no passcode");
@@ -67,6 +68,7 @@ export function createLock(context: ActionContext): DiaryLock {
 
   return {
     store,
+    isEnabled,
     unlock,
 
     followAppState(state) {

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+
+import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
+
+import { Group } from "./Group";
+import { SwitchRow } from "./Rows";
+
+export function LockGroup(): ReactNode {
+  const { screenLock } = useDevice();
+  const { lock } = useDiary();
+  const isEnabled = useDiaryState(lock.isEnabled);
+  if (!screenLock) return null;
+  return (
+    <Group title="Lock" note="The lock hides the screen. It doesn't encrypt your diary or its exports.">
+      <SwitchRow
+        label="Lock the diary"
+        detail="With this phone's face, fingerprint or passcode"
+        value={isEnabled}
+        onChange={(value) => void lock.setEnabled(value)}
+      />
+    </Group>
+  );
+}
