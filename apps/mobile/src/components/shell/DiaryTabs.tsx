@@ -39,11 +39,19 @@ export function DiaryTabs(): ReactNode {
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { turnToToday } = useDiary();
+  const current = state.routes[state.index];
+
+  function pressAgain(): void {
+    turnToToday();
+    // `useScrollToTop` listens for this.
+    navigation.emit({ type: "tabPress", target: current?.key, canPreventDefault: true });
+  }
+
   return (
     <View role="navigation" style={[styles.bar, useCoveredStyle(), { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
         {TABS.map(({ route, label, glyph }) => {
-          const selected = state.routes[state.index]?.name === route;
+          const selected = current?.name === route;
           const tone = selected ? "ink" : "quiet";
           return (
             <Press
@@ -51,7 +59,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
               role="tab"
               aria-selected={selected}
               testID={`tab-${label.toLowerCase()}`}
-              onPress={() => (selected ? turnToToday() : navigation.navigate(route))}
+              onPress={() => (selected ? pressAgain() : navigation.navigate(route))}
               style={styles.tab}
             >
               <Glyph name={glyph} tone={tone} />

@@ -1,9 +1,9 @@
-import type { DaySummary } from "@diary/core";
+import { type DaySummary, type DiaryDate, summaryOn } from "@diary/core";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { Keyboard, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Card } from "@/components/ui/Card";
+import { DiaryText } from "@/components/ui/DiaryText";
 import { Press } from "@/components/ui/Press";
 import { ScoreChip } from "@/components/ui/ScoreChip";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
@@ -11,34 +11,56 @@ import { useStoredDay } from "@/hooks/useDay";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
-import { SPACE } from "@/theme";
+import { SPACE, themed } from "@/theme";
+
+/** A day's date, task count and score, over whichever of its words `children` show. */
+export function DayCard({ date, children }: { date: DiaryDate; children: ReactNode }): ReactNode {
+  const labels = useLabels();
+  const styles = useStyles();
+  const goTo = useGoTo();
+  const { score = null, taskCount = 0 } = useDiaryState((state) => summaryOn(state.summaries, date)) ?? {};
+
+  function open(): void {
+    Keyboard.dismiss();
+    goTo.day(date);
+  }
+
+  return (
+    <Press testID={`timeline-card-${date}`} onPress={open} style={styles.card}>
+      <SpaceBetween>
+        <AppText face="eyebrow">{`${labels.weekday(date)} ${Number(date.slice(8))}`}</AppText>
+        <View style={styles.figures}>
+          {taskCount > 0 && (
+            <AppText face="small" tone="quiet">
+              {labels.counted(taskCount, "task")}
+            </AppText>
+          )}
+          {score !== null && <ScoreChip score={score} />}
+        </View>
+      </SpaceBetween>
+      {children}
+    </Press>
+  );
+}
 
 export const EntryCard = memo(function EntryCard({ summary }: { summary: DaySummary }): ReactNode {
-  const labels = useLabels();
-  const { date, hasSentence, score, taskCount } = summary;
-  const goTo = useGoTo();
-  const today = useDiaryState((state) => state.today);
-  const day = useStoredDay(date);
+  const day = useStoredDay(summary.date);
   return (
-    <Press testID={`timeline-card-${date}`} onPress={() => goTo.day(date)} style={styles.place}>
-      <Card style={styles.card}>
-        <SpaceBetween>
-          <AppText face="eyebrow">{labels.fullDate(date, today)}</AppText>
-          {score !== null && <ScoreChip score={score} />}
-        </SpaceBetween>
-        {/* The space holds a line open until the month's words have been read. */}
-        {hasSentence && <AppText face="quote">{day?.sentence ?? "\u00a0"}</AppText>}
-        {taskCount > 0 && (
-          <AppText face="small" tone="quiet">
-            {labels.counted(taskCount, "task")}
-          </AppText>
-        )}
-      </Card>
-    </Press>
+    <DayCard date={summary.date}>
+      {/* The space holds a line open until the month's words have been read. */}
+      {summary.hasSentence && <DiaryText face="quote" text={day?.sentence ?? "\u00a0"} />}
+    </DayCard>
   );
 });
 
-const styles = StyleSheet.create({
-  place: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.md },
-  card: { gap: SPACE.sm },
-});
+const useStyles = themed((palette) => ({
+  card: {
+    gap: SPACE.xs,
+    marginHorizontal: SPACE.gutter,
+    paddingTop: SPACE.md,
+    paddingBottom: SPACE.lg,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  figures: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+}));

@@ -5,7 +5,7 @@ import { createRetrier } from "./retries";
 import type { DiaryState } from "./store";
 
 /** How many months stay after their last use, so that turning back reads nothing. */
-const SPARE_MONTHS = 4;
+const SPARE_MONTHS = 8;
 
 export interface Months {
   /** Reads the words of a date's month, and keeps them in memory until the result is called. */

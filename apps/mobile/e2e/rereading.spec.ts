@@ -1,0 +1,74 @@
+import { inventDays, inventFullDays } from "../tools/seed";
+import { testAccess } from "./access";
+import { expect, test, TODAY } from "./app";
+import { datesInView, jumpTo, scrollBy, topDate } from "./timeline";
+
+const PRIYA = [
+  { date: "2023-05-09", sentence: "Met Priya at the pottery class.", score: 84 },
+  { date: "2023-05-24", sentence: "Called nobody and it was fine.", tasks: ["Gym", "Post Priya’s book"] },
+  { date: "2024-03-14", sentence: "Walked the coast path with Príya until the light went.", score: 91 },
+];
+
+test("search marks its matches as you type, and counts the days", async ({ app, page }) => {
+  await app.open([...PRIYA, ...inventDays(800, TODAY, false)], "/timeline");
+  await app.id("search-field").pressSequentially("priya");
+  await expect(app.id("search-count")).toHaveText("3 days");
+  await expect(app.id("search-field")).toBeFocused();
+  expect(await datesInView(page)).toEqual(["2024-03-14", "2023-05-24", "2023-05-09"]);
+  await expect(app.id("timeline-card-2024-03-14").getByTestId("search-match")).toHaveText("Príya");
+  await expect(app.id("timeline-card-2023-05-24")).toHaveText(
+    "Wednesday 242 tasksCalled nobody and it was fine.Post Priya’s book",
+  );
+
+  await app.id("search-field").pressSequentially("nka");
+  await expect(app.id("search-count")).toHaveText("0 days");
+  await expect(page.getByText("Nothing found")).toBeVisible();
+  await app.button("Clear search").tap();
+  await expect.poll(() => topDate(page)).toBe(TODAY);
+});
+
+test("opening a result and coming back keeps the query and the place", async ({ app, page }) => {
+  const days = inventDays(3650, TODAY, false);
+  const count = days.filter(({ sentence }) => sentence.includes("soup")).length;
+  await app.open(days, "/timeline");
+  await app.id("search-field").fill("soup");
+  await expect(app.id("search-count")).toHaveText(`${count} days`);
+  await jumpTo(app, "June 2022");
+  await expect.poll(() => topDate(page)).toMatch(/^2022-06/);
+  const [place, opened] = await datesInView(page);
+
+  await app.id(`timeline-card-${opened}`).tap();
+  await app.write("It was stew after all");
+  await app.button("Back").tap();
+  await expect(app.id("search-field")).toHaveValue("soup");
+  await expect(app.id("search-count")).toHaveText(`${count - 1} days`);
+  expect(await topDate(page)).toBe(place);
+  expect(await datesInView(page)).not.toContain(opened);
+});
+
+test("quick typing and deleting ends on the results of the last query", async ({ app, page }) => {
+  const days = inventFullDays(1500, TODAY);
+  await app.open(days, "/timeline");
+  await app.id("search-field").focus();
+  for (const [delay, query] of ["zantormin", "kettle quixoyu", "bacedi", "soupx", "selzan bread"].entries()) {
+    await page.keyboard.type(query, { delay: delay * 5 });
+    for (let left = query.length; left > 0; left--) await page.keyboard.press("Backspace");
+  }
+  await page.keyboard.type("kettle");
+  const dates = days.filter(({ sentence }) => sentence.includes("kettle")).map(({ date }) => date);
+  await expect(app.id("search-count")).toHaveText(`${dates.length} days`);
+  expect(await topDate(page)).toBe(dates.at(-1));
+});
+
+testAccess("the Timeline and search", async ({ app, page, days, check }) => {
+  await app.open(days ? [...PRIYA, ...inventDays(days, TODAY, true)] : [], "/timeline");
+  await check("Timeline");
+  await app.id("search-field").fill("priya");
+  await check("Search");
+  if (!days) return;
+  await app.button("Clear search").tap();
+  await jumpTo(app, "March 2026");
+  await check("Timeline, after a jump");
+  await scrollBy(page, -300);
+  await check("Timeline, between months");
+});

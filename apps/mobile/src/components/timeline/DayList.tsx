@@ -1,0 +1,90 @@
+import type { DiaryMonth } from "@diary/core";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
+import { Platform, StyleSheet } from "react-native";
+
+import { SPACE, THUMB } from "@/theme";
+
+import { EntryCard } from "./EntryCard";
+import { MonthHeading } from "./MonthHeading";
+import { ResultCard } from "./ResultCard";
+import { type ListedDay, monthOfRow, type TimelineRow, withHeadings } from "./rows";
+
+const DAYS_PER_STEP = 120;
+
+// A browser would take any scroll for a drag, even the one that shorter results cause.
+const KEYBOARD_DISMISS = Platform.select({ native: "on-drag" } as const);
+
+interface DayListProps {
+  /** Newest first. */
+  days: readonly ListedDay[];
+  terms: readonly string[];
+  /** A month among `days` to open on, in place of the top. It is read once, so a jump needs a new `key`. */
+  openAt: DiaryMonth | null;
+  header: ReactElement;
+  empty: ReactElement | null;
+  /** Gets the month at the top of the screen, or null while the header is there. */
+  onRead: (month: DiaryMonth | null) => void;
+}
+
+function keyOf(row: TimelineRow, index: number): string {
+  // The list holds its first visible row still. At the very top, newer days should come into view instead.
+  if (index === 0) return "top";
+  return typeof row === "string" ? row : row.date;
+}
+
+/** Lays days out only a step beyond the reader, so that opening and searching cost the same in any diary. */
+export function DayList({ days, terms, openAt, header, empty, onRead }: DayListProps): ReactNode {
+  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const [reach, setReach] = useState(() => ({
+    terms,
+    count: DAYS_PER_STEP + (openAt ? days.findIndex(({ date }) => date.startsWith(openAt)) : 0),
+  }));
+  if (reach.terms !== terms) setReach({ terms, count: DAYS_PER_STEP });
+  const { count } = reach;
+  const rows = useMemo(() => withHeadings(days.slice(0, count)), [days, count]);
+  const [firstRow] = useState(() => (openAt ? rows.indexOf(openAt) : undefined));
+
+  const renderRow = useCallback(
+    ({ item }: { item: TimelineRow }) => {
+      if (typeof item === "string") return <MonthHeading month={item} />;
+      return "folded" in item ? <ResultCard day={item} terms={terms} /> : <EntryCard summary={item} />;
+    },
+    [terms],
+  );
+
+  // The list guesses heights from the measured rows of the same type. If the rows above a jump shared a type with
+  // those it lands on, each measurement would change thousands of guesses and move the target away.
+  const typeOf = (row: TimelineRow, index: number): string => `${typeof row} ${index < (firstRow ?? 0)}`;
+
+  function reportMonth(offset: number): void {
+    if (!list.current) return;
+    // The middle of the running head.
+    const line = offset - list.current.getFirstItemOffset() + THUMB / 2;
+    const index = list.current.getFirstVisibleIndex();
+    const row = rows[(list.current.getLayout(index + 1)?.y ?? Infinity) <= line ? index + 1 : index];
+    onRead(row && line >= 0 ? monthOfRow(row) : null);
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      testID="timeline-list"
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      initialScrollIndex={firstRow}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      onEndReached={() => count < days.length && setReach({ terms, count: count + DAYS_PER_STEP })}
+      onEndReachedThreshold={3}
+      onScroll={({ nativeEvent }) => reportMonth(nativeEvent.contentOffset.y)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={KEYBOARD_DISMISS}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, paddingBottom: SPACE.block } });

@@ -1,0 +1,73 @@
+import { excerptWithTerms, linesWithTerms, markMatches, type SearchableDay } from "@diary/core";
+import { type ComponentProps, memo, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { DiaryText } from "@/components/ui/DiaryText";
+import { Glyph } from "@/components/ui/Glyph";
+import { useLabels } from "@/hooks/useLabels";
+import { SPACE, themed } from "@/theme";
+
+import { DayCard } from "./EntryCard";
+
+const TITLES_SHOWN = 3;
+
+interface Terms {
+  terms: readonly string[];
+}
+
+/** A day that a search found: its sentence, and the tasks and kept text that match. */
+export const ResultCard = memo(function ResultCard({
+  day,
+  terms,
+}: Terms & { day: SearchableDay }): ReactNode {
+  const labels = useLabels();
+  const styles = useStyles();
+  const titles = linesWithTerms(day.tasks, terms);
+  const excerpt = excerptWithTerms(day.kept, terms);
+  return (
+    <DayCard date={day.date}>
+      {day.sentence !== "" && <MarkedText face="quote" text={day.sentence} terms={terms} />}
+      {titles.slice(0, TITLES_SHOWN).map((title, index) => (
+        <View key={index} style={styles.task}>
+          <Glyph name="check" size={14} tone="quiet" />
+          <MarkedText face="small" tone="quiet" text={title} terms={terms} style={styles.title} />
+        </View>
+      ))}
+      {titles.length > TITLES_SHOWN && (
+        <AppText face="small" tone="quiet">
+          {`and ${labels.number(titles.length - TITLES_SHOWN)} more`}
+        </AppText>
+      )}
+      {excerpt !== "" && (
+        <View style={styles.kept}>
+          <MarkedText face="small" tone="quiet" text={excerpt} terms={terms} />
+        </View>
+      )}
+    </DayCard>
+  );
+});
+
+function MarkedText({ terms, ...rest }: Terms & ComponentProps<typeof DiaryText>): ReactNode {
+  const styles = useStyles();
+  return (
+    <DiaryText {...rest}>
+      {markMatches(rest.text, terms).map(({ text, isMatch }, index) =>
+        isMatch ? (
+          <AppText key={index} testID="search-match" face={rest.face} tone="paper" style={styles.match}>
+            {text}
+          </AppText>
+        ) : (
+          text
+        ),
+      )}
+    </DiaryText>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  match: { borderRadius: 2, backgroundColor: palette.ink },
+  task: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, marginTop: SPACE.xs },
+  title: { flex: 1 },
+  kept: { marginTop: SPACE.xs, paddingLeft: SPACE.md, borderLeftWidth: 2, borderColor: palette.levels[1] },
+}));

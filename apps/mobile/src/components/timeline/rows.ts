@@ -1,0 +1,22 @@
+import { type DaySummary, type DiaryMonth, monthOf, type SearchableDay } from "@diary/core";
+
+/** An entry, or a day that a search found. */
+export type ListedDay = DaySummary | SearchableDay;
+
+/** A month's heading, or a day. */
+export type TimelineRow = DiaryMonth | ListedDay;
+
+export function monthOfRow(row: TimelineRow): DiaryMonth {
+  return typeof row === "string" ? row : monthOf(row.date);
+}
+
+/** The days, with a heading where each month begins. */
+export function withHeadings(days: readonly ListedDay[]): TimelineRow[] {
+  const rows: TimelineRow[] = [];
+  let month: DiaryMonth | undefined;
+  for (const day of days) {
+    if (!month || !day.date.startsWith(month)) rows.push((month = monthOf(day.date)));
+    rows.push(day);
+  }
+  return rows;
+}
