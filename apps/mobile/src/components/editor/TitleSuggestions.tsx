@@ -1,0 +1,63 @@
+import { type DiaryDate, titlesToOffer, type UsedTitles } from "@diary/core";
+import { type ReactNode, useEffect, useState } from "react";
+import { Platform, View } from "react-native";
+
+import { DiaryText } from "@/components/ui/DiaryText";
+import { Press } from "@/components/ui/Press";
+import { Unfold } from "@/components/ui/Unfold";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
+import { latest } from "@/lib/state/store";
+import { CORNER, SPACE, themed } from "@/theme";
+
+// In a browser, pressing a chip would take the focus from the field before the press counted.
+const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
+
+interface TitleSuggestionsProps {
+  date: DiaryDate;
+  typed: string;
+  onPick: (title: string) => void;
+}
+
+/** Titles used before that match what is typed. They are read once, on mounting, so a key does no database work. */
+export function TitleSuggestions({ date, typed, onPick }: TitleSuggestionsProps): ReactNode {
+  const styles = useStyles();
+  const { lookups } = useDiary();
+  const tasks = useDiaryState((state) => latest(state, date, "tasks"));
+  const [used, setUsed] = useState<UsedTitles>();
+  useEffect(() => void lookups.usedTitles().then(setUsed), [lookups]);
+  const titles = used ? titlesToOffer(used, typed, tasks) : [];
+
+  return (
+    <Unfold>
+      {titles.length > 0 && (
+        <View testID="title-suggestions" style={styles.chips} {...KEEP_FOCUS}>
+          {titles.map((title) => (
+            <Press
+              key={title}
+              aria-label={`Add ${title}`}
+              onPress={() => onPick(title)}
+              style={styles.target}
+            >
+              <View style={styles.chip}>
+                <DiaryText face="small" text={title} />
+              </View>
+            </Press>
+          ))}
+        </View>
+      )}
+    </Unfold>
+  );
+}
+
+const useStyles = themed((palette) => ({
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACE.sm },
+  target: { maxWidth: "100%", paddingVertical: SPACE.xs },
+  chip: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: CORNER.card,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+}));
