@@ -1,6 +1,8 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AccessibilityInfo, AppState } from "react-native";
 
+import { runtime } from "@/providers/runtime";
+
 import { diaryFile } from "../tools/seed";
 import { pass } from "./diary";
 import { disk } from "./disk";
@@ -16,6 +18,12 @@ export const announced = () =>
 
 export async function start(days, initialUrl = "/") {
   if (days) disk.reset(diaryFile(days));
+  delete runtime.diary;
+  await mountRoot(initialUrl);
+}
+
+/** On its own, this is Android recreating the activity in a running app. */
+export async function mountRoot(initialUrl = "/") {
   const now = Date.now();
   AppState.addEventListener.mockClear();
   renderRouter("./app", { initialUrl });

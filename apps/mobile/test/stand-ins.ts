@@ -1,8 +1,17 @@
 import { randomUUID } from "node:crypto";
 
-import { createScheduler } from "./memory-scheduler";
+import type { Device } from "@/lib/device/types";
 
-export const device = {};
+import { createScheduler, type MemoryScheduler } from "./memory-scheduler";
+import { MemoryScreenLock } from "./memory-screen-lock";
+
+interface TestDevice extends Device {
+  zone: string;
+  scheduler: MemoryScheduler;
+  screenLock: MemoryScreenLock;
+}
+
+export const device = {} as TestDevice;
 
 export function resetDevice() {
   Object.assign(device, {
@@ -18,6 +27,7 @@ export function resetDevice() {
     hideSplash: jest.fn(),
     haptics: { pressed: jest.fn(), lifted: jest.fn(), ticked: jest.fn(), dayWritten: jest.fn() },
     scheduler: createScheduler(),
-    exportFiles: { share: jest.fn(async () => {}), clear: jest.fn() },
-  });
+    screenLock: new MemoryScreenLock(),
+    exportFiles: { share: jest.fn(async () => {}), shareBook: jest.fn(async () => {}), clear: jest.fn() },
+  } satisfies TestDevice);
 }

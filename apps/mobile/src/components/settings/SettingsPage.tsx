@@ -11,6 +11,7 @@ import { useGoTo } from "@/hooks/useGoTo";
 import { DeleteAll } from "./DeleteAll";
 import { ExportRow } from "./ExportRow";
 import { Group } from "./Group";
+import { LockGroup } from "./LockGroup";
 import { ReminderGroup } from "./ReminderGroup";
 import { TextRow } from "./Rows";
 
@@ -50,6 +51,7 @@ export function SettingsPage(): ReactNode {
             onChange={(weekStart) => diary.changeSettings({ weekStart })}
           />
         </Group>
+        <LockGroup />
         <Group title="Your data">
           <ExportRow />
           <ImportRow />

@@ -2,6 +2,7 @@ import { MAX_CODE_UNITS } from "@diary/core";
 import type { ReactNode, Ref } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
+import { useIsLocked } from "@/hooks/useIsLocked";
 import { FACES, usePalette } from "@/theme";
 
 import { directionOf } from "./direction";
@@ -15,6 +16,7 @@ interface FieldProps extends TextInputProps {
 /** A bare text input with a monochrome caret and keyboard. */
 export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode {
   const palette = usePalette();
+  const isLocked = useIsLocked();
   return (
     <TextInput
       maxFontSizeMultiplier={FACES[face].maxScale}
@@ -32,6 +34,8 @@ export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode 
       returnKeyType="done"
       style={[FACES[face].style, styles.bare, { color: palette.ink }, directionOf(rest.value ?? ""), style]}
       {...rest}
+      // The lock takes the focus away, which is not the diarist leaving the field.
+      {...(isLocked && { editable: false, onBlur: undefined })}
     />
   );
 }

@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewSt
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 
 import { useDevice } from "@/hooks/useDiary";
+import { useIsLocked } from "@/hooks/useIsLocked";
 import { THUMB } from "@/theme";
 
 import { claimTap } from "./TapShield";
@@ -21,6 +22,8 @@ interface PressProps extends Omit<PressableProps, "style" | "children" | "onPres
 /** Anything that can be tapped: big enough for a thumb, with a small spring and a light haptic. */
 export function Press({ onPress, repeats, style, ...rest }: PressProps): ReactNode {
   const { haptics } = useDevice();
+  // A hardware keyboard can reach what the lock hides.
+  const isLocked = useIsLocked();
   const depth = useSharedValue(0);
   const pressed = useAnimatedStyle(() => ({
     opacity: 1 - 0.3 * depth.get(),
@@ -33,7 +36,7 @@ export function Press({ onPress, repeats, style, ...rest }: PressProps): ReactNo
       onPressIn={() => depth.set(withSpring(1, SPRING))}
       onPressOut={() => depth.set(withSpring(0, SPRING))}
       onPress={(event) => {
-        if (!repeats && !claimTap(event)) return;
+        if (isLocked || (!repeats && !claimTap(event))) return;
         haptics.pressed();
         onPress();
       }}

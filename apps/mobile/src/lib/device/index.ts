@@ -12,6 +12,7 @@ import { haptics } from "./haptics";
 import { region } from "./region";
 import { scheduler } from "./scheduler";
 import { overrideScheme } from "./scheme";
+import { screenLock } from "./screen-lock";
 import type { Device } from "./types";
 
 // The splash stays until the stored theme and the right first screen are drawn.
@@ -30,6 +31,7 @@ export const device: Device = {
   hideSplash: SplashScreen.hide,
   haptics,
   scheduler,
+  screenLock,
   exportFiles,
   pickFile,
 };

@@ -3,6 +3,7 @@ import type { Region } from "@diary/core";
 import type { ExportFiles } from "./export-files.types";
 import type { FilePicker } from "./file-picker.types";
 import type { ReminderScheduler } from "./scheduler.types";
+import type { ScreenLock } from "./screen-lock.types";
 
 export interface Haptics {
   pressed(): void;
@@ -25,6 +26,8 @@ export interface Device {
   hideSplash(): void;
   haptics: Haptics;
   scheduler: ReminderScheduler;
+  /** Null in the browser. */
+  screenLock: ScreenLock | null;
   exportFiles: ExportFiles;
   pickFile: FilePicker;
 }

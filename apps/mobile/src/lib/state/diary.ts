@@ -12,6 +12,7 @@ import { createEraser, type Eraser } from "./erase";
 import { createExporter, type Exporter } from "./export";
 import { createImporter, type Importer } from "./import";
 import { readState } from "./loading";
+import { createLock, type DiaryLock } from "./lock";
 import { createLookups, type Lookups } from "./lookups";
 import { createMonths, type Months } from "./months";
 import { createReminders, type Reminders } from "./reminders";
@@ -28,6 +29,7 @@ export interface Diary extends Editing, Clock, Exporter, Eraser {
   search: Search;
   lookups: Lookups;
   reminders: Reminders;
+  lock: DiaryLock;
   changeSettings(change: Partial<Settings>): void;
   finishFirstLaunch(options: { remind: boolean }): Promise<void>;
   /** Called on launch and on each return to the foreground. */
@@ -61,6 +63,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     lookups: createLookups(context),
     importer: createImporter(context, editing, reminders),
     reminders,
+    lock: createLock(context),
     changeSettings: (change) => changeSettings(context, change),
 
     async finishFirstLaunch({ remind }) {
