@@ -51,7 +51,7 @@ export class App {
 
   async write(text) {
     await this.field.fill(text);
-    await expect(this.status).toHaveText(text ? "Saved" : "");
+    await expect(this.status).toHaveText(text ? ["Saved"] : []);
   }
 
   async addTask(title) {

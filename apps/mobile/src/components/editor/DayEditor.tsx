@@ -19,6 +19,7 @@ import { DayScore } from "./DayScore";
 import { DaySentence } from "./DaySentence";
 import { DayTasks } from "./DayTasks";
 import { LockedDay } from "./LockedDay";
+import { OnThisDay } from "./OnThisDay";
 import { StreakRow } from "./StreakRow";
 import { UnfinishedLink } from "./UnfinishedLink";
 import { YesterdayOffer } from "./YesterdayOffer";
@@ -56,6 +57,7 @@ export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pu
             <StreakRow date={date} />
             <DayScore date={date} />
             <DayTasks date={date} isToday={date === today} scroller={scroller} />
+            <OnThisDay date={date} />
           </View>
         )}
       </Scroller>

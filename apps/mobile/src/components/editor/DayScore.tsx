@@ -29,7 +29,7 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
   }
 
   return (
-    <View style={styles.block}>
+    <View>
       <SpaceBetween style={styles.heading}>
         <AppText face="eyebrow">Day score</AppText>
         {score === null ? (
@@ -65,8 +65,6 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // The heading is as tall as a thumb, which is gap enough.
-  block: { marginTop: -SPACE.md },
   heading: { minHeight: THUMB },
   row: { flexDirection: "row", alignItems: "center" },
   slider: { flex: 1, marginRight: -KNOB / 2, marginLeft: SPACE.xs },

@@ -47,6 +47,6 @@ export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  entry: { gap: SPACE.sm, paddingTop: SPACE.gutter },
+  entry: { gap: SPACE.md, paddingTop: SPACE.gutter },
   chip: { alignSelf: "flex-start" },
 });

@@ -44,6 +44,7 @@ const useStyles = themed((palette) => ({
     alignItems: "center",
     rowGap: SPACE.sm,
     paddingTop: SPACE.md,
+    marginBottom: -SPACE.sm,
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },

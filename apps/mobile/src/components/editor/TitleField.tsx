@@ -14,6 +14,8 @@ import { titleText, titleVerdict } from "@/lib/state/task-titles";
 import { TITLE_REFUSALS } from "@/lib/state/tasks";
 import { SPACE } from "@/theme";
 
+import { TitleSuggestions } from "./TitleSuggestions";
+
 /** A field also loses focus when another app or window takes it. The diarist has not finished then. */
 const isInFront = (): boolean =>
   AppState.currentState === "active" && (Platform.OS !== "web" || document.hasFocus());
@@ -29,6 +31,7 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
   const kind = useDiaryState((state) => titleVerdict(state, date, id).kind);
   // Answers what the text itself doesn't show: Return on an empty add field, or a paste that was not taken.
   const [answer, setAnswer] = useState("");
+  const [hasFocus, setHasFocus] = useState(false);
   const refusal = answer || (kind === "accepted" || (kind === "empty" && isNew) ? "" : TITLE_REFUSALS[kind]);
 
   function handleChange(typed: string): void {
@@ -54,13 +57,25 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
           onSubmitEditing={() =>
             kind === "empty" ? setAnswer(TITLE_REFUSALS.empty) : tasks.submitTitle(date, id)
           }
+          onFocus={() => setHasFocus(true)}
           onBlur={() => {
+            setHasFocus(false);
             setAnswer("");
             if (isInFront()) tasks.submitTitle(date, id);
           }}
           style={styles.field}
         />
       </View>
+      {isNew && hasFocus && (
+        <TitleSuggestions
+          date={date}
+          typed={text}
+          onPick={(title) => {
+            tasks.typeTitle(date, id, title);
+            tasks.submitTitle(date, id);
+          }}
+        />
+      )}
       <LiveRegion spoken={refusal}>
         <Unfold>
           {refusal !== "" && (

@@ -12,6 +12,7 @@ import { DeleteAll } from "./DeleteAll";
 import { ExportRow } from "./ExportRow";
 import { Group } from "./Group";
 import { LockGroup } from "./LockGroup";
+import { OnThisDayRow } from "./OnThisDayRow";
 import { ReminderGroup } from "./ReminderGroup";
 import { TextRow } from "./Rows";
 
@@ -50,6 +51,9 @@ export function SettingsPage(): ReactNode {
             value={settings.weekStart}
             onChange={(weekStart) => diary.changeSettings({ weekStart })}
           />
+        </Group>
+        <Group title="Rereading">
+          <OnThisDayRow />
         </Group>
         <LockGroup />
         <Group title="Your data">

@@ -1,3 +1,4 @@
+import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import BookOpen from "lucide-react-native/icons/book-open";
 import Calendar from "lucide-react-native/icons/calendar";
 import Check from "lucide-react-native/icons/check";
@@ -29,6 +30,7 @@ const GLYPHS = {
   pen: PenLine,
   plus: Plus,
   gear: Settings,
+  back: ArrowLeft,
   book: BookOpen,
   clock: Clock,
   close: X,

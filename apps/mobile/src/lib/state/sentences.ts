@@ -37,13 +37,14 @@ export function createSentences(context: ActionContext, days: Days): Sentences {
 
   events.on("commit", ({ date, before, after: { sentence } }) => {
     const round = rounds.get(date);
-    if (!round || sentence === before.sentence) return;
+    const draft = store.getState().drafts[date];
+    if (!round || !draft || sentence === before.sentence) return;
     if (sentence && sentence.length >= round.longest.length) round.longest = sentence;
 
     const text = round.atFocus ?? round.longest;
-    const undo = (): void => put(date, { ...drafts.current(date), text });
+    const undo = (): void => put(date, { ...draft, text });
     if (sentence === null) {
-      const field = judgeSentence(drafts.current(date).text);
+      const field = judgeSentence(draft.text);
       if (field.kind === "accepted" && field.sentence === null)
         days.offerUndo(date, UNDO, "Sentence cleared", undo);
     } else if (date < store.getState().shownDate && round.atFocus && !sentence.includes(round.atFocus)) {
