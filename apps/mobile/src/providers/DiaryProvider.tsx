@@ -6,14 +6,17 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
+import { LockCover } from "@/components/ui/LockCover";
 import { TapShield } from "@/components/ui/TapShield";
 import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
 import { useLifecycle } from "@/hooks/useLifecycle";
+import { useLockLifecycle } from "@/hooks/useLockLifecycle";
 import { device } from "@/lib/device";
 import { type Diary, openDiary } from "@/lib/state/diary";
 import { FONT_FILES } from "@/theme";
 
 import { LiveReducedMotion } from "./LiveReducedMotion";
+import { runtime } from "./runtime";
 import { Theme } from "./Theme";
 
 type Opening = { diary: Diary } | { error: unknown };
@@ -24,7 +27,7 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
   const [opening, setOpening] = useState<Opening>();
 
   useEffect(() => {
-    openDiary(device).then(
+    (runtime.diary ??= openDiary(device)).then(
       (diary) => setOpening({ diary }),
       (error: unknown) => setOpening({ error }),
     );
@@ -49,12 +52,15 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
 
 function OpenDiary({ children }: { children: ReactNode }): ReactNode {
   useLifecycle();
+  useLockLifecycle();
   return (
     <Theme choice={useDiaryState((state) => state.settings.theme)}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          <CrashGuard>{children}</CrashGuard>
-          <Toasts />
+          <LockCover>
+            <CrashGuard>{children}</CrashGuard>
+            <Toasts />
+          </LockCover>
           <TapShield />
         </KeyboardProvider>
       </GestureHandlerRootView>
