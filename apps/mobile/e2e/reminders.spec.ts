@@ -14,10 +14,10 @@ test("reminders are kept in the browser, which says that they won't ring", async
   }
   await expect(app.text("You already have a reminder at 21:00")).toBeVisible();
   await page.reload();
-  await expect(page.getByRole("switch")).toHaveCount(2);
+  await expect(page.getByRole("switch", { name: "Reminder at" })).toHaveCount(2);
   await page.getByLabel("Reminder at 07:03").uncheck();
   await app.button("Delete the 21:00 reminder").tap();
-  await expect(page.getByRole("switch")).toHaveCount(1);
+  await expect(page.getByRole("switch", { name: "Reminder at" })).toHaveCount(1);
   await app.button("Undo").tap();
   await expect(page.getByLabel("Reminder at 21:00", { exact: true })).toBeChecked();
 });

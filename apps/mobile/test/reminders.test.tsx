@@ -30,12 +30,13 @@ describe("acceptance", () => {
     device.scheduler.permission = "denied";
     await start([]);
     await addReminder(Date.now());
-    expect(screen.getByRole("switch").props.value).toBe(true);
+    expect(screen.getByLabelText("Reminder at 12:00").props.value).toBe(true);
     expect(device.scheduler.scheduled).toEqual([]);
     await press("Open system settings");
     expect(device.openSystemSettings).toHaveBeenCalled();
 
     device.scheduler.permission = "granted";
+    await setAppState("background");
     await setAppState("active");
     expect(device.scheduler.times()).toEqual([[12, 0]]);
     expect(screen.queryByText("Open system settings")).toBeNull();
