@@ -1,3 +1,8 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { zipSync } from "fflate";
+
 import { openDiaryFile, Refusal } from "../src/import";
 
 export const TODAY = "2027-01-06";
@@ -25,3 +30,21 @@ export async function read(content, options = {}) {
   if (reader instanceof Refusal) return reader;
   return reader({ today: TODAY, timeZone: "UTC", answers: {}, pace: noPause, ...options });
 }
+
+export const fixture = (name) => new Uint8Array(readFileSync(join(__dirname, "imports", name)));
+
+export const zipOf = (members) =>
+  zipSync(Object.fromEntries(Object.entries(members).map(([name, content]) => [name, bytesOf(content)])));
+
+export const daylioBackup = (json) =>
+  zipOf({ "backup.daylio": Buffer.from(bytesOf(json)).toString("base64").replace(/.{76}/g, "$&\n") });
+
+/** Each day as its date, sentence and score, then any task titles and kept texts. */
+export const brief = ({ days }) =>
+  days.map(({ date, sentence, score, tasks, kept }) => [
+    date,
+    sentence,
+    score,
+    ...tasks.map(({ title }) => title),
+    ...kept.map(({ kind, text }) => `${kind}: ${text}`),
+  ]);

@@ -32,6 +32,9 @@ export function setNote(day: ImportedDay, text: string): void {
 export function addTask(day: ImportedDay, { id, title, createdAt }: ImportedDay["tasks"][number]): void {
   const verdict = judgeTitle(title, 0);
   if (verdict.kind === "accepted") day.tasks.push({ id, title: verdict.title, createdAt });
-  if (verdict.kind === "too-long")
-    day.kept.push({ kind: "imported", text: storableLines(title), taskId: null });
+  if (verdict.kind === "too-long") keepText(day, title);
+}
+
+export function keepText(day: ImportedDay, text: string): void {
+  if (isVisible(text)) day.kept.push({ kind: "imported", text: storableLines(text), taskId: null });
 }

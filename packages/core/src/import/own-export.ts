@@ -1,4 +1,3 @@
-// Metro bundles all of a package's entry point: 0.14 MB of bytecode for this one, and 0.7 MB for zod/mini.
 import { z } from "zod/v3";
 
 import { type DiaryDate, isDiaryDate } from "../calendar";
@@ -8,21 +7,21 @@ import { addTask, blankDay, byDate, hasContent, setNote } from "./days";
 import { storableLines } from "./note-text";
 import { forEachPaced, type Pace, paceOfStep } from "./pace";
 import { Refusal } from "./refusal";
+import { anyList, faultOf } from "./schemas";
 import type { ImportedDay, ImportedDiary, LeftOutRow, Reader, RowFault } from "./types";
 
 /** An id or a timestamp. */
 const token = z.string().regex(/^[ -~]{1,200}$/);
 const upTo = (most: number): z.ZodNumber => z.number().int().min(0).max(most);
-const list = z.custom<unknown[]>(Array.isArray);
 const dated = { id: token, date: z.string(), position: z.number(), createdAt: token };
 
 const header = z.object({ format: z.literal(EXPORT_FORMAT.format), version: z.number() });
 const body = z.object({
   exportedAt: z.string().datetime().nullable().catch(null),
-  dayEntries: list,
-  tasks: list,
-  keptTexts: list.default([]),
-  reminders: list.default([]),
+  dayEntries: anyList,
+  tasks: anyList,
+  keptTexts: anyList.default([]),
+  reminders: anyList.default([]),
   settings: z
     .object({
       theme: z.enum(["system", "light", "dark"]),
@@ -49,11 +48,9 @@ const keptRow = z.object({
 });
 const reminderRow = z.object({ id: token, hour: upTo(23), minute: upTo(59), enabled: z.boolean() });
 
-function faultOf(row: unknown, { issues }: z.ZodError): RowFault {
-  const field = issues[0]?.path[0];
-  if (field === "score")
-    return { reason: "bad-score", value: JSON.stringify((row as { score: unknown }).score) };
-  return { reason: field === "date" ? "no-date" : "unreadable" };
+function faultOfRow(row: unknown, error: z.ZodError): RowFault {
+  if (error.issues[0]?.path[0] !== "score") return faultOf(error, "date");
+  return { reason: "bad-score", value: JSON.stringify((row as { score: unknown }).score) };
 }
 
 async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<ImportedDiary> {
@@ -70,7 +67,7 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
   ): Promise<void> =>
     forEachPaced(rows, step, (row, index) => {
       const parsed = schema.safeParse(row);
-      const fault = parsed.success ? take(parsed.data) : faultOf(row, parsed.error);
+      const fault = parsed.success ? take(parsed.data) : faultOfRow(row, parsed.error);
       if (fault) leftOut.push({ ...fault, list: name, number: index + 1 });
     });
 
@@ -112,6 +109,8 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
     source: "export",
     days: [...days.values()].filter(hasContent).sort(byDate),
     leftOut,
+    unused: [],
+    questions: {},
     backup: { exportedAt: file.exportedAt, settings: file.settings, reminders },
   };
 }

@@ -1,5 +1,7 @@
 import type { DiaryDate } from "../calendar";
 import type { DoneTask, ExportedSettings, KeptText, Reminder } from "../records";
+import type { DateQuestion } from "./date-order";
+import type { DateOrder } from "./date-spellings";
 import type { Pace } from "./pace";
 
 export type ImportSource = "export" | "daylio" | "day-one" | "pixels" | "spreadsheet";
@@ -22,6 +24,8 @@ export interface RowFault {
   reason: "no-date" | "bad-date" | "bad-score" | "repeated" | "unreadable" | "future" | "empty";
   /** The date or score as the file has it. */
   value?: string;
+  /** Only that value is left out. */
+  isPartial?: boolean;
 }
 
 export interface LeftOutRow extends RowFault {
@@ -30,18 +34,43 @@ export interface LeftOutRow extends RowFault {
   number: number;
 }
 
+/** What a file leaves open. */
+export interface Questions {
+  /** Mood names of the diarist's own. */
+  moods?: string[];
+  dateOrder?: DateQuestion;
+  /** What the scores were taken to be out of, when they are all small. */
+  scoreScale?: number;
+  hasActivities?: boolean;
+}
+
+export interface Answers {
+  moods?: ReadonlyMap<string, number>;
+  dateOrder?: DateOrder;
+  scoreScale?: number;
+  withoutActivities?: boolean;
+}
+
 /** What every reader returns. */
 export interface ImportedDiary {
   source: ImportSource;
   /** Oldest first, each date once, and none empty. */
   days: ImportedDay[];
   leftOut: LeftOutRow[];
+  /** Names for what the file holds and the diary has no place for. */
+  unused: string[];
+  questions: Questions;
   /** Only in our own export. */
   backup?: { exportedAt: string | null; settings: Partial<ExportedSettings>; reminders: Reminder[] };
 }
 
 export interface ReadOptions {
+  today: DiaryDate;
+  /** The device's, for instants that name no zone. */
+  timeZone: string | undefined;
+  answers: Answers;
   pace: Pace;
 }
 
+/** Called again whenever an answer changes. */
 export type Reader = (options: ReadOptions) => Promise<ImportedDiary>;

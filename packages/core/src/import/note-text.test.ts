@@ -1,0 +1,77 @@
+import fc from "fast-check";
+import { expect, it } from "vitest";
+
+import { anyText, FAMILY, prose } from "../../test/arbitraries";
+import { read } from "../../test/files";
+import { judgeSentence } from "../text";
+import { sentenceOf } from "./note-text";
+import { textOfHtml, textOfMarkdown } from "./plain-text";
+
+it.each([
+  ["Rain all day.", "Rain all day.", true],
+  ["Ran 3.5 km with Dr. Lee.", "Ran 3․5 km with Dr․ Lee.", true],
+  ["A title\n\nand its\nnote", "A title — and its note", true],
+  ["Long day. Dinner with Sam was lovely.", "Long day.", false],
+  ["Saw Dr. Lee. All clear.", "Saw Dr․ Lee.", false],
+  ["疲れた。早く寝た。", "疲れた。", false],
+  ['She said "Leave." So I did.', 'She said "Leave".', false],
+  ["Wait... What?", "Wait…", false],
+  ["...and then it rained! Again.", "and then it rained!", false],
+  ["word ".repeat(40).trim(), `${"word ".repeat(28).trim()}…`, false],
+  ["雨".repeat(141), `${"雨".repeat(139)}…`, false],
+  [FAMILY.repeat(141), `${FAMILY.repeat(139)}…`, false],
+  ["?!", null, false],
+])("takes the sentence of %j", (note, sentence, isWhole) => {
+  expect(sentenceOf(note)).toEqual({ sentence, isWhole });
+});
+
+it.each([
+  ["Tea &amp; cake &#128512; R&D &copy", "Tea & cake 😀 R&D &copy"],
+  ["a <b and c> d <3 <sigh>", "a <b and c> d <3 <sigh>"],
+  ["<ul><li>One</li><li>Two</li></ul>", "\n\n- One\n- Two\n"],
+  ['<a href="https://example.com">Here</a><br/>&lt;b&gt;', "Here (https://example.com)\n<b>"],
+])("makes plain text of the HTML %s", (html, text) => {
+  expect(textOfHtml(html)).toBe(text);
+});
+
+it.each([
+  ["**Bold and _slanted_**, ==marked== ~~gone~~", "Bold and slanted, marked gone"],
+  ["2 * 3 * 4, snake_case_name, #tag, >5 km", "2 * 3 * 4, snake_case_name, #tag, >5 km"],
+  ["\\# Not a title\\, \\*nor bold\\* C:\\\\temp", "# Not a title, *nor bold* C:\\temp"],
+  ["> See [the map](https://example.com/a_b_c)", "See the map (https://example.com/a_b_c)"],
+  ["Before![](dayone-moment://A1)after", "Before after"],
+])("makes plain text of the Markdown %s", (markdown, text) => {
+  expect(textOfMarkdown(markdown)).toBe(text);
+});
+
+const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
+const date = "2021-02-13";
+const manyOf = (text) =>
+  fc.array(fc.tuple(text, fc.constantFrom("", " ", "\n", "\n\n"))).map((parts) => parts.flat().join(""));
+
+it.each([
+  ["Pixels", anyText, (notes) => notes.map((each) => ({ date, scores: [3], notes: each }))],
+  ["Day One", prose, (notes) => ({ entries: notes.map((text) => ({ creationDate: date, text })) })],
+  [
+    "Daylio",
+    prose,
+    (notes) =>
+      `full_date,mood,activities,note${notes.map((each) => `\n${date},meh,,${quoted(each)}`).join("")}`,
+  ],
+  [
+    "a spreadsheet",
+    anyText,
+    (notes) => `Date,Note,Score${notes.map((each) => `\n${date},${quoted(each)},50`).join("")}`,
+  ],
+])("keeps every word of any note from %s, under a sentence that passes the rule", (_, text, fileWith) =>
+  fc.assert(
+    fc.asyncProperty(fc.array(manyOf(text), { minLength: 1, maxLength: 3 }), async (notes) => {
+      const { sentence = null, kept = [] } = (await read(fileWith(notes))).days[0] ?? {};
+      expect(judgeSentence(sentence ?? "")).toEqual({ kind: "accepted", sentence });
+      const words = (each) =>
+        each.replaceAll("\u200b", "").match(/[\p{L}\p{N}]+|\p{Extended_Pictographic}/gu) ?? [];
+      expect(words(kept[0]?.text ?? sentence ?? "")).toEqual(words(notes.join(" ")));
+    }),
+    { numRuns: 500 },
+  ),
+);
