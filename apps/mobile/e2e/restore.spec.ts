@@ -93,9 +93,12 @@ test("50 kills during an import each leave all of the file or none", async ({ ap
       );
     await page.waitForURL(BLANK_PATH);
 
-    // Opening the diary rolls back what was half written.
-    await page.goto("/");
-    await expect(app.field).toHaveValue("Day 6");
+    // Opening the diary rolls back what was half written. The old worker can hold the file a moment longer.
+    await expect(async () => {
+      await page.goto("/");
+      await page.getByRole("heading").first().waitFor();
+      await expect(app.field).toHaveValue("Day 6", { timeout: 500 });
+    }).toPass({ timeout: 60_000 });
     [found] = await app.rows(
       `SELECT (SELECT count(*) FROM DayEntry) AS entries, (SELECT count(*) FROM Task) AS tasks,
          (SELECT * FROM pragma_integrity_check) AS integrity`,

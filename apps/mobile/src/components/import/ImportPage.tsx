@@ -14,7 +14,7 @@ import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
-import type { ImportJob } from "@/lib/state/import-job";
+import { type ImportJob, needsDateOrder } from "@/lib/state/import-job";
 import { SPACE } from "@/theme";
 
 import { ImportPreview } from "./ImportPreview";
@@ -37,7 +37,9 @@ export function ImportPage(): ReactNode {
 function ImportSteps({ job }: { job: ImportJob }): ReactNode {
   const labels = useLabels();
   const goTo = useGoTo();
-  const { stage, progress, plan, fault } = useStore(job.state);
+  const state = useStore(job.state);
+  const { stage, progress, plan, fault } = state;
+  const areDatesOpen = needsDateOrder(state);
   // Words typed while the import is being written would be typed on days that it is about to change.
   usePreventRemove(stage === "writing", () => undefined);
   useEffect(() => {
@@ -45,7 +47,7 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
   }, [stage]);
 
   if (fault && fault !== "write-failed") {
-    const message = describeFault(fault);
+    const message = describeFault(fault, labels);
     return (
       <Frame spoken={`${message.title}. ${message.detail}`}>
         <View testID="import-error" style={styles.grow}>
@@ -61,8 +63,13 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
         label={stage === "reading" ? "Reading the file" : "Adding to your diary"}
         done={progress}
       />
-    ) : plan?.hasChanges ? (
-      <TextButton label="Add to my diary" testID="import-confirm" onPress={() => void job.confirm()} />
+    ) : plan?.hasChanges || areDatesOpen ? (
+      <TextButton
+        label="Add to my diary"
+        testID="import-confirm"
+        disabled={areDatesOpen}
+        onPress={() => void job.confirm()}
+      />
     ) : (
       <TextButton label="Done" onPress={goTo.back} />
     );
@@ -81,7 +88,14 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
         </>
       }
     >
-      {plan && <ImportPreview plan={plan} />}
+      {plan && (
+        <ImportPreview
+          plan={plan}
+          areDatesOpen={areDatesOpen}
+          answers={state.answers}
+          onAnswer={job.answer}
+        />
+      )}
     </Frame>
   );
 }

@@ -1,58 +1,113 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { DiaryText } from "@/components/ui/DiaryText";
+import { ScoreChip } from "@/components/ui/ScoreChip";
+import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useLabels } from "@/hooks/useLabels";
 import type { ImportPlan } from "@/lib/state/import-plan";
 import { SPACE, themed } from "@/theme";
 
+import { type Answering, DateOrderQuestion, OtherQuestions, Section } from "./ImportQuestions";
 import { describeRange, tally } from "./tally";
 import { SOURCE_NAMES } from "./wording";
 
+const SAMPLE_DAYS = 3;
+
+interface ImportPreviewProps extends Answering {
+  plan: ImportPlan;
+  areDatesOpen: boolean;
+}
+
 /** What a file holds, and what importing it would do. */
-export function ImportPreview({ plan }: { plan: ImportPlan }): ReactNode {
+export const ImportPreview = memo(function ImportPreview({
+  plan,
+  areDatesOpen,
+  ...answering
+}: ImportPreviewProps): ReactNode {
   const styles = useStyles();
   const labels = useLabels();
-  const { source, days } = plan.diary;
+  const { source, days, questions } = plan.diary;
   return (
     <View testID="import-preview" style={styles.preview}>
-      <View style={styles.heading}>
+      <View style={styles.lines}>
         <AppText face="eyebrow">{SOURCE_NAMES[source]}</AppText>
         <AppText face="sentence" role="heading" aria-level={2}>
           {labels.counted(days.length, "day")}
         </AppText>
-        {days.length > 0 && (
+        {days.length > 0 && !areDatesOpen && (
           <AppText face="small" tone="quiet">
             {describeRange(days, labels)}
           </AppText>
         )}
       </View>
-      {!plan.hasChanges && <AppText>There is nothing new in this file.</AppText>}
-      <Card style={styles.card}>
-        {tally(plan, labels).map(({ label, details, count }, index) => (
-          <View key={label} accessible style={[styles.row, index > 0 && styles.ruled]}>
-            <View style={styles.name}>
-              <AppText>{label}</AppText>
-              {details.map((detail) => (
-                <AppText key={detail} face="small" tone="quiet">
-                  {detail}
-                </AppText>
-              ))}
-            </View>
-            {count !== undefined && <AppText tone="quiet">{labels.number(count)}</AppText>}
-          </View>
-        ))}
-      </Card>
+      <DateOrderQuestion questions={questions} {...answering} />
+      {!areDatesOpen && (
+        <>
+          {!plan.hasChanges && <AppText>There is nothing new in this file.</AppText>}
+          <Tally plan={plan} />
+          <OtherQuestions questions={questions} {...answering} />
+          <SampleDays plan={plan} />
+        </>
+      )}
     </View>
+  );
+});
+
+function Tally({ plan }: { plan: ImportPlan }): ReactNode {
+  const styles = useStyles();
+  const labels = useLabels();
+  return (
+    <Card style={styles.card}>
+      {tally(plan, labels).map(({ label, details, count }, index) => (
+        <View key={label} accessible style={[styles.row, styles.beside, index > 0 && styles.ruled]}>
+          <View style={styles.name}>
+            <AppText>{label}</AppText>
+            {details.map((detail) => (
+              <AppText key={detail} face="small" tone="quiet">
+                {detail}
+              </AppText>
+            ))}
+          </View>
+          {count !== undefined && <AppText tone="quiet">{labels.number(count)}</AppText>}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** The latest days that the import writes, with a sentence if any has one. */
+function SampleDays({ plan: { merge } }: { plan: ImportPlan }): ReactNode {
+  const styles = useStyles();
+  const labels = useLabels();
+  const written = merge.dayEntries.filter(({ sentence }) => sentence !== null);
+  const days = (written.length > 0 ? written : merge.dayEntries).slice(-SAMPLE_DAYS).reverse();
+  if (days.length === 0) return null;
+  return (
+    <Section title="How it will read">
+      {days.map(({ date, sentence, score, taskCount }, index) => (
+        <View key={date} style={[styles.row, styles.lines, index > 0 && styles.ruled]}>
+          <SpaceBetween>
+            <AppText face="small" tone="quiet">
+              {labels.date(date) + (taskCount > 0 ? ` · ${labels.counted(taskCount, "task")}` : "")}
+            </AppText>
+            {score !== null && <ScoreChip score={score} />}
+          </SpaceBetween>
+          {sentence !== null && <DiaryText text={sentence} />}
+        </View>
+      ))}
+    </Section>
   );
 }
 
 const useStyles = themed((palette) => ({
   preview: { gap: SPACE.lg },
-  heading: { gap: SPACE.xs },
+  lines: { gap: SPACE.xs },
   card: { paddingVertical: SPACE.xs },
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
+  row: { paddingVertical: SPACE.md },
+  beside: { flexDirection: "row", alignItems: "center", gap: SPACE.md },
   ruled: { borderTopWidth: 1, borderColor: palette.hairline },
   name: { flex: 1 },
 }));

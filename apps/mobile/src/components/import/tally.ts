@@ -18,7 +18,7 @@ export function describeRange(days: readonly ImportedDay[], labels: Labels): str
   return ends.map(({ date }) => labels.date(date)).join(" to ");
 }
 
-function nameRow({ list, number, reason, value = "" }: LeftOutRow, labels: Labels): string {
+function nameRow({ list, number, reason, value = "", isPartial }: LeftOutRow, labels: Labels): string {
   const row = `${LISTS[list]} ${labels.number(number)}`;
   const quoted = `“${value.length > LONGEST_QUOTE ? `${value.slice(0, LONGEST_QUOTE)}…` : value}”`;
   switch (reason) {
@@ -27,7 +27,7 @@ function nameRow({ list, number, reason, value = "" }: LeftOutRow, labels: Label
     case "bad-date":
       return `${row}: ${quoted} isn't a date`;
     case "bad-score":
-      return `${row}: ${quoted} isn't a score from 0 to 100`;
+      return `${row}: ${quoted} isn't a valid score${isPartial ? "; the rest is imported" : ""}`;
     case "repeated":
       return `${row} repeats an earlier one`;
     default:
@@ -45,7 +45,7 @@ function describeLeftOut(rows: readonly LeftOutRow[], labels: Labels): string[] 
     ...faulty.slice(0, MOST_NAMED).map((row) => nameRow(row, labels)),
     ...(faulty.length > MOST_NAMED ? [`${labels.number(faulty.length - MOST_NAMED)} more like these`] : []),
     ...counted("future", "dated in the future"),
-    ...counted("empty", "empty"),
+    ...counted("empty", "with nothing to import"),
   ];
 }
 
@@ -71,6 +71,8 @@ export function tally(
     },
     { label: "Left out", details: describeLeftOut(diary.leftOut, labels), count: diary.leftOut.length },
   ];
+  if (diary.unused.length > 0)
+    lines.push({ label: "Not imported", details: [diary.unused.slice(0, MOST_NAMED).join(", ")] });
   if (restoresSettings) lines.push({ label: "Settings and reminders", details: ["Restored from the file"] });
   return [{ label: "New days", details: [], count: counts.new }, ...lines.filter(({ count }) => count !== 0)];
 }

@@ -1,3 +1,4 @@
+import type { Labels } from "@diary/core";
 import {
   type ImportSource,
   MAX_FILE_MB,
@@ -14,9 +15,12 @@ export const SOURCE_NAMES: Record<ImportSource, string> = {
   spreadsheet: "Spreadsheet",
 };
 
-export const READABLE_FILES = "This app reads its own exports.";
+export const READABLE_FILES =
+  "This app reads its own exports, Daylio's CSV and backup, Day One's JSON and zip, Pixels' JSON, and spreadsheets saved as CSV.";
 
 export const WRITE_FAILED = "Couldn't save, so nothing was imported. Free some storage and try again.";
+
+const SAVE_AS_CSV = "Open it in your spreadsheet app and save it as “CSV UTF-8”.";
 
 const FAULTS: Record<RefusalReason | "read-failed", [title: string, detail: string]> = {
   "read-failed": ["Couldn't read this file", "Save it to this device and choose it again."],
@@ -29,16 +33,35 @@ const FAULTS: Record<RefusalReason | "read-failed", [title: string, detail: stri
     "This file is too large",
     `The limit is ${MAX_TEXT_MB} MB of text. Export it again without photos, or a few years at a time.`,
   ],
-  "not-utf-8": [
-    "This file's text isn't UTF-8",
-    "Open it in your spreadsheet app and save it as “CSV UTF-8”.",
-  ],
+  "not-utf-8": ["This file's text isn't UTF-8", SAVE_AS_CSV],
   "cut-off": ["This file is cut off or damaged", "Export or copy it again, and choose the new file."],
   "newer-export": ["This export is from a newer version", "Update the app, then import it."],
+  "old-daylio": ["This Daylio export is too old", "Its dates can't be read. Make a fresh export in Daylio."],
+  workbook: ["This spreadsheet isn't a CSV file", SAVE_AS_CSV],
+  "open-quote": [
+    "A quotation mark isn't closed",
+    "The file may be cut off. Mend that row, or export the file again.",
+  ],
+  "no-dates": [
+    "This file has no column of dates",
+    `Each row needs a date with its year, like 2021-02-13. ${READABLE_FILES}`,
+  ],
+  "no-text": [
+    "This file has dates, but no column of text",
+    "A column of numbers is read only if its header is Score, Mood or Rating.",
+  ],
+  "side-by-side": [
+    "This file has several columns of dates",
+    "Put the days under one another, each in its own row.",
+  ],
   unknown: ["This isn't a diary file that the app knows", READABLE_FILES],
 };
 
-export function describeFault(fault: Refusal | "read-failed"): { title: string; detail: string } {
-  const [title, detail] = FAULTS[fault === "read-failed" ? fault : fault.reason];
-  return { title, detail };
+export function describeFault(
+  fault: Refusal | "read-failed",
+  labels: Labels,
+): { title: string; detail: string } {
+  const { reason, row } = fault === "read-failed" ? { reason: fault, row: undefined } : fault;
+  const [title, detail] = FAULTS[reason];
+  return { title: row ? `${title} in row ${labels.number(row)}` : title, detail };
 }

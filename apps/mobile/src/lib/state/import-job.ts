@@ -1,4 +1,4 @@
-import { openDiaryFile, type Pace, paceOfStep, Refusal } from "@diary/core/import";
+import { type Answers, openDiaryFile, type Pace, paceOfStep, type Reader, Refusal } from "@diary/core/import";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { PickedFile } from "@/lib/device/file-picker.types";
@@ -7,7 +7,7 @@ import { logFailure } from "@/lib/log";
 import type { ActionContext } from "./context";
 import type { Editing } from "./editing";
 import { type ImportPlan, planImport, preferencesAfter } from "./import-plan";
-import { reload } from "./loading";
+import { readTime, reload } from "./loading";
 import type { Reminders } from "./reminders";
 import { toast, toastStore } from "./toasts";
 
@@ -18,6 +18,7 @@ export interface ImportState {
   stage: "reading" | "waiting" | "writing" | "done";
   /** The share of the reading or writing that is done. */
   progress: number;
+  answers: Answers;
   plan: ImportPlan | null;
   fault: Refusal | "read-failed" | "write-failed" | null;
 }
@@ -25,9 +26,16 @@ export interface ImportState {
 /** The import of one file. Nothing is written before `confirm`. */
 export interface ImportJob {
   state: StoreApi<ImportState>;
+  /** Reads the file again with this answer. */
+  answer(change: Answers): void;
   confirm(): Promise<void>;
   /** Stops the reading. A write runs to its end. */
   cancel(): void;
+}
+
+/** Until this is answered, the plan's dates are a guess. */
+export function needsDateOrder({ plan, answers }: ImportState): boolean {
+  return plan?.diary.questions.dateOrder !== undefined && answers.dateOrder === undefined;
 }
 
 const SUPERSEDED = new Error("This work is no longer wanted.");
@@ -39,7 +47,14 @@ export function startImport(
   file: PickedFile,
 ): ImportJob {
   const { store, data, device, writes, events } = context;
-  const state = createStore<ImportState>(() => ({ stage: "reading", progress: 0, plan: null, fault: null }));
+  const state = createStore<ImportState>(() => ({
+    stage: "reading",
+    progress: 0,
+    answers: {},
+    plan: null,
+    fault: null,
+  }));
+  let reader: Reader | Refusal | undefined;
   let turn = 0;
   let isPlanStale = false;
   const stopListening = events.on("commit", () => (isPlanStale = true));
@@ -65,10 +80,16 @@ export function startImport(
     if (mine === turn) state.setState({ stage: "waiting", ...outcome });
   }
 
-  async function open(pace: Pace): Promise<Partial<ImportState>> {
-    const reader = await openDiaryFile(file, paceOfStep(pace, 0, 0.25)).finally(file.close);
+  async function read(pace: Pace): Promise<Partial<ImportState>> {
+    reader ??= await openDiaryFile(file, paceOfStep(pace, 0, 0.25)).finally(file.close);
     if (reader instanceof Refusal) return { fault: reader };
-    const diary = await reader({ pace: paceOfStep(pace, 0.25, 0.8) });
+    const { answers } = state.getState();
+    const diary = await reader({
+      today: readTime(device).today,
+      timeZone: device.timeZone(),
+      answers,
+      pace: paceOfStep(pace, 0.25, 0.8),
+    });
     isPlanStale = false;
     return { plan: await planImport(context, diary, paceOfStep(pace, 0.8, 1)) };
   }
@@ -89,13 +110,20 @@ export function startImport(
     return { stage: "done" };
   }
 
-  void run("reading", open);
+  void run("reading", read);
   return {
     state,
 
+    answer(change) {
+      const { stage, answers } = state.getState();
+      if (stage === "writing" || stage === "done") return;
+      state.setState({ answers: { ...answers, ...change } });
+      void run("reading", read);
+    },
+
     async confirm() {
       const { stage, plan } = state.getState();
-      if (stage !== "waiting" || !plan) return;
+      if (stage !== "waiting" || !plan || needsDateOrder(state.getState())) return;
       await run("writing", (pace) => reminders.exclusively(() => write(plan, pace)));
     },
 
