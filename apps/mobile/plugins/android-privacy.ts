@@ -31,7 +31,10 @@ async function allowInternet(path: string): Promise<void> {
 
 const withAndroidPrivacy: ConfigPlugin = (config) => {
   const withRules = withAndroidManifest(config, (mod) => {
-    Manifest.getMainApplicationOrThrow(mod.modResults).$["android:dataExtractionRules"] = `@xml/${RULES}`;
+    const application = Manifest.getMainApplicationOrThrow(mod.modResults);
+    application.$["android:dataExtractionRules"] = `@xml/${RULES}`;
+    // The book is printed by a WebView, whose usage reports go through the system and need no INTERNET.
+    Manifest.addMetaDataItemToMainApplication(application, "android.webkit.WebView.MetricsOptOut", "true");
     return mod;
   });
   return withDangerousMod(withRules, [

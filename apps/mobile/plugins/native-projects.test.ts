@@ -75,8 +75,9 @@ it.each(["debug", "debugOptimized"])("lets the Android %s build reach Metro", (v
   expect(permissionsOf(variant).asked).toContain("INTERNET");
 });
 
-it("turns off Android's backup and device transfer", () => {
+it("turns off Android's backup, device transfer and WebView reports", () => {
   const manifest = read("android/app/src/main/AndroidManifest.xml");
+  expect(manifest).toContain('WebView.MetricsOptOut" android:value="true"');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(manifest).toContain('android:dataExtractionRules="@xml/no_extraction"');
   expect(read("android/app/src/main/res/xml/no_extraction.xml")).toMatch(
