@@ -11,10 +11,10 @@ export function LockGroup(): ReactNode {
   const isEnabled = useDiaryState(lock.isEnabled);
   if (!screenLock) return null;
   return (
-    <Group title="Lock" note="The lock hides the screen. It doesn't encrypt your diary or its exports.">
+    <Group title="Lock" note="It hides the screen, and doesn't encrypt the diary.">
       <SwitchRow
         label="Lock the diary"
-        detail="With this phone's face, fingerprint or passcode"
+        detail="Use face, fingerprint or passcode."
         value={isEnabled}
         onChange={(value) => void lock.setEnabled(value)}
       />

@@ -1,4 +1,4 @@
-import type { ClockTime, Reminder } from "@diary/core";
+import { type ClockTime, MOST_REMINDERS, type Reminder } from "@diary/core";
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
@@ -6,7 +6,7 @@ import { TextButton } from "@/components/ui/Buttons";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
 import { logFailure } from "@/lib/log";
-import { freeTime, isPermissionMissing, MOST_REMINDERS } from "@/lib/state/reminders";
+import { freeTime, isPermissionMissing } from "@/lib/state/reminders";
 import { toast } from "@/lib/state/toasts";
 
 import { Group } from "./Group";
@@ -59,7 +59,7 @@ export function ReminderGroup(): ReactNode {
         <ActionRow
           glyph="clock"
           label="Reminders arriving late?"
-          detail="Allow alarms, and they ring on the minute."
+          detail="Allow alarms to ring on time."
           onPress={() => void openAlarmSetting().then(diary.reminders.reconcile, complain)}
         />
       )}

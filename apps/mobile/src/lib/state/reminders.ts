@@ -1,4 +1,4 @@
-import type { ClockTime, Reminder } from "@diary/core";
+import { type ClockTime, MOST_REMINDERS, type Reminder } from "@diary/core";
 
 import { createQueue, type Queue } from "@/lib/data";
 
@@ -7,7 +7,6 @@ import { createReminderSchedule } from "./reminder-schedule";
 import type { DiaryState } from "./store";
 import { toast } from "./toasts";
 
-export const MOST_REMINDERS = 5;
 export const EVENING: ClockTime = { hour: 21, minute: 0 };
 
 export interface Reminders {
