@@ -5,7 +5,6 @@ export const TREND_WEEKS = 12;
 
 export interface WeekFigures {
   start: DiaryDate;
-  /** The mean of the scored days to one decimal place; null when no day has a score. */
   averageScore: number | null;
   tasks: number;
 }
@@ -20,13 +19,18 @@ export function weeklyFigures(
   return Array.from({ length: TREND_WEEKS }, (_, week) => {
     const start = shiftDate(first, week * 7);
     const entries = summariesBetween(summaries, start, shiftDate(start, 7));
-    const scores = entries.flatMap((summary) => summary.score ?? []);
     return {
       start,
-      averageScore: scores.length > 0 ? Math.round((sum(scores) * 10) / scores.length) / 10 : null,
+      averageScore: averageScoreOf(entries),
       tasks: sum(entries.map((summary) => summary.taskCount)),
     };
   });
+}
+
+/** The mean of the scored days to one decimal place; null when no day has a score. */
+export function averageScoreOf(entries: DaySummaries): number | null {
+  const scores = entries.flatMap((summary) => summary.score ?? []);
+  return scores.length > 0 ? Math.round((sum(scores) * 10) / scores.length) / 10 : null;
 }
 
 function sum(values: number[]): number {

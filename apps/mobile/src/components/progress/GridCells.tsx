@@ -1,79 +1,92 @@
-import { cellAt, type DiaryDate, GRID_WEEKS, isWritten, shiftDate, type YearGrid } from "@diary/core";
+import {
+  cellAt,
+  cellPath,
+  type DiaryDate,
+  GRID_HEIGHT,
+  GRID_PITCH,
+  shiftDate,
+  summaryOn,
+  type YearGrid,
+} from "@diary/core";
 import { type ReactNode, useRef, useState } from "react";
 import { type GestureResponderEvent, Pressable, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { adjustable } from "@/components/ui/adjustable";
-import { SPOKEN_LEVELS } from "@/components/ui/level-names";
 import { claimTap } from "@/components/ui/TapShield";
 import { useDevice, useDiaryState } from "@/hooks/useDiary";
 import { useLabels } from "@/hooks/useLabels";
 import { usePalette } from "@/theme";
 
-import { cellPath, PITCH } from "./grid-paths";
 import { LevelShapes } from "./LevelShapes";
-
-export const GRID_WIDTH = GRID_WEEKS * PITCH;
-export const GRID_HEIGHT = 7 * PITCH;
+import type { Shading } from "./shadings";
 
 interface GridCellsProps {
+  title: string;
   grid: YearGrid;
   paths: readonly string[];
+  /** The cell that a screen reader or a key starts from. */
+  home: number;
+  speak: Shading["speak"];
   onOpen: (date: DiaryDate) => void;
   /** A screen reader or a key moved to this cell, which may be out of sight. */
   onStep: (cell: number) => void;
 }
 
-/** The 53 × 7 cells as one control, which works the day out from where it is touched. */
-export function GridCells({ grid, paths, onOpen, onStep }: GridCellsProps): ReactNode {
+/** All the cells as one control, which works the day out from where it is touched. */
+export function GridCells({ title, grid, paths, home, speak, onOpen, onStep }: GridCellsProps): ReactNode {
   const labels = useLabels();
   const palette = usePalette();
   const { haptics } = useDevice();
   const today = useDiaryState((state) => state.today);
-  const last = grid.levels.length - 1;
+  const { start, firstCell, lastCell } = grid;
+  const size = { width: grid.columns * GRID_PITCH, height: GRID_HEIGHT };
   const [stepped, setStepped] = useState<number | null>(null);
   const [pressed, setPressed] = useState<number | null>(null);
   const target = useRef<number | null>(null);
-  const cursor = Math.min(stepped ?? last, last);
-  const marked = pressed ?? stepped;
+  const cursor = Math.min(stepped ?? home, lastCell);
+  const cursorDate = shiftDate(start, cursor);
+  const marked = pressed ?? (stepped === null ? null : cursor);
 
   function aim({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
     // A key press has no position.
-    target.current = locationX === undefined ? cursor : cellAt(grid, locationX / PITCH, locationY / PITCH);
+    target.current =
+      locationX === undefined ? cursor : cellAt(grid, locationX / GRID_PITCH, locationY / GRID_PITCH);
     setPressed(target.current);
   }
 
   function open(cell: number | null): void {
     if (cell === null) return;
     haptics.pressed();
-    onOpen(shiftDate(grid.start, cell));
+    onOpen(shiftDate(start, cell));
   }
 
-  const written = grid.levels.filter(isWritten).length;
   return (
     <Pressable
       testID="contribution-grid"
       onPressIn={aim}
       onPressOut={() => setPressed(null)}
       onPress={(event) => claimTap(event) && open(target.current)}
-      style={styles.cells}
+      style={size}
       {...adjustable({
-        label: `Last ${GRID_WEEKS} weeks: ${labels.counted(written, "day")} with a sentence`,
-        value: cursor,
-        max: last,
-        valueText: `${labels.fullDate(shiftDate(grid.start, cursor), today)}: ${SPOKEN_LEVELS[grid.levels[cursor] ?? 0]}`,
+        label: `${title}: ${labels.counted(grid.daysWritten, "day")} with a sentence`,
+        value: cursor - firstCell,
+        max: lastCell - firstCell,
+        valueText: `${labels.fullDate(cursorDate, today)}: ${speak(summaryOn(grid.entries, cursorDate))}`,
         sideStep: 7,
-        onChange: (cell) => {
-          setStepped(cell);
-          onStep(cell);
+        onChange: (day) => {
+          setStepped(firstCell + day);
+          onStep(firstCell + day);
         },
         onActivate: () => open(cursor),
       })}
     >
       <View style={styles.untouchable}>
-        <Svg width={GRID_WIDTH} height={GRID_HEIGHT} aria-hidden>
+        <Svg {...size} aria-hidden>
           <LevelShapes paths={paths} />
-          <Path d={cellPath(last, -1.4)} fill="none" stroke={palette.ink} strokeWidth={1.2} />
+          {shiftDate(start, lastCell) === today && (
+            <Path d={cellPath(lastCell, -1.4)} fill="none" stroke={palette.ink} strokeWidth={1.2} />
+          )}
           {marked !== null && (
             <Path d={cellPath(marked, -1)} fill="none" stroke={palette.quiet} strokeWidth={2} />
           )}
@@ -83,7 +96,4 @@ export function GridCells({ grid, paths, onOpen, onStep }: GridCellsProps): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  cells: { width: GRID_WIDTH, height: GRID_HEIGHT },
-  untouchable: { pointerEvents: "none" },
-});
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });

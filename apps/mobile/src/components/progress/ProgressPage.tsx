@@ -1,4 +1,4 @@
-import { type DiaryDate, GRID_WEEKS, weeklyFigures } from "@diary/core";
+import { type DiaryDate, TREND_WEEKS, weeklyFigures } from "@diary/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -8,19 +8,20 @@ import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFigure, useStreaks } from "@/hooks/useFigures";
+import { useLabels } from "@/hooks/useLabels";
 import { useSheet } from "@/hooks/useSheet";
 import { SPACE } from "@/theme";
 
-import { ContributionGrid } from "./ContributionGrid";
 import { ScoreTrend } from "./ScoreTrend";
 import { TaskTrend } from "./TaskTrend";
+import { YearCard } from "./YearCard";
 
 export function ProgressPage(): ReactNode {
   const sheet = useSheet<DiaryDate>();
   return (
     <Page>
       <Scroller>
-        <PageHeader eyebrow={`Last ${GRID_WEEKS} weeks`} title="Progress" />
+        <PageHeader eyebrow="All time" title="Progress" />
         <Figures onOpen={sheet.open} />
       </Scroller>
       {sheet.subject && <DaySheet date={sheet.subject} onClosed={sheet.close} />}
@@ -40,7 +41,13 @@ const Figures = memo(function Figures({ onOpen }: { onOpen: (date: DiaryDate) =>
         <Tile value={longest} label="Longest streak" testID="streak-longest" />
         <Tile value={entries} label="Entries" testID="entries-total" />
       </View>
-      <ContributionGrid onOpen={onOpen} />
+      <YearCard onOpen={onOpen} />
+      <AppText
+        face="eyebrow"
+        role="heading"
+        aria-level={2}
+        style={styles.heading}
+      >{`Last ${TREND_WEEKS} weeks`}</AppText>
       <ScoreTrend weeks={weeks} />
       <TaskTrend weeks={weeks} />
     </View>
@@ -51,7 +58,7 @@ function Tile({ value, label, testID }: { value: number; label: string; testID: 
   return (
     <View accessible style={styles.tile}>
       <AppText face="figure" testID={testID}>
-        {value}
+        {useLabels().number(value)}
       </AppText>
       <AppText face="small" tone="quiet">
         {label}
@@ -63,5 +70,6 @@ function Tile({ value, label, testID }: { value: number; label: string; testID: 
 const styles = StyleSheet.create({
   blocks: { gap: SPACE.lg },
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: SPACE.md, marginBottom: SPACE.xs },
+  heading: { marginTop: SPACE.sm, marginBottom: -SPACE.sm },
   tile: { flexGrow: 1 },
 });

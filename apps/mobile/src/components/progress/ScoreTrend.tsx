@@ -1,83 +1,80 @@
 import { TREND_WEEKS, type WeekFigures } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Svg, { Line } from "react-native-svg";
+import Svg, { Circle, Line } from "react-native-svg";
 
 import { AppText } from "@/components/ui/AppText";
-import { CORNER, SPACE, themed, usePalette } from "@/theme";
+import { useLabels } from "@/hooks/useLabels";
+import { usePalette } from "@/theme";
 
-import { PLOT_HEIGHT, WeekChart, WeekValue } from "./WeekChart";
+import { PLOT_HEIGHT, WeekChart } from "./WeekChart";
 
-const AXIS_WIDTH = 28;
-const VALUE_ROW = 18;
+/** The named week's dot, which overhangs the plot at 0 and 100. */
+const DOT_RADIUS = 5;
 
-const rise = (score: number): number => (score / 100) * PLOT_HEIGHT;
+const down = (score: number): number => DOT_RADIUS + (1 - score / 100) * PLOT_HEIGHT;
 const across = (index: number): string => `${((index + 0.5) / TREND_WEEKS) * 100}%`;
 
 export function ScoreTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
-  const styles = useStyles();
-  const { ink } = usePalette();
-
-  const backdrop = (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      {[0, 50, 100].map((score) => (
-        <View key={score} style={[styles.rule, { bottom: rise(score) }]}>
-          <AppText face="label" tone="quiet" style={styles.axis}>
-            {score}
-          </AppText>
-        </View>
-      ))}
-      <Svg width="100%" height={PLOT_HEIGHT} testID="score-line">
-        {weeks.map(({ start, averageScore: to }, index) => {
-          const from = weeks[index - 1]?.averageScore ?? null;
-          if (from === null || to === null) return null;
-          const ends = { x1: across(index - 1), y1: rise(100 - from), x2: across(index), y2: rise(100 - to) };
-          return <Line key={start} {...ends} stroke={ink} strokeWidth={1.5} />;
-        })}
-      </Svg>
-    </View>
-  );
-
+  const labels = useLabels();
   return (
     <WeekChart
-      title="Average score by week"
-      note={weeks.every((week) => week.averageScore === null) ? "Score a day to start the line." : undefined}
+      title="Average score"
+      testID="score-chart"
       weeks={weeks}
-      backdrop={backdrop}
-      margins={{ marginLeft: AXIS_WIDTH, marginBottom: 2 * VALUE_ROW + SPACE.md }}
-      speak={({ averageScore }) =>
-        averageScore === null ? "no score" : `average score ${averageScore.toFixed(1)}`
-      }
-      column={({ averageScore }, index) =>
-        averageScore !== null && (
-          <>
-            <View style={[styles.point, { bottom: rise(averageScore) - 3 }]} />
-            {/* Values stand under the plot, clear of the line, in two rows so that neighbours don't touch. */}
-            <WeekValue bottom={index % 2 ? -VALUE_ROW - 4 : -2 * VALUE_ROW - 4}>
-              {averageScore.toFixed(1)}
-            </WeekValue>
-          </>
-        )
-      }
+      figureOf={({ averageScore }) => (averageScore === null ? null : labels.number(averageScore, 1))}
+      plot={(named) => <ScoreLine scores={weeks.map((week) => week.averageScore)} named={named} />}
     />
   );
 }
 
-const useStyles = themed((palette) => ({
-  rule: {
-    position: "absolute",
-    left: 0,
-    right: 0,
-    height: 1,
-    justifyContent: "center",
-    backgroundColor: palette.hairline,
-  },
-  axis: { position: "absolute", left: -AXIS_WIDTH, top: -7, height: 20 },
-  point: {
-    position: "absolute",
-    width: 6,
-    height: 6,
-    borderRadius: CORNER.round,
-    backgroundColor: palette.ink,
-  },
-}));
+function ScoreLine({ scores, named }: { scores: (number | null)[]; named: number }): ReactNode {
+  const { ink, quiet, hairline } = usePalette();
+  if (scores.every((score) => score === null)) {
+    return (
+      <AppText face="small" tone="quiet" style={styles.note}>
+        Score a day to start the line.
+      </AppText>
+    );
+  }
+  return (
+    <View aria-hidden style={styles.drawing}>
+      <Svg width="100%" height={PLOT_HEIGHT + 2 * DOT_RADIUS}>
+        {[0, 50, 100].map((score) => (
+          <Line key={score} x1={0} x2="100%" y1={down(score)} y2={down(score)} stroke={hairline} />
+        ))}
+        <Line
+          x1={across(named)}
+          x2={across(named)}
+          y1={down(100)}
+          y2={down(0)}
+          stroke={quiet}
+          strokeDasharray="2 3"
+        />
+        {scores.map((to, index) => {
+          const from = scores[index - 1] ?? null;
+          if (from === null || to === null) return null;
+          const ends = { x1: across(index - 1), y1: down(from), x2: across(index), y2: down(to) };
+          return <Line key={index} testID="score-line" {...ends} stroke={ink} strokeWidth={1.5} />;
+        })}
+        {scores.map(
+          (score, index) =>
+            score !== null && (
+              <Circle
+                key={index}
+                cx={across(index)}
+                cy={down(score)}
+                r={index === named ? DOT_RADIUS : 2}
+                fill={ink}
+              />
+            ),
+        )}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawing: { flex: 1, marginVertical: -DOT_RADIUS, pointerEvents: "none" },
+  note: { flex: 1, alignSelf: "center", textAlign: "center" },
+});

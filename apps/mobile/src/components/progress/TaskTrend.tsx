@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useLabels } from "@/hooks/useLabels";
 import { themed } from "@/theme";
 
-import { PLOT_HEIGHT, WeekChart, WeekValue } from "./WeekChart";
+import { PLOT_HEIGHT, WeekChart } from "./WeekChart";
 
 export function TaskTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
   const labels = useLabels();
@@ -13,23 +13,29 @@ export function TaskTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
   const most = Math.max(1, ...weeks.map((week) => week.tasks));
   return (
     <WeekChart
-      title="Tasks completed per week"
+      title="Tasks completed"
+      testID="task-chart"
       weeks={weeks}
-      speak={({ tasks }) => labels.counted(tasks, "task")}
-      column={({ tasks }) => {
-        const height = Math.max(2, (tasks / most) * PLOT_HEIGHT);
-        return (
-          <>
-            <WeekValue bottom={height + 4}>{tasks}</WeekValue>
-            <View style={[styles.bar, tasks === 0 && styles.empty, { height }]} />
-          </>
-        );
-      }}
+      figureOf={({ tasks }) => labels.number(tasks)}
+      plot={(named) =>
+        weeks.map(({ start, tasks }, index) => (
+          <View key={start} style={styles.column}>
+            <View
+              style={[
+                styles.bar,
+                index === named && styles.named,
+                { height: tasks === 0 ? 1 : Math.max(3, (tasks / most) * PLOT_HEIGHT) },
+              ]}
+            />
+          </View>
+        ))
+      }
     />
   );
 }
 
 const useStyles = themed((palette) => ({
-  bar: { width: "60%", borderRadius: 3, backgroundColor: palette.ink },
-  empty: { backgroundColor: palette.hairline },
+  column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+  bar: { width: "60%", borderRadius: 3, backgroundColor: palette.quiet, opacity: 0.8 },
+  named: { backgroundColor: palette.ink, opacity: 1 },
 }));

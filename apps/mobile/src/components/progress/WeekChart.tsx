@@ -1,65 +1,90 @@
-import type { WeekFigures } from "@diary/core";
-import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import type { DiaryDate, WeekFigures } from "@diary/core";
+import { type ReactNode, useCallback, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
+import { adjustable } from "@/components/ui/adjustable";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
-import { useDiaryState } from "@/hooks/useDiary";
+import { useDevice, useDiaryState } from "@/hooks/useDiary";
 import { useLabels } from "@/hooks/useLabels";
+import { useLeave } from "@/hooks/useLeave";
 import { SPACE } from "@/theme";
 
 export const PLOT_HEIGHT = 96;
 
 interface WeekChartProps {
   title: string;
-  note?: string;
+  testID: string;
   weeks: WeekFigures[];
-  speak: (week: WeekFigures) => string;
-  /** What stands in a week's column. */
-  column: (week: WeekFigures, index: number) => ReactNode;
-  backdrop?: ReactNode;
-  /** Room around the plot for an axis or for values. */
-  margins?: ViewStyle;
+  /** Null for a week that has no score. */
+  figureOf: (week: WeekFigures) => string | null;
+  /** Draws a column per week, and marks the one at `named`. */
+  plot: (named: number) => ReactNode;
 }
 
-/** The frame of both weekly charts: a column per week, each of which a screen reader can read. */
-export function WeekChart({
-  title,
-  note,
-  weeks,
-  speak,
-  column,
-  backdrop,
-  margins,
-}: WeekChartProps): ReactNode {
+/** The frame of both weekly charts. It names one week: the one touched, or else the latest with a value. */
+export function WeekChart({ title, testID, weeks, figureOf, plot }: WeekChartProps): ReactNode {
   const labels = useLabels();
+  const { haptics } = useDevice();
   const today = useDiaryState((state) => state.today);
+  const [width, setWidth] = useState(0);
+  const [touched, setTouched] = useState<DiaryDate>();
+  useLeave(useCallback(() => setTouched(undefined), []));
+
+  const last = weeks.length - 1;
+  const week =
+    weeks.find((each) => each.start === touched) ??
+    weeks.filter((each) => figureOf(each) !== null).pop() ??
+    weeks[last];
+  if (!week) return null;
+  const named = weeks.indexOf(week);
+  const value = figureOf(week);
+
+  function touch({ x }: { x: number }): void {
+    const index = Math.max(0, Math.min(last, Math.floor((x / width) * weeks.length)));
+    if (index !== named) haptics.ticked();
+    setTouched(weeks[index]?.start);
+  }
+
+  // A vertical drag is left to the page.
+  const gesture = Gesture.Race(
+    Gesture.Pan().runOnJS(true).activeOffsetX([-6, 6]).failOffsetY([-12, 12]).onUpdate(touch),
+    Gesture.Tap().runOnJS(true).maxDistance(12).maxDuration(10_000).onStart(touch),
+  );
+
   return (
-    <Card>
-      <AppText face="eyebrow">{title}</AppText>
-      {note && (
-        <AppText face="small" tone="quiet">
-          {note}
+    <Card testID={testID}>
+      <SpaceBetween style={styles.header}>
+        <AppText face="eyebrow" role="heading" aria-level={3}>
+          {title}
         </AppText>
-      )}
-      <View style={[styles.plot, margins]}>
-        {backdrop}
-        {weeks.map((week, index) => (
-          <View
-            key={week.start}
-            accessible
-            role="img"
-            aria-label={`Week of ${labels.date(week.start, today)}: ${speak(week)}`}
-            style={styles.column}
-          >
-            {column(week, index)}
-          </View>
-        ))}
-      </View>
+        <AppText face="small" tone="quiet">{`Week of ${labels.shortDate(week.start)}`}</AppText>
+      </SpaceBetween>
+      <AppText face="title" tone={value ? "ink" : "quiet"}>
+        {value ?? "–"}
+      </AppText>
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View
+          collapsable={false}
+          tabIndex={0}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+          style={styles.plot}
+          {...adjustable({
+            label: `${title} by week`,
+            value: named,
+            max: last,
+            valueText: `Week of ${labels.date(week.start, today)}: ${value ?? "no score"}`,
+            onChange: (index) => setTouched(weeks[index]?.start),
+          })}
+        >
+          {plot(named)}
+        </View>
+      </GestureDetector>
       <SpaceBetween aria-hidden>
         <AppText face="label" tone="quiet">
-          {labels.date(weeks[0]?.start ?? today, today)}
+          {labels.shortDate(weeks[0]?.start ?? today)}
         </AppText>
         <AppText face="label" tone="quiet">
           This week
@@ -69,17 +94,7 @@ export function WeekChart({
   );
 }
 
-/** A week's value, written `bottom` points above the base line. It may be wider than its column. */
-export function WeekValue({ bottom, children }: { bottom: number; children: ReactNode }): ReactNode {
-  return (
-    <AppText face="label" style={[styles.value, { bottom }]}>
-      {children}
-    </AppText>
-  );
-}
-
 const styles = StyleSheet.create({
-  plot: { flexDirection: "row", height: PLOT_HEIGHT, marginTop: SPACE.block, marginBottom: SPACE.sm },
-  column: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
-  value: { position: "absolute", width: 48, textAlign: "center" },
+  header: { rowGap: 0 },
+  plot: { flexDirection: "row", height: PLOT_HEIGHT, marginTop: SPACE.md, marginBottom: SPACE.sm },
 });

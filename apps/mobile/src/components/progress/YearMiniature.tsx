@@ -1,3 +1,4 @@
+import { GRID_HEIGHT } from "@diary/core";
 import { type ReactNode, useState } from "react";
 import { type GestureResponderEvent, View } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
@@ -5,24 +6,30 @@ import Svg from "react-native-svg";
 
 import { CORNER, themed, THUMB } from "@/theme";
 
-import { GRID_HEIGHT, GRID_WIDTH } from "./GridCells";
 import { LevelShapes } from "./LevelShapes";
 
 interface YearMiniatureProps {
   paths: readonly string[];
-  /** The grid's scroll position and visible width, in the grid's units. */
+  /** The grid's whole width, scroll position and visible width, in the grid's units. */
+  gridWidth: number;
   offset: SharedValue<number>;
   visibleWidth: number;
   onSeek: (x: number) => void;
 }
 
 /** The whole year, with a frame around the part in view. A screen reader uses the grid itself. */
-export function YearMiniature({ paths, offset, visibleWidth, onSeek }: YearMiniatureProps): ReactNode {
+export function YearMiniature({
+  paths,
+  gridWidth,
+  offset,
+  visibleWidth,
+  onSeek,
+}: YearMiniatureProps): ReactNode {
   const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const scale = width / GRID_WIDTH;
+  const scale = width / gridWidth;
   const frame = useAnimatedStyle(() => ({
-    transform: [{ translateX: Math.max(0, Math.min(offset.get(), GRID_WIDTH - visibleWidth)) * scale }],
+    transform: [{ translateX: Math.max(0, Math.min(offset.get(), gridWidth - visibleWidth)) * scale }],
   }));
   const seek = ({ nativeEvent }: GestureResponderEvent): void => onSeek(nativeEvent.locationX / scale);
 
@@ -40,7 +47,7 @@ export function YearMiniature({ paths, offset, visibleWidth, onSeek }: YearMinia
         <Svg
           width={width}
           height={GRID_HEIGHT * scale}
-          viewBox={`0 0 ${GRID_WIDTH} ${GRID_HEIGHT}`}
+          viewBox={`0 0 ${gridWidth} ${GRID_HEIGHT}`}
           style={styles.faded}
         >
           <LevelShapes paths={paths} />

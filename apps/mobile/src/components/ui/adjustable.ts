@@ -27,6 +27,8 @@ export function adjustable({
     ArrowDown: 1,
     ArrowLeft: -sideStep,
     ArrowRight: sideStep,
+    Home: -max,
+    End: max,
   };
   const onKeyDown = (event: KeyboardEvent): void => {
     const by = keys[event.key];

@@ -1,5 +1,3 @@
-export const LEVEL_NAMES = ["None", "Tasks or score", "Sentence", "All three"] as const;
-
 export const SPOKEN_LEVELS = [
   "no entry",
   "tasks or a score",
