@@ -1,20 +1,22 @@
 import { type DiaryDate, type DiaryMonth, monthOf, shiftMonth, summariesInMonth } from "@diary/core";
 import { type ReactNode, useState } from "react";
-import { View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { DaySheet } from "@/components/day/DaySheet";
-import { GlyphButton } from "@/components/ui/Buttons";
-import { Page, Scroller } from "@/components/ui/Page";
-import { PageHeader } from "@/components/ui/PageHeader";
+import { MonthPicker } from "@/components/month/MonthPicker";
+import { TextButton } from "@/components/ui/Buttons";
+import { Page } from "@/components/ui/Page";
 import { useDiaryState } from "@/hooks/useDiary";
-import { useLabels } from "@/hooks/useLabels";
 import { useSheet } from "@/hooks/useSheet";
+import { SPACE, THUMB } from "@/theme";
 
 import { MonthGrid } from "./MonthGrid";
+import { MonthHeader } from "./MonthHeader";
+import { MonthSlider } from "./MonthSlider";
 
 export function CalendarPage(): ReactNode {
-  const labels = useLabels();
   const sheet = useSheet<DiaryDate>();
+  const picker = useSheet<true>();
   const thisMonth = useDiaryState((state) => monthOf(state.today));
   const summaries = useDiaryState((state) => state.summaries);
   // Null follows today, also over the turn of a month.
@@ -23,30 +25,37 @@ export function CalendarPage(): ReactNode {
   // An entry written further east can lie in next month.
   const hasLater = month < thisMonth || month < monthOf(summaries[summaries.length - 1]?.date ?? "");
 
-  function step(months: number): void {
-    const next = shiftMonth(month, months);
+  function show(next: DiaryMonth): void {
+    picker.close();
     setChosen(next === thisMonth ? null : next);
   }
+  const step = (months: number): void => show(shiftMonth(month, months));
 
   return (
     <Page>
-      <Scroller>
-        <PageHeader
-          eyebrow={labels.counted(
-            summariesInMonth(summaries, month).length,
-            "day with an entry",
-            "days with entries",
-          )}
-          title={labels.month(month)}
-        >
-          <View style={{ flexDirection: "row" }}>
-            <GlyphButton glyph="previous" label="Previous month" onPress={() => step(-1)} />
-            <GlyphButton glyph="next" label="Next month" disabled={!hasLater} onPress={() => step(1)} />
-          </View>
-        </PageHeader>
-        <MonthGrid month={month} onOpen={sheet.open} />
-      </Scroller>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <MonthHeader
+          month={month}
+          entries={summariesInMonth(summaries, month).length}
+          hasLater={hasLater}
+          onStep={step}
+          onChoose={() => picker.open(true)}
+        />
+        <MonthSlider month={month} hasLater={hasLater} onStep={step}>
+          <MonthGrid month={month} onOpen={sheet.open} />
+        </MonthSlider>
+      </ScrollView>
+      <View style={styles.foot}>
+        {month !== thisMonth && <TextButton look="pill" label="This month" onPress={() => show(thisMonth)} />}
+      </View>
       {sheet.subject && <DaySheet date={sheet.subject} onClosed={sheet.close} />}
+      {picker.subject && <MonthPicker month={month} offersEmpty onPick={show} onClosed={picker.close} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
+  // Keeps its room while empty, so that the days don't move when the button comes.
+  foot: { minHeight: THUMB, marginTop: SPACE.xs, marginBottom: SPACE.md, alignSelf: "center" },
+});

@@ -1,9 +1,11 @@
 import type { DiaryDate } from "@diary/core";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
+import { DiaryText } from "@/components/ui/DiaryText";
+import { KeptTextBlock } from "@/components/ui/KeptTextBlock";
 import { ScoreChip } from "@/components/ui/ScoreChip";
 import { Sheet } from "@/components/ui/Sheet";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
@@ -29,23 +31,39 @@ export function DaySheet({ date, onClosed }: { date: DiaryDate; onClosed: () => 
     goTo.day(date);
   }
 
+  const isEmpty = day.sentence === null && day.score === null && day.tasks.length === 0;
   return (
-    <Sheet label={label} testID="day-sheet" onClosed={onClosed}>
+    <Sheet
+      label={label}
+      testID="day-sheet"
+      onClosed={onClosed}
+      footer={<TextButton label={isEmpty ? "Write" : "Edit"} onPress={edit} />}
+    >
       <SpaceBetween>
-        <AppText face="eyebrow" role="heading">
+        <AppText face="eyebrow" role="heading" style={styles.date}>
           {label}
         </AppText>
         {day.score !== null && <ScoreChip score={day.score} />}
       </SpaceBetween>
-      <AppText face="quote" tone={day.sentence ? "ink" : "quiet"}>
-        {day.sentence ?? "No sentence yet."}
-      </AppText>
-      <View>
-        {day.tasks.map((task) => (
-          <TaskLine key={task.id} title={task.title} />
-        ))}
-      </View>
-      <TextButton label="Edit" onPress={edit} />
+      {day.sentence ? (
+        <DiaryText face="quote" text={day.sentence} />
+      ) : (
+        <AppText face="quote" tone="quiet">
+          No sentence yet.
+        </AppText>
+      )}
+      {day.kept.map((kept) => (
+        <KeptTextBlock key={kept.id} kept={kept} />
+      ))}
+      {day.tasks.length > 0 && (
+        <View>
+          {day.tasks.map((task) => (
+            <TaskLine key={task.id} title={task.title} />
+          ))}
+        </View>
+      )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ date: { flexShrink: 1 } });
