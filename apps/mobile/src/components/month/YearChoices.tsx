@@ -1,0 +1,53 @@
+import { type ReactNode, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { THUMB } from "@/theme";
+
+import { Choice } from "./Choice";
+
+const COLUMNS = 5;
+/** The half row shows that there is more. */
+const ROWS_IN_VIEW = 3.5;
+
+interface YearChoicesProps {
+  years: readonly string[];
+  /** Those that have entries, where some have none. */
+  written?: readonly string[];
+  value: string;
+  onChange: (year: string) => void;
+}
+
+/** However many years there are, they scroll within a few rows, and open on the chosen one. */
+export function YearChoices({ years, written = years, value, onChange }: YearChoicesProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const top = Math.max(0, Math.floor(years.indexOf(value) / COLUMNS) - 1) * THUMB;
+  return (
+    <ScrollView
+      ref={scroller}
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      onContentSizeChange={() => scroller.current?.scrollTo({ y: top, animated: false })}
+      style={styles.window}
+    >
+      <View role="radiogroup" aria-label="Year" style={styles.years}>
+        {years.map((year) => (
+          <Choice
+            key={year}
+            role="radio"
+            aria-checked={year === value}
+            text={year}
+            columns={COLUMNS}
+            chosen={year === value}
+            faint={!written.includes(year)}
+            onPress={() => onChange(year)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  window: { flexGrow: 0, maxHeight: ROWS_IN_VIEW * THUMB },
+  years: { flexDirection: "row", flexWrap: "wrap" },
+});
