@@ -1,23 +1,20 @@
 import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Notice } from "@/components/ui/Notice";
-import { Page } from "@/components/ui/Page";
-import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
 import { type ImportJob, needsDateOrder } from "@/lib/state/import-job";
 import { SPACE } from "@/theme";
 
-import { ImportPreview } from "./ImportPreview";
+import { ImportFrame } from "./ImportFrame";
+import { ImportPreview, PreviewHeadline } from "./ImportPreview";
 import { ImportProgress } from "./ImportProgress";
 import { describeFault, READABLE_FILES, WRITE_FAILED } from "./wording";
 
@@ -28,9 +25,9 @@ export function ImportPage(): ReactNode {
   return job ? (
     <ImportSteps job={job} />
   ) : (
-    <Frame>
-      <ChooseFile title="Import a file" detail={READABLE_FILES} action="Choose a file" />
-    </Frame>
+    <ImportFrame
+      headline={<ChooseFile title="Import a file" detail={READABLE_FILES} action="Choose a file" />}
+    />
   );
 }
 
@@ -49,11 +46,11 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
   if (fault && fault !== "write-failed") {
     const message = describeFault(fault, labels);
     return (
-      <Frame spoken={`${message.title}. ${message.detail}`}>
-        <View testID="import-error" style={styles.grow}>
-          <ChooseFile {...message} action="Choose another file" />
-        </View>
-      </Frame>
+      <ImportFrame
+        testID="import-error"
+        spoken={`${message.title}. ${message.detail}`}
+        headline={<ChooseFile {...message} action="Choose another file" />}
+      />
     );
   }
 
@@ -73,17 +70,20 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
     ) : (
       <TextButton label="Done" onPress={goTo.back} />
     );
-  const found = plan ? labels.counted(plan.diary.days.length, "day") : "";
   return (
-    <Frame
-      spoken={fault ? WRITE_FAILED : found}
+    <ImportFrame
+      testID={plan ? "import-preview" : undefined}
+      spoken={plan ? labels.counted(plan.diary.days.length, "day") : ""}
+      headline={plan && <PreviewHeadline plan={plan} areDatesOpen={areDatesOpen} />}
       footer={
         <>
-          {fault && (
-            <AppText face="small" weight="strong">
-              {WRITE_FAILED}
-            </AppText>
-          )}
+          <LiveRegion spoken={fault ? WRITE_FAILED : ""}>
+            {fault && (
+              <AppText face="small" weight="strong">
+                {WRITE_FAILED}
+              </AppText>
+            )}
+          </LiveRegion>
           {action}
         </>
       }
@@ -96,7 +96,7 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
           onAnswer={job.answer}
         />
       )}
-    </Frame>
+    </ImportFrame>
   );
 }
 
@@ -104,32 +104,3 @@ function ChooseFile(words: { title: string; detail: string; action: string }): R
   const { importer } = useDiary();
   return <Notice {...words} onAction={() => void importer.choose()} />;
 }
-
-interface FrameProps {
-  spoken?: string;
-  /** Stays in view under the content. */
-  footer?: ReactNode;
-  children: ReactNode;
-}
-
-function Frame({ spoken = "", footer, children }: FrameProps): ReactNode {
-  const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
-  return (
-    <Page>
-      <LiveRegion spoken={spoken} style={styles.fill}>
-        <ScrollView contentContainerStyle={styles.content}>
-          <PageHeader title="Import" onBack={useGoTo().back} />
-          {children}
-        </ScrollView>
-        <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
-      </LiveRegion>
-    </Page>
-  );
-}
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg },
-  fill: { flex: 1 },
-  grow: { flexGrow: 1 },
-  footer: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter, paddingTop: SPACE.md },
-});

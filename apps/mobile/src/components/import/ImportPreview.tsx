@@ -16,33 +16,38 @@ import { SOURCE_NAMES } from "./wording";
 
 const SAMPLE_DAYS = 3;
 
-interface ImportPreviewProps extends Answering {
+interface PreviewProps {
   plan: ImportPlan;
   areDatesOpen: boolean;
 }
 
-/** What a file holds, and what importing it would do. */
+export function PreviewHeadline({ plan, areDatesOpen }: PreviewProps): ReactNode {
+  const labels = useLabels();
+  const { source, days } = plan.diary;
+  return (
+    <View style={useStyles().lines}>
+      <AppText face="eyebrow">{SOURCE_NAMES[source]}</AppText>
+      <AppText face="sentence" role="heading" aria-level={2}>
+        {labels.counted(days.length, "day")}
+      </AppText>
+      {days.length > 0 && !areDatesOpen && (
+        <AppText face="small" tone="quiet">
+          {describeRange(days, labels)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** What importing a file would do. */
 export const ImportPreview = memo(function ImportPreview({
   plan,
   areDatesOpen,
   ...answering
-}: ImportPreviewProps): ReactNode {
-  const styles = useStyles();
-  const labels = useLabels();
-  const { source, days, questions } = plan.diary;
+}: PreviewProps & Answering): ReactNode {
+  const { questions } = plan.diary;
   return (
-    <View testID="import-preview" style={styles.preview}>
-      <View style={styles.lines}>
-        <AppText face="eyebrow">{SOURCE_NAMES[source]}</AppText>
-        <AppText face="sentence" role="heading" aria-level={2}>
-          {labels.counted(days.length, "day")}
-        </AppText>
-        {days.length > 0 && !areDatesOpen && (
-          <AppText face="small" tone="quiet">
-            {describeRange(days, labels)}
-          </AppText>
-        )}
-      </View>
+    <View style={useStyles().preview}>
       <DateOrderQuestion questions={questions} {...answering} />
       {!areDatesOpen && (
         <>
@@ -103,7 +108,7 @@ function SampleDays({ plan: { merge } }: { plan: ImportPlan }): ReactNode {
 }
 
 const useStyles = themed((palette) => ({
-  preview: { gap: SPACE.lg },
+  preview: { gap: SPACE.lg, marginTop: SPACE.lg },
   lines: { gap: SPACE.xs },
   card: { paddingVertical: SPACE.xs },
   row: { paddingVertical: SPACE.md },

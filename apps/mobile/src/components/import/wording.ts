@@ -54,7 +54,7 @@ const FAULTS: Record<RefusalReason | "read-failed", [title: string, detail: stri
     "This file has several columns of dates",
     "Put the days under one another, each in its own row.",
   ],
-  unknown: ["This isn't a diary file that the app knows", READABLE_FILES],
+  unknown: ["No diary was found in this file", READABLE_FILES],
 };
 
 export function describeFault(

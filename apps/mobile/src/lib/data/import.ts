@@ -67,6 +67,8 @@ export async function writeImport(db: SQLiteDatabase, rows: ImportRows, pace: Pa
     }
   }
 
+  // Random ids land all over their index. SQLite's default cache of 2 MB would write its pages out again and again.
+  await db.execAsync("PRAGMA cache_size = -64000");
   await insert(
     "DayEntry",
     rows.dayEntries,
@@ -78,4 +80,5 @@ export async function writeImport(db: SQLiteDatabase, rows: ImportRows, pace: Pa
   await insert("KeptText", rows.keptTexts, ["id", "date", "position", "kind", "taskId", "createdAt", "text"]);
   await writeReminders(db, rows.reminders);
   await writeSettings(db, rows.settings);
+  await db.execAsync("PRAGMA cache_size = -2000");
 }

@@ -30,10 +30,12 @@ export function createImporter(context: ActionContext, editing: Editing, reminde
 
     async choose() {
       try {
-        const file = await context.device.pickFile();
-        if (!file) return false;
-        // eslint-disable-next-line @typescript-eslint/no-require-imports -- Keeps the readers' libraries out of launch.
+        const choosing = context.device.pickFile();
+        // The readers and their libraries load while the chooser opens, rather than at launch.
+        // eslint-disable-next-line @typescript-eslint/no-require-imports
         const { startImport } = require("./import-job") as typeof Job;
+        const file = await choosing;
+        if (!file) return false;
         replace(startImport(context, editing, reminders, file));
         return true;
       } catch (error) {
