@@ -51,6 +51,9 @@ export function startOfLastWeeks(today: DiaryDate, weeks: number, weekStart: Wee
 /** A phone that is set to a bare offset names its zone "GMT+08:00" or "GMT+0800", which Hermes refuses. */
 const BARE_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
 
+/** Building one costs far more than using it, and an import dates thousands of entries. */
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
 function formatInZone(
   epochMs: number,
   timeZone: string | undefined,
@@ -62,7 +65,11 @@ function formatInZone(
     return formatInZone(sign === "+" ? epochMs + offsetMs : epochMs - offsetMs, "UTC", options);
   }
   try {
-    return new Intl.DateTimeFormat("en-US", { ...options, timeZone }).format(epochMs);
+    const key = JSON.stringify([timeZone, options]);
+    const formatter = formatters.get(key) ?? new Intl.DateTimeFormat("en-US", { ...options, timeZone });
+    // The system's own zone can change.
+    if (timeZone) formatters.set(key, formatter);
+    return formatter.format(epochMs);
   } catch {
     // On iOS, Hermes knows some zones only as the system's own, and not by name.
     return new Intl.DateTimeFormat("en-US", options).format(epochMs);
