@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { COLUMN_WIDTH, CORNER, SPACE, themed } from "@/theme";
 
+import { LockCover } from "./LockCover";
 import { Press } from "./Press";
 import { TapShield } from "./TapShield";
 
@@ -58,42 +59,44 @@ export function Sheet({
       onRequestClose={close}
     >
       <GestureHandlerRootView collapsable={false} onAccessibilityEscape={close}>
-        <BottomSheet
-          ref={sheet}
-          onClose={onClosed}
-          enablePanDownToClose
-          // Otherwise spare padding hangs below the screen, and a browser scrolls it into view on focus.
-          overDragResistanceFactor={0}
-          enableContentPanningGesture={!dragByHandleOnly}
-          animationConfigs={SLIDE}
-          maxDynamicContentSize={height - insets.top - SPACE.block * 2}
-          // By default the sheet is one element to VoiceOver, which hides its contents.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backdropComponent={Backdrop}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-          style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
-        >
-          <View testID={testID} style={styles.body}>
-            {/* With its button in the footer, the content may hold nothing else for a keyboard to scroll by. */}
-            <BottomSheetScrollView focusable={footer ? true : undefined}>
-              {/* The sheet takes its height from this view, so the footer's room is kept here. */}
-              <View style={[styles.content, { paddingBottom: footer ? footerHeight : clearance }]}>
-                {children}
-              </View>
-            </BottomSheetScrollView>
-            {footer && (
-              <View
-                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-                style={[styles.footer, { paddingBottom: clearance }]}
-              >
-                {footer}
-              </View>
-            )}
-          </View>
-        </BottomSheet>
+        <LockCover>
+          <BottomSheet
+            ref={sheet}
+            onClose={onClosed}
+            enablePanDownToClose
+            // Otherwise spare padding hangs below the screen, and a browser scrolls it into view on focus.
+            overDragResistanceFactor={0}
+            enableContentPanningGesture={!dragByHandleOnly}
+            animationConfigs={SLIDE}
+            maxDynamicContentSize={height - insets.top - SPACE.block * 2}
+            // By default the sheet is one element to VoiceOver, which hides its contents.
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backdropComponent={Backdrop}
+            backgroundComponent={Background}
+            handleComponent={Handle}
+            style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
+          >
+            <View testID={testID} style={styles.body}>
+              {/* With its button in the footer, the content may hold nothing else for a keyboard to scroll by. */}
+              <BottomSheetScrollView focusable={footer ? true : undefined}>
+                {/* The sheet takes its height from this view, so the footer's room is kept here. */}
+                <View style={[styles.content, { paddingBottom: footer ? footerHeight : clearance }]}>
+                  {children}
+                </View>
+              </BottomSheetScrollView>
+              {footer && (
+                <View
+                  onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                  style={[styles.footer, { paddingBottom: clearance }]}
+                >
+                  {footer}
+                </View>
+              )}
+            </View>
+          </BottomSheet>
+        </LockCover>
         <TapShield />
       </GestureHandlerRootView>
     </Modal>
