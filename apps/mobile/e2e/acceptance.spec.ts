@@ -68,7 +68,7 @@ test("5. Tasks", async ({ app }) => {
 test("6. Past day", async ({ app }) => {
   await app.open(written(6), "/calendar");
   await app.openSheet(app.id("calendar-day-2027-01-05"));
-  await app.button("Edit").tap();
+  await app.button("Write").tap();
   await expect(app.id("editor-date")).toHaveText("January 5");
   await app.write("First snow.");
   await expect(app.id("streak-current")).toHaveText("2");

@@ -59,7 +59,7 @@ test("a fortnight with a missed day, a backfill, a month's end and a flight", as
   }
   await app.tab("calendar");
   await app.openSheet(app.id("calendar-day-2027-01-24"));
-  await app.button("Edit").tap();
+  await app.button("Write").tap();
   await app.field.fill("Filled in later");
   await app.button("Back").tap();
 

@@ -1,3 +1,4 @@
+export * from "./book";
 export * from "./calendar";
 export * from "./figures";
 export * from "./records";

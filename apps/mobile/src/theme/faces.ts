@@ -44,7 +44,8 @@ export const FACES = {
   body: face(16, 22, WEIGHTS.regular),
   small: face(13, 18, WEIGHTS.regular),
   eyebrow: face(11, 16, { ...WEIGHTS.strong, letterSpacing: 0.7, textTransform: "uppercase" }),
-  // These two sit in fixed columns (tabs, chart axes, calendar days), which cannot grow with the text.
+  // These sit in fixed columns (tabs, chart axes, calendar days, months), which cannot grow with the text.
   label: face(11, 14, WEIGHTS.regular, 1.3),
+  choice: face(14, 20, WEIGHTS.medium, 1.2),
   numeral: face(16, 22, { ...WEIGHTS.regular, ...tabular }, 1.4),
 };

@@ -1,5 +1,5 @@
 import { type DiaryDate, type DiaryMonth } from "../calendar/dates";
-import { monthOf, shiftMonth } from "../calendar/months";
+import { shiftMonth } from "../calendar/months";
 
 /** An entry without its words: all that the figures need. */
 export interface DaySummary {
@@ -50,17 +50,6 @@ export function summariesBetween(summaries: DaySummaries, from: DiaryDate, until
 
 export function summariesInMonth(summaries: DaySummaries, month: DiaryMonth): DaySummaries {
   return summariesBetween(summaries, month, shiftMonth(month, 1));
-}
-
-/** The months that have entries, newest first. */
-export function monthsWithEntries(summaries: DaySummaries): DiaryMonth[] {
-  const months: DiaryMonth[] = [];
-  for (let summary = summaries[summaries.length - 1]; summary;) {
-    const month = monthOf(summary.date);
-    months.push(month);
-    summary = summaries[countBefore(summaries, month) - 1];
-  }
-  return months;
 }
 
 /** Adds, replaces or (at level 0) removes a summary. With no change, it returns the same array. */

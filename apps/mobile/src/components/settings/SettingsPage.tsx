@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ImportRow } from "@/components/import/ImportButtons";
+import { BookRow } from "@/components/book/BookRow";
 import { AppText } from "@/components/ui/AppText";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
@@ -59,6 +60,7 @@ export function SettingsPage(): ReactNode {
         <Group title="Your data">
           <ExportRow />
           <ImportRow />
+          <BookRow />
         </Group>
         <Group title="Start again">
           <DeleteAll />

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from "react";
-import { type GestureResponderEvent, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 const DOUBLE_TAP_MS = 400;
@@ -12,7 +12,7 @@ const useLastTap = create<{ at: { left: number; top: number } | null }>(() => ({
  * Shields the spot of a tap, so that the second half of a double tap can't act on what appears there.
  * Returns false for a second half that came before the shield was drawn.
  */
-export function claimTap(event?: GestureResponderEvent): boolean {
+export function claimTap(event?: { nativeEvent: { pageX?: number; pageY?: number } }): boolean {
   const { pageX: left = 0, pageY: top = 0 } = event?.nativeEvent ?? {};
   // A key or a screen reader presses without a position.
   if (left === 0 && top === 0) return true;

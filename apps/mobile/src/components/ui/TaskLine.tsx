@@ -17,5 +17,6 @@ export function TaskLine({ title }: { title: string }): ReactNode {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", gap: SPACE.md, paddingVertical: SPACE.md },
-  title: { flex: 1 },
+  // Without the minimum, a browser widens the row to fit an unbroken word.
+  title: { flex: 1, minWidth: 0 },
 });

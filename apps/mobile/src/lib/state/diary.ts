@@ -5,6 +5,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 import { openDiaryData } from "@/lib/data";
 import type { Device } from "@/lib/device/types";
 
+import { type BookMaker, createBookMaker } from "./book";
 import { type Clock, createClock } from "./clock";
 import type { ActionContext, DiaryEvents } from "./context";
 import { createEditing, type Editing } from "./editing";
@@ -21,7 +22,7 @@ import { createSearch, type Search } from "./search";
 import { changeSettings } from "./settings";
 import type { DiaryState } from "./store";
 
-export interface Diary extends Editing, Clock, Exporter, Eraser {
+export interface Diary extends Editing, Clock, Exporter, BookMaker, Eraser {
   store: StoreApi<DiaryState>;
   events: DiaryEvents;
   importer: Importer;
@@ -55,6 +56,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     ...editing,
     ...clock,
     ...createExporter(context, editing),
+    ...createBookMaker(context, editing),
     ...createEraser(context, editing, reminders),
     store,
     events,
