@@ -1,0 +1,16 @@
+declare module "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS" {
+  export class AccessHandlePoolVFS {
+    constructor(name: string, module: unknown);
+    /** SQLite calls these, and they call their `j` twins. */
+    [call: `x${string}`]: (...args: number[]) => number;
+    jOpen(path: string, fileId: number, flags: number, outFlags: DataView): number;
+    jAccess(path: string, flags: number, outExists: DataView): number;
+    jTruncate(fileId: number, size: number): number;
+    jClose(fileId: number): number;
+    jDelete(path: string): number;
+    isReady(): Promise<boolean>;
+    getSize(): number;
+    getCapacity(): number;
+    addCapacity(count: number): Promise<number>;
+  }
+}
