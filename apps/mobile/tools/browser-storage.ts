@@ -5,6 +5,8 @@ import { BLANK_PATH } from "./browser";
 // expo-sqlite keeps a pool of files in the origin's private storage. Each starts with a header that names its content.
 const POOL = "expo-sqlite";
 const HEADER_BYTES = 4096;
+/** A long diary is more than the browser takes in one message. */
+const MESSAGE_BYTES = 8 << 20;
 
 interface PoolFile {
   name: string;
@@ -43,25 +45,28 @@ export async function plantDatabase(page: Page, database: Buffer): Promise<void>
   await page.goto("/");
   await page.getByTestId("onboarding-skip").waitFor();
   const { name, bytes } = await findDatabase(page);
-  await page.evaluate(
-    async ({ pool, name, base64 }) => {
+  const whole = Buffer.concat([bytes.subarray(0, HEADER_BYTES), database]);
+  const parts = await page.evaluateHandle((): BlobPart[] => []);
+  for (let start = 0; start < whole.length; start += MESSAGE_BYTES) {
+    const base64 = whole.toString("base64", start, start + MESSAGE_BYTES);
+    await parts.evaluate((parts, base64) => parts.push(Uint8Array.fromBase64(base64)), base64);
+  }
+  await parts.evaluate(
+    async (parts, { pool, name }) => {
       const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(pool);
       const handle = await folder.getFileHandle(name);
       // The app's worker keeps the file for a moment after its page has gone.
       for (let tries = 0; ; tries++) {
         try {
           const stream = await handle.createWritable();
-          await stream.write(Uint8Array.fromBase64(base64));
+          for (const part of parts) await stream.write(part);
           return await stream.close();
         } catch (error) {
           if (tries === 1000) throw error;
         }
       }
     },
-    {
-      pool: POOL,
-      name,
-      base64: Buffer.concat([bytes.subarray(0, HEADER_BYTES), database]).toString("base64"),
-    },
+    { pool: POOL, name },
   );
+  await parts.dispose();
 }
