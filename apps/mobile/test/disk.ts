@@ -1,13 +1,18 @@
 // Takes the place of expo-sqlite's native module, so that its own JavaScript and real SQLite run on a real file.
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
 import { Database } from "node-sqlite3-wasm";
 
+// Jest's expo-file-system keeps its files in memory, out of SQLite's reach.
+jest.mock("@/lib/data/files", () => require("./disk").disk.fileModule);
+
+const NAME = "diary.db";
+
 let folder;
 let connections = [];
-const path = () => join(folder, "diary.db");
+const path = (name = NAME) => join(folder, name);
 
 function connect() {
   const db = new Database(path());
@@ -43,8 +48,15 @@ export const disk = {
   rows: (sql) => (connections.at(-1) ?? connect()).all(sql),
   sentences: () =>
     Object.fromEntries(disk.rows("SELECT * FROM DayEntry").map((row) => [row.date, row.sentence])),
-  bytes: () => readFileSync(path()),
+  bytes: (name) => readFileSync(path(name)),
+  files: () => readdirSync(folder),
   transactions: () => disk.log.filter((sql) => sql === "BEGIN").length,
+
+  fileModule: {
+    databaseName: () => NAME,
+    setDatabaseAside: async () => renameSync(path(), path("damaged.db")),
+    deleteDatabases: async () => disk.files().forEach((name) => rmSync(path(name))),
+  },
 };
 
 async function send(sql, params) {
@@ -64,6 +76,12 @@ class NativeDatabase {
   }
   async prepareAsync(statement, sql) {
     statement.sql = sql;
+  }
+  async closeAsync() {
+    // An app whose disk was reset has been killed, and must not reconnect to the next one.
+    if (!this.db.isOpen) await new Promise(() => {});
+    connections = connections.filter((db) => db !== this.db);
+    this.db.close();
   }
 }
 

@@ -1,39 +1,131 @@
 import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { logFailure } from "@/lib/log";
+
+import { checkIntegrity } from "./checks";
+import { type Fault, FaultError, faultOf, NewerDiaryError } from "./faults";
+import { databaseName } from "./files";
 import { MIGRATIONS } from "./migrations";
 import { createQueue } from "./queue";
 
-type Transact = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) => Promise<Result>;
+type Access = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) => Promise<Result>;
 
-export class NewerDiaryError extends Error {}
-
-/** Opens and migrates the database. All access is through the result, as overlapping transactions corrupt each other. */
-export async function connect(): Promise<Transact> {
-  const db = await openDatabaseAsync("diary.db");
-  // With the default rollback journal, secure_delete leaves no copy of deleted words; a WAL file would.
-  await db.execAsync("PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;");
-
-  const queue = createQueue();
-  const transact: Transact = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) =>
-    queue(async () => {
-      let result!: Result;
-      await db.withTransactionAsync(async () => {
-        result = await work(db);
-      });
-      return result;
-    });
-
-  await transact(migrate);
-  return transact;
+/** All access takes its turn in one queue, as overlapping transactions corrupt each other. */
+interface Connection {
+  /** Opens and migrates the file when it has to. Once there is a fault it refuses, so that no write adds to it. */
+  read: Access;
+  /** The same, as one transaction. */
+  transact: Access;
+  /** Reads the file as it is, whatever its version or state. */
+  readAsIs: Access;
+  /** Closes the file for `dispose` to take away. The next transaction starts a new one. */
+  replace(dispose: () => Promise<void>): Promise<void>;
+  fault: StoreApi<Fault | null>;
 }
 
-async function migrate(db: SQLiteDatabase): Promise<void> {
-  const version =
-    (await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version"))?.user_version ?? 0;
+// With the default rollback journal, secure_delete leaves no copy of deleted words; a WAL file would.
+const FOR_USE = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cell_size_check = ON;";
+// A writable schema makes SQLite accept a file that is shorter than its header says.
+const AS_IS = "PRAGMA query_only = ON; PRAGMA writable_schema = ON;";
+
+export function createConnection(): Connection {
+  const queue = createQueue();
+  const fault = createStore<Fault | null>(() => null);
+  let current: SQLiteDatabase | undefined;
+
+  async function open(pragmas: string): Promise<SQLiteDatabase> {
+    // Android closes a shared connection when the first of its wrappers is collected.
+    current = keepingCauses(await openDatabaseAsync(databaseName(), { useNewConnection: true }));
+    await current.execAsync(pragmas);
+    return current;
+  }
+
+  async function close(): Promise<void> {
+    await current?.closeAsync().catch((error: unknown) => logFailure("Closing the diary", error));
+    current = undefined;
+  }
+
+  function inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
+    return queue(() =>
+      job().catch(async (error: unknown) => {
+        // Closing rolls back. Whatever state the failure left, the next try starts as a launch does.
+        await close();
+        const found = faultOf(error);
+        if (!found) throw error;
+        logFailure("Using the diary", error);
+        fault.setState(found);
+        throw new FaultError(found);
+      }),
+    );
+  }
+
+  const read: Access = (work) =>
+    inTurn(async () => {
+      const known = fault.getState();
+      if (known) throw new FaultError(known);
+      return work(current ?? (await migrate(await open(FOR_USE))));
+    });
+
+  return {
+    fault,
+    read,
+
+    transact: (work) =>
+      read(async (db) => {
+        await db.execAsync("BEGIN");
+        const result = await work(db);
+        await db.execAsync("COMMIT");
+        return result;
+      }),
+
+    readAsIs: (work) =>
+      inTurn(async () => {
+        await close();
+        return work(await open(AS_IS)).finally(close);
+      }),
+
+    replace: (dispose) =>
+      inTurn(async () => {
+        await close();
+        await dispose();
+        fault.setState(null);
+      }),
+  };
+}
+
+export async function readVersion(db: SQLiteDatabase): Promise<number> {
+  return (await db.getFirstAsync<{ user_version: number }>("PRAGMA user_version"))?.user_version ?? 0;
+}
+
+async function migrate(db: SQLiteDatabase): Promise<SQLiteDatabase> {
+  const version = await readVersion(db);
+  if (version === MIGRATIONS.length) return db;
   if (version > MIGRATIONS.length) {
     throw new NewerDiaryError(`The diary is version ${version}; this app reads up to ${MIGRATIONS.length}.`);
   }
-  if (version < MIGRATIONS.length) {
-    await db.execAsync(`${MIGRATIONS.slice(version).join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`);
+  // The steps would carry damage over into new indexes, which would then vouch for it.
+  await checkIntegrity(db);
+  try {
+    const steps = MIGRATIONS.slice(version).join("\n");
+    await db.execAsync(`BEGIN; ${steps} PRAGMA user_version = ${MIGRATIONS.length};`);
+    await db.execAsync("COMMIT");
+    return db;
+  } catch (error) {
+    if (version === 0 || faultOf(error)) throw error;
+    logFailure("Migrating", error);
+    throw new FaultError("not-upgraded");
   }
+}
+
+/** Finalizing a failed statement fails too, and in a browser that error would take the place of the cause. */
+function keepingCauses(db: SQLiteDatabase): SQLiteDatabase {
+  const prepare = db.prepareAsync.bind(db);
+  db.prepareAsync = async (sql) => {
+    const statement = await prepare(sql);
+    const finalize = statement.finalizeAsync.bind(statement);
+    statement.finalizeAsync = () => finalize().catch((error: unknown) => logFailure("Finalizing", error));
+    return statement;
+  };
+  return db;
 }

@@ -1,66 +1,82 @@
 import type {
   Day,
-  DaySummaries,
   DayWords,
   DiaryDate,
   DiaryMonth,
+  DiaryYear,
   MonthOfDays,
   Reminder,
   Settings,
-  Snapshot,
 } from "@diary/core";
+import type { ImportedDay, Pace, StoredDays } from "@diary/core/import";
+import type { StoreApi } from "zustand/vanilla";
 
-import { connect } from "./connection";
+import { checkFile, readCheckedMonth } from "./checks";
+import { createConnection } from "./connection";
+import { type Fault, FaultError } from "./faults";
+import { deleteDatabases, setDatabaseAside } from "./files";
+import { type ImportRows, readOverlap, writeImport } from "./import";
 import { readSentences, readUsedTitles, readWordsBefore } from "./lookups";
-import { readMonth, readSummaries, readReminders, readSettings, readUnfinishedDates } from "./reads";
-import { readSnapshot } from "./snapshot";
-import { eraseRows, writeDay, writeReminders, writeSettings } from "./writes";
+import { type Overview, readOverview, salvageOverview } from "./overview";
+import { type DayRows, readYears } from "./rows";
+import { type Salvage, salvageRows } from "./salvage";
+import { writeDay, writeReminders, writeSettings } from "./writes";
 
-export { NewerDiaryError } from "./connection";
+export { type Fault, FaultError, NewerDiaryError } from "./faults";
 export { createQueue, type Queue } from "./queue";
-
-interface Overview {
-  summaries: DaySummaries;
-  unfinishedDates: DiaryDate[];
-  days: MonthOfDays;
-  reminders: Reminder[];
-  settings: Settings | null;
-}
+export type { DayRows } from "./rows";
+export type { Losses } from "./salvage";
 
 /** Each call is one transaction. */
 export interface DiaryData {
-  /** All that launch needs; of the words, only those of `month`. */
+  /** All that launch needs; of the words, only those of `month`. With a fault, it holds no days. */
   readOverview(month: DiaryMonth): Promise<Overview>;
   readMonth(month: DiaryMonth): Promise<MonthOfDays>;
   readWordsBefore(date: DiaryDate): Promise<DayWords[]>;
   readSentences(dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]>;
   readUsedTitles(): Promise<string[]>;
-  readSnapshot(): Promise<Snapshot>;
+  readYears<Converted>(
+    convert: (rows: DayRows, year: DiaryYear) => Converted,
+  ): Promise<Map<DiaryYear, Converted>>;
+  readOverlap(imported: readonly ImportedDay[], pace: Pace): Promise<StoredDays>;
+  writeImport(rows: ImportRows, pace: Pace): Promise<void>;
   writeDay(date: DiaryDate, change: Partial<Day>): Promise<void>;
   writeReminders(reminders: readonly Reminder[]): Promise<void>;
   writeSettings(settings: Settings): Promise<void>;
+
+  /** Set by the first call that meets it. From then on, reads and writes reject with a `FaultError`. */
+  fault: StoreApi<Fault | null>;
+  checkFile(): Promise<void>;
+  salvage(): Promise<Salvage>;
+  /** Leaves the file where only `erase` reaches it, and goes on with an empty diary. */
+  setAside(): Promise<void>;
+  /** Deletes the files rather than their rows, which needs neither free space nor a readable page. */
   erase(): Promise<void>;
 }
 
-export async function openDiaryData(): Promise<DiaryData> {
-  const transact = await connect();
+export function openDiaryData(): DiaryData {
+  const { transact, read, readAsIs, replace, fault } = createConnection();
   return {
     readOverview: (month) =>
-      transact(async (db) => ({
-        summaries: await readSummaries(db),
-        unfinishedDates: await readUnfinishedDates(db),
-        days: await readMonth(db, month),
-        reminders: await readReminders(db),
-        settings: await readSettings(db),
-      })),
-    readMonth: (month) => transact((db) => readMonth(db, month)),
+      transact((db) => readOverview(db, month)).catch((error: unknown) => {
+        if (error instanceof FaultError) return readAsIs(salvageOverview);
+        throw error;
+      }),
+    readMonth: (month) => transact((db) => readCheckedMonth(db, month)),
     readWordsBefore: (date) => transact((db) => readWordsBefore(db, date)),
     readSentences: (dates) => transact((db) => readSentences(db, dates)),
     readUsedTitles: () => transact(readUsedTitles),
-    readSnapshot: () => transact(readSnapshot),
+    readYears: (convert) => read((db) => readYears(db, convert)),
+    readOverlap: (imported, pace) => transact((db) => readOverlap(db, imported, pace)),
+    writeImport: (rows, pace) => transact((db) => writeImport(db, rows, pace)),
     writeDay: (date, change) => transact((db) => writeDay(db, date, change)),
     writeReminders: (reminders) => transact((db) => writeReminders(db, reminders)),
     writeSettings: (settings) => transact((db) => writeSettings(db, settings)),
-    erase: () => transact(eraseRows),
+
+    fault,
+    checkFile: () => read(checkFile),
+    salvage: () => readAsIs(salvageRows),
+    setAside: () => replace(setDatabaseAside),
+    erase: () => replace(deleteDatabases),
   };
 }

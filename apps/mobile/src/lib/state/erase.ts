@@ -2,34 +2,43 @@ import { logFailure } from "@/lib/log";
 
 import type { ActionContext } from "./context";
 import type { Editing } from "./editing";
-import { reload } from "./loading";
+import { reloadEmpty } from "./loading";
 import type { Reminders } from "./reminders";
 import { toast, toastStore } from "./toasts";
 
+/** The two ways back to First launch. */
 export interface Eraser {
   deleteAll(): Promise<void>;
+  /** Sets a damaged file aside, where it stays until Delete all. */
+  startAgain(): Promise<void>;
 }
 
 export function createEraser(context: ActionContext, editing: Editing, reminders: Reminders): Eraser {
   const { data, device, writes } = context;
 
-  async function erase(): Promise<void> {
-    // Flushing empties the autosave timers, so that holding the retries holds every write.
-    editing.flush();
-    try {
-      device.exportFiles.clear();
-      await writes.supersede(data.erase);
-    } catch (error) {
-      logFailure("Erasing", error);
-      return toast("Couldn't delete your data. Your diary is unchanged.");
-    }
-    await reload(context);
-    // An Undo would bring words back.
-    toastStore.setState({ toasts: [] });
-    await device.scheduler
-      .cancelAll()
-      .catch(() => toast("Couldn't cancel your reminders. Reopen the app to stop them."));
+  function leaveDiary(dispose: () => Promise<void>, complaint: string): Promise<void> {
+    return reminders.exclusively(async () => {
+      // Flushing empties the autosave timers, so that holding the retries holds every write.
+      editing.flush();
+      try {
+        await writes.supersede(dispose);
+      } catch (error) {
+        logFailure("Leaving the diary", error);
+        return toast(complaint);
+      }
+      // An Undo would bring words back.
+      toastStore.setState({ toasts: [] });
+      reloadEmpty(context);
+    });
   }
 
-  return { deleteAll: () => reminders.exclusively(erase) };
+  function erase(): Promise<void> {
+    device.exportFiles.clear();
+    return data.erase();
+  }
+
+  return {
+    deleteAll: () => leaveDiary(erase, "Couldn't delete your data. Try again."),
+    startAgain: () => leaveDiary(data.setAside, "Couldn't set the file aside. Try again."),
+  };
 }

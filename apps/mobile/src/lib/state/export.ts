@@ -1,32 +1,48 @@
-import { EXPORT_FORMAT } from "@diary/core";
+import { summaryOn } from "@diary/core";
 
 import { logFailure } from "@/lib/log";
 
 import type { ActionContext } from "./context";
 import type { Editing } from "./editing";
+import { composeExport } from "./export-text";
+import { isStorageFull } from "./opening-fault";
+import { changeSettings } from "./settings";
+import type { DiaryState } from "./store";
 import { toast } from "./toasts";
 
+const ENTRIES_BETWEEN_OFFERS = 30;
+
 export interface Exporter {
-  exportJson(): Promise<void>;
+  /** Tells whether a file was handed to the system, which doesn't say what became of it. */
+  exportJson(): Promise<boolean>;
+  dismissExportOffer(): void;
 }
 
-export function createExporter({ store, data, device, writes }: ActionContext, editing: Editing): Exporter {
+export function isExportDue({ summaries, settings, today }: DiaryState): boolean {
+  if (summaries.length - settings.exportOfferBase < ENTRIES_BETWEEN_OFFERS) return false;
+  return summaryOn(summaries, today)?.hasSentence ?? false;
+}
+
+export function createExporter(context: ActionContext, editing: Editing): Exporter {
+  const { store, data, device, writes } = context;
   return {
     async exportJson() {
       editing.flush();
-      if (!(await writes.settle())) return toast("Couldn't export: your latest changes aren't saved yet");
+      await writes.settle();
+      const state = store.getState();
+      const exportedAt = new Date().toISOString();
       try {
-        const file = {
-          ...EXPORT_FORMAT,
-          exportedAt: new Date().toISOString(),
-          ...(await data.readSnapshot()),
-        };
-        const name = `one-sentence-diary-${store.getState().today}.json`;
-        await device.exportFiles.share(name, [JSON.stringify(file)]);
+        const json = await composeExport(data, state, exportedAt);
+        await device.exportFiles.share(`one-sentence-diary-${state.today}.json`, json);
       } catch (error) {
         logFailure("Exporting", error);
-        toast("Couldn't export your diary");
+        toast(`Couldn't export your diary${isStorageFull(error) ? ": storage is full" : ""}`);
+        return false;
       }
+      changeSettings(context, { lastExportAt: exportedAt, exportOfferBase: state.summaries.length });
+      return true;
     },
+
+    dismissExportOffer: () => changeSettings(context, { exportOfferBase: store.getState().summaries.length }),
   };
 }

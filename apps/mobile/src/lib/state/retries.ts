@@ -1,3 +1,4 @@
+import { FaultError } from "@/lib/data";
 import { logFailure } from "@/lib/log";
 
 import { dismissToast, toast } from "./toasts";
@@ -42,6 +43,12 @@ export function createRetrier(complaint: string, onTrouble?: (inTrouble: boolean
     if (!held) job.running ??= drive(job, key);
   }
 
+  function backOff(job: Job, key: string): void {
+    if (!inTrouble()) report(true);
+    const delay = Math.min(FIRST_DELAY_MS * 2 ** job.failures++, LONGEST_DELAY_MS);
+    job.timer = setTimeout(() => start(job, key), delay);
+  }
+
   async function drive(job: Job, key: string): Promise<void> {
     try {
       do {
@@ -52,9 +59,8 @@ export function createRetrier(complaint: string, onTrouble?: (inTrouble: boolean
       if (job.failures > 0 && !inTrouble()) report(false);
     } catch (error) {
       logFailure(`The job for ${key}`, error);
-      if (!inTrouble()) report(true);
-      const delay = Math.min(FIRST_DELAY_MS * 2 ** job.failures++, LONGEST_DELAY_MS);
-      job.timer = setTimeout(() => start(job, key), delay);
+      // A fault is for the rescue to explain.
+      if (!(error instanceof FaultError)) backOff(job, key);
     }
     job.running = undefined;
   }
