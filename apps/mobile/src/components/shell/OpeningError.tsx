@@ -14,6 +14,10 @@ const FAULTS: Record<OpeningFault, { title: string; advice: string }> = {
     title: "Your diary is open in another tab",
     advice: "Close the other tab, then try again.",
   },
+  full: {
+    title: "Storage is full",
+    advice: "Free some space on this device, then try again.",
+  },
   unreadable: {
     title: "Your diary couldn't be opened",
     advice: "Nothing has been changed. The database reported:",

@@ -1,0 +1,50 @@
+import { useBottomSheet } from "@gorhom/bottom-sheet";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+import { AppText } from "./AppText";
+import { TextButton } from "./Buttons";
+import { Sheet } from "./Sheet";
+
+interface ConfirmationSheetProps {
+  title: string;
+  /** They stay in view above the keyboard, while the explanation scrolls. */
+  controls: ReactNode;
+  onClosed: () => void;
+  children: ReactNode;
+}
+
+/** Asks before a step that has no Undo. */
+export function ConfirmationSheet({
+  title,
+  controls,
+  onClosed,
+  children,
+}: ConfirmationSheetProps): ReactNode {
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  return (
+    <Sheet
+      label={title}
+      onClosed={onClosed}
+      footer={
+        <>
+          {controls}
+          <View style={{ paddingBottom: keyboardHeight }}>
+            <Cancel />
+          </View>
+        </>
+      }
+    >
+      <AppText face="title" role="heading">
+        {title}
+      </AppText>
+      {children}
+    </Sheet>
+  );
+}
+
+function Cancel(): ReactNode {
+  const { close } = useBottomSheet();
+  return <TextButton look="bare" label="Cancel" onPress={() => close()} />;
+}
