@@ -79,7 +79,3 @@ export async function writeSettings(db: SQLiteDatabase, settings: Settings): Pro
     ],
   );
 }
-
-export function eraseRows(db: SQLiteDatabase): Promise<void> {
-  return db.execAsync("DELETE FROM Task; DELETE FROM DayEntry; DELETE FROM Reminder; DELETE FROM Settings;");
-}

@@ -17,6 +17,7 @@ import { createLock, type DiaryLock } from "./lock";
 import { createLookups, type Lookups } from "./lookups";
 import { createMonths, type Months } from "./months";
 import { createReminders, type Reminders } from "./reminders";
+import { createRescue, type Rescue } from "./rescue";
 import { createRetrier } from "./retries";
 import { createSearch, type Search } from "./search";
 import { changeSettings } from "./settings";
@@ -31,6 +32,7 @@ export interface Diary extends Editing, Clock, Exporter, BookMaker, Eraser {
   lookups: Lookups;
   reminders: Reminders;
   lock: DiaryLock;
+  rescue: Rescue;
   changeSettings(change: Partial<Settings>): void;
   finishFirstLaunch(options: { remind: boolean }): Promise<void>;
   /** Called on launch and on each return to the foreground. */
@@ -38,7 +40,7 @@ export interface Diary extends Editing, Clock, Exporter, BookMaker, Eraser {
 }
 
 export async function openDiary(device: Device): Promise<Diary> {
-  const data = await openDiaryData();
+  const data = openDiaryData();
   const initial = await readState(data, device);
   const store = createStore<DiaryState>(() => initial);
   const events: DiaryEvents = createNanoEvents();
@@ -66,6 +68,7 @@ export async function openDiary(device: Device): Promise<Diary> {
     importer: createImporter(context, editing, reminders),
     reminders,
     lock: createLock(context),
+    rescue: createRescue(context),
     changeSettings: (change) => changeSettings(context, change),
 
     async finishFirstLaunch({ remind }) {
