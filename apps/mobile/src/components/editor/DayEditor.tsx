@@ -18,6 +18,7 @@ import { DayHeader } from "./DayHeader";
 import { DayScore } from "./DayScore";
 import { DaySentence } from "./DaySentence";
 import { DayTasks } from "./DayTasks";
+import { ExportOffer } from "./ExportOffer";
 import { LockedDay } from "./LockedDay";
 import { OnThisDay } from "./OnThisDay";
 import { StreakRow } from "./StreakRow";
@@ -58,6 +59,7 @@ export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pu
             <DayScore date={date} />
             <DayTasks date={date} isToday={date === today} scroller={scroller} />
             <OnThisDay date={date} />
+            {isTab && <ExportOffer />}
           </View>
         )}
       </Scroller>

@@ -2,20 +2,19 @@ import type { ReactNode } from "react";
 
 import { ImportRow } from "@/components/import/ImportButtons";
 import { BookRow } from "@/components/book/BookRow";
-import { AppText } from "@/components/ui/AppText";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { Segments } from "@/components/ui/Segments";
-import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 
+import { AboutGroup } from "./AboutGroup";
 import { DeleteAll } from "./DeleteAll";
 import { ExportRow } from "./ExportRow";
 import { Group } from "./Group";
 import { LockGroup } from "./LockGroup";
 import { OnThisDayRow } from "./OnThisDayRow";
 import { ReminderGroup } from "./ReminderGroup";
-import { TextRow } from "./Rows";
 
 const THEMES = [
   { value: "system", label: "System" },
@@ -30,7 +29,6 @@ const WEEK_STARTS = [
 
 export function SettingsPage(): ReactNode {
   const diary = useDiary();
-  const { appVersion } = useDevice();
   const settings = useDiaryState((state) => state.settings);
   return (
     <Page>
@@ -65,15 +63,7 @@ export function SettingsPage(): ReactNode {
         <Group title="Start again">
           <DeleteAll />
         </Group>
-        <Group title="About">
-          <TextRow>
-            <AppText>
-              Nothing leaves this device. There is no account, tracking or cloud backup, so an export is the
-              only copy of your diary.
-            </AppText>
-            <AppText face="small" tone="quiet">{`One Sentence Diary ${appVersion}`}</AppText>
-          </TextRow>
-        </Group>
+        <AboutGroup />
       </Scroller>
     </Page>
   );
