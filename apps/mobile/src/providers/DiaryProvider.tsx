@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
+import { RescueGate } from "@/components/rescue/RescueGate";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
@@ -58,7 +59,9 @@ function OpenDiary({ children }: { children: ReactNode }): ReactNode {
       <GestureHandlerRootView>
         <KeyboardProvider>
           <LockCover>
-            <CrashGuard>{children}</CrashGuard>
+            <RescueGate>
+              <CrashGuard>{children}</CrashGuard>
+            </RescueGate>
             <Toasts />
           </LockCover>
           <TapShield />
