@@ -11,15 +11,17 @@ import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Choice, ChoiceGrid } from "@/components/ui/ChoiceGrid";
 import { Sheet } from "@/components/ui/Sheet";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFigure } from "@/hooks/useFigures";
 import { useLabels } from "@/hooks/useLabels";
 import { themed } from "@/theme";
 
+import { Choice } from "./Choice";
+import { YearChoices } from "./YearChoices";
+
 /** How many years even a new diary can reach back, to fill in a memory. */
-const FEWEST_YEARS = 8;
+const FEWEST_YEARS = 10;
 
 interface MonthPickerProps {
   /** The month being read, which the picker opens on. */
@@ -45,21 +47,9 @@ export function MonthPicker({ month: read, offersEmpty, onPick, onClosed }: Mont
       <AppText face="eyebrow" role="heading">
         Jump to month
       </AppText>
-      <ChoiceGrid role="radiogroup" aria-label="Year" openAt={years.indexOf(year)}>
-        {years.map((each) => (
-          <Choice
-            key={each}
-            role="radio"
-            aria-checked={each === year}
-            text={each}
-            chosen={each === year}
-            faint={!written.includes(each)}
-            onPress={() => setYear(each)}
-          />
-        ))}
-      </ChoiceGrid>
+      <YearChoices years={years} written={written} value={year} onChange={setYear} />
       <View style={styles.rule} />
-      <ChoiceGrid>
+      <View style={styles.months}>
         {Array.from({ length: 12 }, (_, index) => {
           const month = shiftMonth(`${year}-01`, index);
           const isEmpty = summariesInMonth(summaries, month).length === 0;
@@ -67,7 +57,8 @@ export function MonthPicker({ month: read, offersEmpty, onPick, onClosed }: Mont
             <Choice
               key={index}
               aria-label={labels.month(month)}
-              text={labels.monthName(month).slice(0, 3)}
+              text={labels.monthName(month)}
+              columns={3}
               chosen={month === read}
               faint={isEmpty}
               disabled={isEmpty && !(offersEmpty && month <= thisMonth)}
@@ -75,7 +66,7 @@ export function MonthPicker({ month: read, offersEmpty, onPick, onClosed }: Mont
             />
           );
         })}
-      </ChoiceGrid>
+      </View>
     </Sheet>
   );
 }
@@ -87,4 +78,7 @@ function withPastYears(years: DiaryYear[], thisYear: DiaryYear): DiaryYear[] {
   return [...new Set([...years, ...past])].sort().reverse();
 }
 
-const useStyles = themed((palette) => ({ rule: { height: 1, backgroundColor: palette.hairline } }));
+const useStyles = themed((palette) => ({
+  months: { flexDirection: "row", flexWrap: "wrap" },
+  rule: { height: 1, backgroundColor: palette.hairline },
+}));

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { memo, type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { THUMB } from "@/theme";
@@ -31,21 +31,43 @@ export function YearChoices({ years, written = years, value, onChange }: YearCho
     >
       <View role="radiogroup" aria-label="Year" style={styles.years}>
         {years.map((year) => (
-          <Choice
+          <Year
             key={year}
-            role="radio"
-            aria-checked={year === value}
-            text={year}
-            columns={COLUMNS}
+            year={year}
             chosen={year === value}
             faint={!written.includes(year)}
-            onPress={() => onChange(year)}
+            onChange={onChange}
           />
         ))}
       </View>
     </ScrollView>
   );
 }
+
+// Memoised, so that choosing among a hundred years redraws two.
+const Year = memo(function Year({
+  year,
+  chosen,
+  faint,
+  onChange,
+}: {
+  year: string;
+  chosen: boolean;
+  faint: boolean;
+  onChange: (year: string) => void;
+}): ReactNode {
+  return (
+    <Choice
+      role="radio"
+      aria-checked={chosen}
+      text={year}
+      columns={COLUMNS}
+      chosen={chosen}
+      faint={faint}
+      onPress={() => onChange(year)}
+    />
+  );
+});
 
 const styles = StyleSheet.create({
   window: { flexGrow: 0, maxHeight: ROWS_IN_VIEW * THUMB },
