@@ -27,6 +27,9 @@ export function titlePage(year: DiaryYear, grid: YearGrid, labels: Labels): stri
       (name, level) =>
         `<span class="key"><svg viewBox="0 0 ${GRID_PITCH} ${GRID_PITCH}">${shape(cellPath(0), level)}</svg>${name}</span>`,
     ),
+    grid.averageScore === null
+      ? ""
+      : `<br><span class="key">The number beside a day is its score out of 100.</span>`,
     "</header>",
   ].join("");
 }
