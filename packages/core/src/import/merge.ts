@@ -1,6 +1,7 @@
 import type { DiaryDate } from "../calendar";
 import { type Day, EMPTY_DAY, type Snapshot } from "../records";
 import { TASKS_PER_DAY } from "../text";
+import { hasContent } from "./days";
 import { forEachPaced, type Pace } from "./pace";
 import type { ImportedDay } from "./types";
 
@@ -19,8 +20,8 @@ interface Stamps {
 /** The rows that an import writes. Tasks and kept texts are new; an entry may be one with its gaps filled. */
 export interface Merge extends Pick<Snapshot, "tasks" | "keptTexts"> {
   dayEntries: (Snapshot["dayEntries"][number] & { taskCount: number })[];
-  /** Of the file's days, each is new, added to or the same. */
-  counts: Record<"new" | "addedTo" | "same" | "otherSentence" | "otherScore", number>;
+  /** Of the file's days, each is new, added to, the same or blank. */
+  counts: Record<"new" | "addedTo" | "same" | "blank" | "otherSentence" | "otherScore", number>;
 }
 
 /** Adds the tasks that the day lacks. Returns how many it then has, and the titles that found no room. */
@@ -50,6 +51,7 @@ function mergeTasks(
 }
 
 function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, usedIds: Set<string>, stamps: Stamps): void {
+  if (!hasContent(theirs)) return void merge.counts.blank++;
   const { now, newId } = stamps;
   const { date, createdAt = now, updatedAt = now } = theirs;
   const sentence = ours.sentence ?? theirs.sentence;
@@ -102,7 +104,7 @@ export async function mergeDays(
   stamps: Stamps,
   pace: Pace,
 ): Promise<Merge> {
-  const counts = { new: 0, addedTo: 0, same: 0, otherSentence: 0, otherScore: 0 };
+  const counts = { new: 0, addedTo: 0, same: 0, blank: 0, otherSentence: 0, otherScore: 0 };
   const merge: Merge = { dayEntries: [], tasks: [], keptTexts: [], counts };
   const usedIds = new Set(stored.taskIds);
   await forEachPaced(days, pace, (day) =>

@@ -14,8 +14,8 @@ const DEFAULT_MOODS = [
 const MOST_ASKED = 50;
 
 export interface MoodNames {
-  /** The name's score, or none while it is unplaced. */
-  scoresOf(name: string): number[];
+  /** The name's score, which is null while it is unplaced. A blank name has none. */
+  scoresOf(name: string): (number | null)[];
   /** The names met so far that aren't defaults, the most used first. */
   own(): string[];
 }
@@ -31,8 +31,7 @@ export function createMoodNames(placed: ReadonlyMap<string, number> | undefined)
       const name = written.normalize().trim().replace(/\s+/g, " ").toLowerCase();
       const known = MOOD_SCORES[DEFAULT_MOODS.findIndex((names) => names.includes(name))];
       if (name && known === undefined) uses.set(name, (uses.get(name) ?? 0) + 1);
-      const score = known ?? placed?.get(name);
-      return score === undefined ? [] : [score];
+      return name ? [known ?? placed?.get(name) ?? null] : [];
     },
     own: () =>
       [...uses]

@@ -1,5 +1,5 @@
 import { type DiaryDate, isDiaryDate } from "../calendar";
-import { addTask, blankDay, byDate, hasContent, isVisible, keepText, setNote } from "./days";
+import { addTask, blankDay, byDate, isVisible, keepText, setNote } from "./days";
 import { forEachPaced, paceOfStep } from "./pace";
 import type { ImportedDay, ImportedDiary, ImportSource, LeftOutRow, ReadOptions, RowFault } from "./types";
 
@@ -11,7 +11,8 @@ export interface Note {
   time?: number;
   /** Plain text, the title first. */
   texts: string[];
-  scores?: number[];
+  /** Null stands for a mood that has no place yet. */
+  scores?: (number | null)[];
   activities?: string[];
   /** Words beside the note, which are kept apart from its sentence. */
   asides?: string[];
@@ -27,7 +28,7 @@ function dayOf(date: DiaryDate, notes: Note[]): ImportedDay {
   setNote(day, notes.flatMap(({ texts }) => texts.filter(isVisible).map((text) => text.trim())).join("\n\n"));
   keepText(day, notes.flatMap(({ asides = [] }) => asides).join("\n"));
   for (const title of new Set(notes.flatMap(({ activities = [] }) => activities))) addTask(day, { title });
-  const scores = notes.flatMap(({ scores = [] }) => scores);
+  const scores = notes.flatMap(({ scores = [] }) => scores).filter((score) => score !== null);
   if (scores.length > 0) day.score = Math.round(scores.reduce((sum, score) => sum + score) / scores.length);
   return day;
 }
@@ -50,12 +51,7 @@ export async function gatherNotes<Row>(
     const listed = note.activities?.map((name) => name.trim()).filter(isVisible) ?? [];
     hasActivities ||= listed.length > 0;
     const activities = answers.withoutActivities ? [] : listed;
-    if (
-      !note.texts.some(isVisible) &&
-      !note.scores?.length &&
-      !note.asides?.length &&
-      activities.length === 0
-    ) {
+    if (!note.texts.some(isVisible) && !note.scores?.length && !note.asides?.length && listed.length === 0) {
       return note.fault ?? { reason: "empty" };
     }
     if (!byDay.has(note.date)) byDay.set(note.date, []);
@@ -72,7 +68,7 @@ export async function gatherNotes<Row>(
   await forEachPaced([...byDay], paceOfStep(pace, 0.4, 1), ([date, notes]) => days.push(dayOf(date, notes)));
   return {
     source,
-    days: days.filter(hasContent).sort(byDate),
+    days: days.sort(byDate),
     leftOut,
     unused: [...unused],
     questions: { hasActivities },

@@ -54,7 +54,7 @@ export interface Answers {
 /** What every reader returns. */
 export interface ImportedDiary {
   source: ImportSource;
-  /** Oldest first, each date once, and none empty. */
+  /** Oldest first, each date once. The answers can leave one blank. */
   days: ImportedDay[];
   leftOut: LeftOutRow[];
   /** Names for what the file holds and the diary has no place for. */

@@ -11,7 +11,6 @@ import { useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
 import { type ImportJob, needsDateOrder } from "@/lib/state/import-job";
-import { SPACE } from "@/theme";
 
 import { ImportFrame } from "./ImportFrame";
 import { ImportPreview, PreviewHeadline } from "./ImportPreview";

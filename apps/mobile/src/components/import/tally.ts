@@ -69,6 +69,7 @@ export function tally(
       details: ["The whole text is kept with the day"],
       count: longer.length,
     },
+    { label: "Left blank", details: ["They hold only what you can choose below"], count: counts.blank },
     { label: "Left out", details: describeLeftOut(diary.leftOut, labels), count: diary.leftOut.length },
   ];
   if (diary.unused.length > 0)

@@ -105,7 +105,7 @@ export function startImport(
 
     // So would an Undo from before the import.
     toastStore.setState({ toasts: [] });
-    const added = plan.diary.days.length - plan.merge.counts.same;
+    const added = plan.merge.counts.new + plan.merge.counts.addedTo;
     toast(added > 0 ? `Imported ${store.getState().labels.counted(added, "day")}` : "Settings restored");
     return { stage: "done" };
   }

@@ -49,6 +49,6 @@ export async function planImport(
     diary,
     merge,
     restoresSettings,
-    hasChanges: restoresSettings || merge.counts.same < diary.days.length,
+    hasChanges: restoresSettings || merge.counts.new + merge.counts.addedTo > 0,
   };
 }

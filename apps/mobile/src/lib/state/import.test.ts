@@ -48,7 +48,7 @@ describe("into a diary that has entries", () => {
     const { settings } = diary.store.getState();
 
     const { merge } = await importFile(diary, file);
-    expect(merge.counts).toEqual({ new: 1, addedTo: 2, same: 0, otherSentence: 1, otherScore: 1 });
+    expect(merge.counts).toEqual({ new: 1, addedTo: 2, same: 0, blank: 0, otherSentence: 1, otherScore: 1 });
     expect(disk.rows("SELECT sentence, score, taskCount FROM DayEntry")).toEqual([
       { sentence: "Ours", score: 0, taskCount: 2 },
       { sentence: "Only theirs", score: 20, taskCount: 0 },
@@ -75,6 +75,17 @@ describe("into a diary that has entries", () => {
     await job.confirm();
     expect([disk.sentences(), kept()]).toEqual([{ [TODAY]: "Ours" }, [{ kind: "imported", text: "Theirs" }]]);
   });
+});
+
+it("counts a day that has only an unplaced mood, and writes it only once that is placed", async () => {
+  const diary = await launch([]);
+  const job = await preview(diary, "Date,Mood\n2021-02-13,sleepy");
+  expect(job.state.getState().plan).toMatchObject({ hasChanges: false, merge: { counts: { blank: 1 } } });
+  job.answer({ moods: new Map([["sleepy", 50]]) });
+  job.answer({ moods: new Map([["sleepy", 25]]) });
+  await pass();
+  await job.confirm();
+  expect(disk.rows("SELECT score FROM DayEntry")).toEqual([{ score: 25 }]);
 });
 
 it("leaves the lock as this phone has it", async () => {
