@@ -45,7 +45,8 @@ export const exportFiles: ExportFiles = {
   },
 
   async shareBook(stem, html, paper) {
-    const { uri } = await printToFileAsync({ html, ...paper });
+    // Android's web view would otherwise set the book in the phone's text size.
+    const { uri } = await printToFileAsync({ html, textZoom: 100, ...paper });
     const file = nextFile(`${stem}.pdf`);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
