@@ -17,7 +17,7 @@ interface NoticeProps {
 export function Notice({ title, detail, action, onAction }: NoticeProps): ReactNode {
   return (
     <View style={styles.notice}>
-      <AppText face="quote" role="heading" style={styles.centred}>
+      <AppText face="quote" role="heading" aria-level={1} style={styles.centred}>
         {title}
       </AppText>
       {detail && (
