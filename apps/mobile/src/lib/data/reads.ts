@@ -20,7 +20,8 @@ export async function readSummaries(db: SQLiteDatabase): Promise<DaySummaries> {
   const rows = await readJson<[DiaryDate, 0 | 1, number | null, number][]>(
     db,
     `SELECT json_group_array(json_array(date, hasSentence, score, taskCount)) FROM (
-       SELECT date, sentence IS NOT NULL AS hasSentence, score, taskCount
+       SELECT date, score, taskCount,
+         date NOT IN (SELECT date FROM DayEntry INDEXED BY WithoutSentence WHERE sentence IS NULL) AS hasSentence
        FROM DayEntry INDEXED BY DaySummary ORDER BY date)`,
   );
   return rows.map((row) => ({ date: row[0], hasSentence: row[1] === 1, score: row[2], taskCount: row[3] }));
