@@ -35,6 +35,12 @@ const KINDS: [Kind, (cell: string) => boolean][] = [
 
 export const isWords = (cell: string): boolean => cell !== "" && KINDS.every(([, test]) => !test(cell));
 
+function kindOf(name: string, cells: string[]): Kind {
+  // Notes like "Sun" or "5 km" look like something else.
+  if (TEXT_HEADER.test(name) && cells.some((cell) => /^\p{L}/u.test(cell) && !isDate(cell))) return "text";
+  return KINDS.find(([, test]) => cells.filter(test).length > cells.length / 2)?.[0] ?? "text";
+}
+
 export function findColumns({ rows, header, start, dateColumn }: Table): Columns {
   const samples: string[][] = [];
   for (const row of rows.slice(start)) {
@@ -44,9 +50,9 @@ export function findColumns({ rows, header, start, dateColumn }: Table): Columns
     });
   }
   const all = samples.flatMap((cells, index) => {
-    const kind = KINDS.find(([, test]) => cells.filter(test).length > cells.length / 2)?.[0] ?? "text";
+    const name = header[index] ?? "";
     return cells.length > 0
-      ? { index, kind, cells, name: header[index] ?? "", size: cells.join("").length }
+      ? { index, name, cells, kind: kindOf(name, cells), size: cells.join("").length }
       : [];
   });
 

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { dateInZone, isDiaryDate } from "../calendar";
-import { gatherNotes, type Note } from "./notes";
+import { gatherNotes, type DatedNote } from "./notes";
 import { textOfMarkdown } from "./plain-text";
 import { anyList, faultOf, optionalText } from "./schemas";
 import type { Reader, RowFault } from "./types";
@@ -19,7 +19,7 @@ const entry = z.object({
   tags: hasItems,
 });
 
-function readEntry(row: unknown, deviceZone: string | undefined): Note | RowFault {
+function readEntry(row: unknown, deviceZone: string | undefined): DatedNote | RowFault {
   const { data, error } = entry.safeParse(row);
   if (!data) return faultOf(error, "creationDate");
   const { creationDate, text } = data;

@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 
 import { dateOf } from "./date-spellings";
 import { isLevel, scoreOfLevel } from "./moods";
-import { gatherNotes, type Note } from "./notes";
+import { gatherNotes, type DatedNote } from "./notes";
 import { textOfHtml } from "./plain-text";
 import { anyList, faultOf, numeric, optionalText } from "./schemas";
 import type { Reader, RowFault } from "./types";
@@ -36,7 +36,7 @@ export function recogniseDaylioBackup(json: unknown): Reader | null {
   const moods = byId(file.customMoods, mood);
   const tags = byId(file.tags, tag);
 
-  function readEntry(row: unknown): Note | RowFault {
+  function readEntry(row: unknown): DatedNote | RowFault {
     const { data, error } = entry.safeParse(row);
     if (!data) return faultOf(error, "year", "month", "day");
     const group = moods.get(data.mood)?.mood_group_id;

@@ -4,7 +4,7 @@ import { forEachPaced, paceOfStep } from "./pace";
 import type { ImportedDay, ImportedDiary, ImportSource, LeftOutRow, ReadOptions, RowFault } from "./types";
 
 /** One row or entry of another app's file. A day can have several. */
-export interface Note {
+export interface DatedNote {
   /** Not yet known to exist. */
   date: DiaryDate;
   /** Orders the notes of a day. */
@@ -22,7 +22,7 @@ export interface Note {
   fault?: RowFault;
 }
 
-function dayOf(date: DiaryDate, notes: Note[]): ImportedDay {
+function dayOf(date: DiaryDate, notes: DatedNote[]): ImportedDay {
   notes.sort((a, b) => (a.time ?? 0) - (b.time ?? 0));
   const day = blankDay(date);
   setNote(day, notes.flatMap(({ texts }) => texts.filter(isVisible).map((text) => text.trim())).join("\n\n"));
@@ -36,15 +36,15 @@ function dayOf(date: DiaryDate, notes: Note[]): ImportedDay {
 /** Gathers another app's rows into days. A row that reads as null is a title or a header. */
 export async function gatherNotes<Row>(
   { source, list, rows }: { source: ImportSource; list: "row" | "entry"; rows: readonly Row[] },
-  readRow: (row: Row, index: number) => Note | RowFault | null,
+  readRow: (row: Row, index: number) => DatedNote | RowFault | null,
   { today, answers, pace }: ReadOptions,
 ): Promise<ImportedDiary> {
-  const byDay = new Map<DiaryDate, Note[]>();
+  const byDay = new Map<DiaryDate, DatedNote[]>();
   const leftOut: LeftOutRow[] = [];
   const unused = new Set<string>();
   let hasActivities = false;
 
-  function take(note: Note): RowFault | undefined {
+  function take(note: DatedNote): RowFault | undefined {
     if (!isDiaryDate(note.date)) return { reason: "bad-date", value: note.date };
     if (note.date > today) return { reason: "future" };
     note.unused?.forEach((name) => unused.add(name));

@@ -2,7 +2,7 @@ import { z } from "zod/v3";
 
 import { readDate } from "./date-spellings";
 import { isLevel, scoreOfLevel } from "./moods";
-import { gatherNotes, type Note } from "./notes";
+import { gatherNotes, type DatedNote } from "./notes";
 import { anyList, faultOf, numeric, optionalText } from "./schemas";
 import type { Reader, RowFault } from "./types";
 
@@ -19,7 +19,7 @@ const pixel = z.object({
 
 const moodScore = numeric.refine(isLevel).transform(scoreOfLevel);
 
-function readPixel(row: unknown): Note | RowFault {
+function readPixel(row: unknown): DatedNote | RowFault {
   const { data, error } = pixel.safeParse(row);
   if (!data) return faultOf(error, "date");
   const entries = data.entries ?? [];

@@ -19,6 +19,8 @@ it.each([
     "My diary, 2021;\nExported;2024-01-05\n;\nDate;Note\n\n2021-02-04;Rain, then sun\n;\n2021-02-13;Snow",
   ],
   ["a header in another language", "Günlük\n\nTarih;Metin\n2021-02-04;Rain, then sun\n2021-02-13;Snow"],
+  ["unquoted commas and no scores", "Date,Note,Score\n2021-02-04,Rain, then sun\n2021-02-13,Snow"],
+  ["spaces after its commas", "Date, Note\n2021-02-04, Rain, then sun\n2021-02-13, Snow"],
   ["unquoted commas", "2021-02-04,Rain, then sun\n2021-02-13,Snow"],
   ["unquoted commas before a number", "Date,Note,Weight\n2021-02-04,Rain, then sun,71\n2021-02-13,Snow,70"],
   [
@@ -91,6 +93,7 @@ describe("scores", () => {
     ["mood", "1;3;5", [0, 50, 100], 5],
     ["Rating", "1;3;8", [10, 30, 80], 10],
     ["Mood", "Good;n/a;😀", [75, null, null], undefined],
+    ["Rating", "1;140;8", [10, null, 80], 10],
     ["Weight", "70;71;72", [null, null, null], undefined],
   ])("reads %s %s", async (header, cells, scores, scoreScale) => {
     const rows = cells.split(";").map((cell, index) => `2021-02-0${index + 1};Rain;${cell}`);
@@ -119,6 +122,11 @@ it("names or counts each row that it leaves out, and keeps the words beside a ba
     { number: 5, reason: "empty" },
     { number: 7, reason: "future" },
   ]);
+});
+
+it("takes the column that is named for notes, whatever they look like", async () => {
+  const days = await daysOf("Date,Note\n2021-02-13,Sun\n2021-02-14,5 km\n2021-02-15,42");
+  expect(days.map(([, sentence]) => sentence)).toEqual(["Sun", "5 km", "42"]);
 });
 
 it("keeps the words of other columns beside the day, and names the columns of numbers", async () => {

@@ -1,7 +1,7 @@
 import { findColumns, isWords } from "./columns";
 import { readTime } from "./date-spellings";
 import { type MoodNames, scoreOfLevel } from "./moods";
-import type { Note } from "./notes";
+import type { DatedNote } from "./notes";
 import { gatherTable, type Table } from "./table";
 import type { Reader } from "./types";
 
@@ -20,17 +20,27 @@ function parseScore(cell: string): { value: number; scale?: number } | null {
 function likelyScale(cells: string[]): number {
   const values = cells
     .flatMap((cell) => parseScore(cell) ?? [])
-    .flatMap(({ value, scale }) => (scale ? [] : value));
+    .flatMap(({ value, scale }) => (scale || value > 100 ? [] : value));
   const fit = (scale: number): boolean =>
     values.filter((value) => value <= scale).length > values.length * 0.98;
   return SCORE_SCALES.find(fit) ?? 100;
 }
 
-function readScore(cell: string, columnScale: number, moods: MoodNames): Pick<Note, "scores" | "fault"> {
+function readScore(cell: string, columnScale: number, moods: MoodNames): Pick<DatedNote, "scores" | "fault"> {
   if (!/\p{Nd}/u.test(cell)) return { scores: /^[-–—?]*$|^n\/?a$/i.test(cell) ? [] : moods.scoresOf(cell) };
   const { value = NaN, scale = columnScale } = parseScore(cell) ?? {};
   const score = scale === 5 ? scoreOfLevel(value) : (value * 100) / scale;
   return score >= 0 && score <= 100 ? { scores: [score] } : { fault: { reason: "bad-score", value: cell } };
+}
+
+/** Joins the last cells of a typed line where they read as one text: "Rain" and " then sun". */
+function rejoinEnd(row: string[], separator: string): string[] {
+  let first = row.length - 1;
+  while (first > 0 && /^ \p{L}/u.test(row[first] ?? "")) first--;
+  const pieces = row.slice(first);
+  const isOneText =
+    pieces.length > 1 && /^\S/.test(pieces[0] ?? "") && pieces.every((piece) => isWords(piece.trim()));
+  return isOneText ? [...row.slice(0, first), pieces.join(separator)] : row;
 }
 
 /** Puts a typed line's note back together where separators in it, left unquoted, made too many cells. */
@@ -53,7 +63,10 @@ function rejoinNotes(table: Table): Table {
 }
 
 export function recogniseSpreadsheet(written: Table): Reader {
-  const table = rejoinNotes(written);
+  const table = rejoinNotes({
+    ...written,
+    rows: written.rows.map((row) => rejoinEnd(row, written.separator)),
+  });
   const { header, dateColumn } = table;
   const { texts, score = -1, time = dateColumn, asides, unused } = findColumns(table);
   const stated = Number(SCALE_IN_HEADER.exec(header[score] ?? "")?.[1]);

@@ -3,7 +3,7 @@ import Papa from "papaparse";
 import { findDateOrder } from "./date-order";
 import { DAY_COUNT, readDate } from "./date-spellings";
 import { createMoodNames, type MoodNames } from "./moods";
-import { gatherNotes, type Note } from "./notes";
+import { gatherNotes, type DatedNote } from "./notes";
 import { paceOfStep } from "./pace";
 import { Refusal } from "./refusal";
 import type { ImportedDiary, ImportSource, ReadOptions } from "./types";
@@ -88,7 +88,7 @@ export function parseTable(written: string): Table | null {
 export async function gatherTable(
   source: ImportSource,
   { rows, start, dateColumn }: Table,
-  readRow: (row: string[], moods: MoodNames) => Omit<Note, "date">,
+  readRow: (row: string[], moods: MoodNames) => Omit<DatedNote, "date">,
   options: ReadOptions,
 ): Promise<ImportedDiary> {
   const { answers, pace } = options;
