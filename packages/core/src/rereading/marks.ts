@@ -1,6 +1,6 @@
 import { collectGraphemes } from "unicode-segmenter/grapheme";
 
-import { foldText } from "./fold";
+import { foldForSearch } from "./fold";
 
 const CHARACTERS_BEFORE = 30;
 const CHARACTERS_AFTER = 60;
@@ -12,19 +12,20 @@ export interface TextRun {
 
 /** Splits a short text into runs that do and don't match. A match takes in the whole of each character it touches. */
 export function markMatches(text: string, terms: readonly string[]): TextRun[] {
-  const folded = foldText(text);
+  const folded = foldForSearch(text);
   const matched = new Uint8Array(folded.length);
   for (const term of terms) {
     for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {
       matched.fill(1, at, at + term.length);
     }
   }
+  if (!matched.includes(1)) return [{ text, isMatch: false }];
 
   const runs: TextRun[] = [];
   let at = 0;
   for (const character of collectGraphemes(text)) {
     const last = runs[runs.length - 1];
-    const end = at + foldText(character).length;
+    const end = at + foldForSearch(character).length;
     // A character that folds to nothing goes with the one before it.
     const isMatch = end === at ? Boolean(last?.isMatch) : matched.subarray(at, end).includes(1);
     if (last?.isMatch === isMatch) last.text += character;
@@ -37,7 +38,7 @@ export function markMatches(text: string, terms: readonly string[]): TextRun[] {
 /** The lines that hold a term. The first of each term leads, so that a few are enough to show them all. */
 export function linesWithTerms(text: string, terms: readonly string[]): string[] {
   const lines = text.split("\n");
-  const folded = foldText(text).split("\n");
+  const folded = foldForSearch(text).split("\n");
   const byTerm = terms.map((term) => lines.filter((_, index) => folded[index]?.includes(term)));
   return [...new Set([...byTerm.flatMap((found) => found.slice(0, 1)), ...byTerm.flat()])];
 }
@@ -48,7 +49,7 @@ function unfoldedOffset(text: string, foldedOffset: number): number {
   let high = text.length;
   while (low < high) {
     const middle = (low + high) >> 1;
-    if (foldText(text.slice(0, middle)).length < foldedOffset) low = middle + 1;
+    if (foldForSearch(text.slice(0, middle)).length < foldedOffset) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -67,7 +68,7 @@ function surroundings(text: string, at: number, length: number): [from: number, 
 
 /** The passages around each term's first match, on one line, with "…" for the rest. Empty if none matches. */
 export function excerptWithTerms(text: string, terms: readonly string[]): string {
-  const folded = foldText(text);
+  const folded = foldForSearch(text);
   const passages = terms
     .filter((term) => folded.includes(term))
     .map((term) => surroundings(text, unfoldedOffset(text, folded.indexOf(term)), term.length))

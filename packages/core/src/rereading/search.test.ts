@@ -2,7 +2,7 @@ import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
 import { anyText, FAMILY, seen } from "../../test/arbitraries";
-import { foldText } from "./fold";
+import { foldForSearch } from "./fold";
 import { excerptWithTerms, linesWithTerms, markMatches } from "./marks";
 import { daysWithTerms, narrowsSearch, searchTerms, toSearchable } from "./search";
 
@@ -117,7 +117,7 @@ describe("search", () => {
     fc.assert(
       fc.property(texts, fc.nat(), (text, pick) => {
         const characters = seen(text);
-        expect(characters.map(foldText).join("")).toBe(foldText(text));
+        expect(characters.map(foldForSearch).join("")).toBe(foldForSearch(text));
         const terms = searchTerms(characters[pick % characters.length] ?? "");
         const runs = markMatches(text, terms);
         expect(runs.flatMap((run) => seen(run.text))).toEqual(characters);

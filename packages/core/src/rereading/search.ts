@@ -1,6 +1,6 @@
 import type { DiaryDate } from "../calendar/dates";
 import type { Day } from "../records";
-import { foldText } from "./fold";
+import { foldForSearch } from "./fold";
 
 /** All the words of a day. Titles and kept texts are joined by line breaks; a missing part is empty. */
 export interface DayWords {
@@ -24,12 +24,12 @@ export function wordsOf(date: DiaryDate, day: Day): DayWords {
 }
 
 export function toSearchable({ date, sentence, tasks, kept }: DayWords): SearchableDay {
-  return { date, sentence, tasks, kept, folded: foldText(`${sentence}\n${tasks}\n${kept}`) };
+  return { date, sentence, tasks, kept, folded: foldForSearch(`${sentence}\n${tasks}\n${kept}`) };
 }
 
 /** The folded words of a query. No character has a special meaning. */
 export function searchTerms(query: string): string[] {
-  return [...new Set(foldText(query).split(/\s+/))].filter(Boolean);
+  return [...new Set(foldForSearch(query).split(/\s+/))].filter(Boolean);
 }
 
 /** The days that hold every term, in the order given. */

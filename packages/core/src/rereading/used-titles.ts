@@ -1,6 +1,6 @@
 import type { DoneTask } from "../records";
 import { TASKS_PER_DAY } from "../text/title";
-import { foldText } from "./fold";
+import { foldForSearch } from "./fold";
 
 const MOST_OFFERED = 3;
 
@@ -11,7 +11,7 @@ const UNSPACED = /^[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3041-\u30ff\u3400-\
 export type UsedTitles = ReadonlyMap<string, string>;
 
 /** With a space before each word, so that looking for one finds only the start of a word. */
-const foldWords = (text: string): string => ` ${foldText(text).trim().replace(/\s+/g, " ")}`;
+const foldWords = (text: string): string => ` ${foldForSearch(text).trim().replace(/\s+/g, " ")}`;
 
 /** Takes titles best first, and keeps the best spelling of each. */
 export function indexTitles(titles: readonly string[]): UsedTitles {

@@ -1,6 +1,6 @@
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { type ReactNode, useEffect } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Glyph, type GlyphName } from "@/components/ui/Glyph";
@@ -16,6 +16,9 @@ const TABS: { route: string; label: string; glyph: GlyphName }[] = [
   { route: "timeline", label: "Timeline", glyph: "list" },
   { route: "progress", label: "Progress", glyph: "grid" },
 ];
+
+// iOS has no trait for the tab role.
+const TAB_HINT = Platform.select({ ios: "Tab" });
 
 export function DiaryTabs(): ReactNode {
   const { scheduler } = useDevice();
@@ -57,6 +60,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
             <Press
               key={route}
               role="tab"
+              accessibilityHint={TAB_HINT}
               aria-selected={selected}
               testID={`tab-${label.toLowerCase()}`}
               onPress={() => (selected ? pressAgain() : navigation.navigate(route))}

@@ -8,7 +8,7 @@ import { SPACE, THUMB } from "@/theme";
 import { EntryCard } from "./EntryCard";
 import { MonthHeading } from "./MonthHeading";
 import { ResultCard } from "./ResultCard";
-import { type ListedDay, monthOfRow, type TimelineRow, withHeadings } from "./rows";
+import { type ListedDay, monthOfRow, type MonthOrDay, withHeadings } from "./rows";
 
 const DAYS_PER_STEP = 120;
 
@@ -27,7 +27,7 @@ interface DayListProps {
   onRead: (month: DiaryMonth | null) => void;
 }
 
-function keyOf(row: TimelineRow, index: number): string {
+function keyOf(row: MonthOrDay, index: number): string {
   // The list holds its first visible row still. At the very top, newer days should come into view instead.
   if (index === 0) return "top";
   return typeof row === "string" ? row : row.date;
@@ -35,7 +35,7 @@ function keyOf(row: TimelineRow, index: number): string {
 
 /** Lays days out only a step beyond the reader, so that opening and searching cost the same in any diary. */
 export function DayList({ days, terms, openAt, header, empty, onRead }: DayListProps): ReactNode {
-  const list = useRef<FlashListRef<TimelineRow>>(null);
+  const list = useRef<FlashListRef<MonthOrDay>>(null);
   const [reach, setReach] = useState(() => ({
     terms,
     count: DAYS_PER_STEP + (openAt ? days.findIndex(({ date }) => date.startsWith(openAt)) : 0),
@@ -46,7 +46,7 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
   const [firstRow] = useState(() => (openAt ? rows.indexOf(openAt) : undefined));
 
   const renderRow = useCallback(
-    ({ item }: { item: TimelineRow }) => {
+    ({ item }: { item: MonthOrDay }) => {
       if (typeof item === "string") return <MonthHeading month={item} />;
       return "folded" in item ? <ResultCard day={item} terms={terms} /> : <EntryCard summary={item} />;
     },
@@ -55,7 +55,7 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
 
   // The list guesses heights from the measured rows of the same type. If the rows above a jump shared a type with
   // those it lands on, each measurement would change thousands of guesses and move the target away.
-  const typeOf = (row: TimelineRow, index: number): string => `${typeof row} ${index < (firstRow ?? 0)}`;
+  const typeOf = (row: MonthOrDay, index: number): string => (index < (firstRow ?? 0) ? "above" : typeof row);
 
   function reportMonth(offset: number): void {
     if (!list.current) return;

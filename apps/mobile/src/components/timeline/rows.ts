@@ -4,15 +4,15 @@ import { type DaySummary, type DiaryMonth, monthOf, type SearchableDay } from "@
 export type ListedDay = DaySummary | SearchableDay;
 
 /** A month's heading, or a day. */
-export type TimelineRow = DiaryMonth | ListedDay;
+export type MonthOrDay = DiaryMonth | ListedDay;
 
-export function monthOfRow(row: TimelineRow): DiaryMonth {
+export function monthOfRow(row: MonthOrDay): DiaryMonth {
   return typeof row === "string" ? row : monthOf(row.date);
 }
 
 /** The days, with a heading where each month begins. */
-export function withHeadings(days: readonly ListedDay[]): TimelineRow[] {
-  const rows: TimelineRow[] = [];
+export function withHeadings(days: readonly ListedDay[]): MonthOrDay[] {
+  const rows: MonthOrDay[] = [];
   let month: DiaryMonth | undefined;
   for (const day of days) {
     if (!month || !day.date.startsWith(month)) rows.push((month = monthOf(day.date)));
