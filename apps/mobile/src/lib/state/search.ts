@@ -48,7 +48,7 @@ function replaceDay(
  * The first key starts reading the diary's words, newest first. A read belongs to no query: what arrives is
  * matched against the terms of that moment, so an earlier query has no result that could replace a later one's.
  */
-export function createSearch({ data, events }: ActionContext): Search {
+export function createSearch({ store: diary, data, events }: ActionContext): Search {
   const store = createStore<SearchState>(() => ({ query: "", terms: [], found: [], isComplete: false }));
   const reads = createRetrier("Couldn't search your diary, retrying");
   /** Every day from `since` on. */
@@ -76,6 +76,18 @@ export function createSearch({ data, events }: ActionContext): Search {
     store.setState({ found: [], isComplete: false });
   }
 
+  function setQuery(query: string): void {
+    const earlier = store.getState();
+    const terms = searchTerms(query);
+    const candidates = narrowsSearch(terms, earlier.terms) ? earlier.found : read.days;
+    // A key that leaves the terms as they are, such as a space, redraws no card.
+    const isSame = terms.join(" ") === earlier.terms.join(" ");
+    store.setState(isSame ? { query } : { query, terms, found: daysWithTerms(candidates, terms) });
+    clearTimeout(linger);
+    if (terms.length > 0) reads.run("words", readRest);
+    else linger = setTimeout(forget, LINGER_MS);
+  }
+
   events.on("commit", ({ date, after }) => {
     if (date < read.since) return;
     const day = [toSearchable(wordsOf(date, after))];
@@ -85,20 +97,9 @@ export function createSearch({ data, events }: ActionContext): Search {
 
   events.on("reload", () => {
     forget();
-    reads.run("words", readRest);
+    // Delete all leads back to First launch, and the query goes with the rest.
+    setQuery(diary.getState().settings.onboarded ? store.getState().query : "");
   });
 
-  return {
-    store,
-
-    setQuery(query) {
-      const earlier = store.getState();
-      const terms = searchTerms(query);
-      const candidates = narrowsSearch(terms, earlier.terms) ? earlier.found : read.days;
-      store.setState({ query, terms, found: daysWithTerms(candidates, terms) });
-      clearTimeout(linger);
-      if (terms.length === 0) linger = setTimeout(forget, LINGER_MS);
-      else reads.run("words", readRest);
-    },
-  };
+  return { store, setQuery };
 }
