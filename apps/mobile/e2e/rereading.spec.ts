@@ -72,3 +72,69 @@ testAccess("the Timeline and search", async ({ app, page, days, check }) => {
   await scrollBy(page, -300);
   await check("Timeline, between months");
 });
+
+const EARLIER_YEARS = [
+  {
+    date: "2024-01-06",
+    sentence: "ذهبت إلى السوق مع أمي",
+    tasks: ["Gym", "Call Gran about the weekend's train times"],
+  },
+  { date: "2025-01-06", sentence: "Signed for the flat.", tasks: ["Gym", "Groceries"] },
+  { date: "2026-01-06", sentence: "First snow, and the bus never came, so we walked the whole way." },
+  { date: TODAY, sentence: "Rain all day." },
+];
+
+test("a line of On this day opens its day and follows an edit, and the switch hides them", async ({
+  app,
+  page,
+}) => {
+  await app.open(EARLIER_YEARS);
+  await app.text("Signed for the flat.").tap();
+  await expect(app.id("editor-date")).toHaveText("January 6, 2025");
+  await app.write("Got the keys.");
+  await app.button("Back").tap();
+  await expect(app.id("on-this-day")).toContainText("2025Got the keys.");
+
+  await app.button("Settings").tap();
+  await page.getByRole("switch", { name: "On this day" }).tap();
+  await app.button("Back").tap();
+  await expect(app.field).toHaveValue("Rain all day.");
+  await expect(app.id("on-this-day")).toHaveCount(0);
+});
+
+test("a suggested title is added in place of the letters typed, by finger or mouse", async ({ app }) => {
+  await app.open(EARLIER_YEARS);
+  for (const [title, press] of [
+    ["Gym", "tap"],
+    ["Groceries", "click"],
+  ]) {
+    await app.id("task-add").fill("g");
+    await app.button(`Add ${title}`)[press]();
+    await expect(app.id("task-add")).toHaveValue("");
+    await expect(app.id("task-add")).toBeFocused();
+  }
+  await expect(app.status).toHaveText("Saved");
+  expect(await app.rows(`SELECT title FROM Task WHERE date = '${TODAY}' ORDER BY position`)).toEqual([
+    { title: "Gym" },
+    { title: "Groceries" },
+  ]);
+});
+
+testAccess("On this day, suggestions and an excerpt", async ({ app, check }) => {
+  await app.open(EARLIER_YEARS);
+  await app.id("on-this-day").scrollIntoViewIfNeeded();
+  await check("On this day");
+  await app.id("task-add").fill("g");
+  await app.box(app.button("Add Groceries"));
+  await check("Suggestions");
+
+  await app.field.fill(
+    "A long wait at the clinic, with nothing to read. Saw Dr. Lee and the scan was clear.",
+  );
+  await app.tab("timeline");
+  await app.id("search-field").fill("scan");
+  await expect(app.id(`timeline-card-${TODAY}`)).toContainText(
+    "… to read. Saw Dr. Lee and the scan was clear.",
+  );
+  await check("Excerpt");
+});
