@@ -12,7 +12,7 @@ import { type DayRows, type DiaryData, FaultError } from "@/lib/data";
 import type { DiaryState } from "./store";
 
 const TABLES = ["dayEntries", "tasks", "keptTexts"] as const;
-const NO_ROWS: DayRows = { dayEntries: [], tasks: [], keptTexts: [] };
+const noRows = (): DayRows => ({ dayEntries: [], tasks: [], keptTexts: [] });
 
 /**
  * The export's JSON, in parts of at most a year: what is stored, with what is pending written over it.
@@ -41,19 +41,10 @@ export async function composeExport(
   const years = await data.readYears(toLines).catch(async (error: unknown) => {
     if (!(error instanceof FaultError)) throw error;
     const { rows } = await data.salvage();
-    const dated = new Set([...rows.dayEntries, ...rows.keptTexts].map(({ date }) => yearOf(date)));
-    return new Map(
-      [...dated].map((year) => [
-        year,
-        toLines(
-          onDates(rows, (date) => yearOf(date) === year),
-          year,
-        ),
-      ]),
-    );
+    return new Map([...byYear(rows)].map(([year, ofYear]) => [year, toLines(ofYear, year)]));
   });
   for (const year of pending.map(([date]) => yearOf(date))) {
-    if (!years.has(year)) years.set(year, toLines(NO_ROWS, year));
+    if (!years.has(year)) years.set(year, toLines(noRows(), year));
   }
 
   const lists = TABLES.flatMap((table, index) => {
@@ -79,6 +70,18 @@ interface Placed {
 function inOrder(a: Placed, b: Placed): number {
   if (a.date === b.date) return (a.position ?? 0) - (b.position ?? 0);
   return a.date < b.date ? -1 : 1;
+}
+
+function byYear(rows: DayRows): Map<DiaryYear, DayRows> {
+  const years = new Map<DiaryYear, DayRows>();
+  for (const table of TABLES) {
+    for (const row of rows[table]) {
+      const ofYear = years.get(yearOf(row.date)) ?? noRows();
+      (ofYear[table] as Placed[]).push(row);
+      years.set(yearOf(row.date), ofYear);
+    }
+  }
+  return years;
 }
 
 function onDates({ dayEntries, tasks, keptTexts }: DayRows, isWanted: (date: DiaryDate) => boolean): DayRows {
