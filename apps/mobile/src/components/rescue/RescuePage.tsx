@@ -36,7 +36,7 @@ export function RescuePage({ fault }: { fault: Fault }): ReactNode {
     <Column>
       <Scroller>
         <View style={styles.news}>
-          <AppText face="title" role="heading">
+          <AppText face="title" role="heading" aria-level={1}>
             {FAULTS[fault].title}
           </AppText>
           <AppText tone="quiet">{FAULTS[fault].advice}</AppText>

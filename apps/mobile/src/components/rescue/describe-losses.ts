@@ -11,6 +11,6 @@ export function describeLosses(losses: Losses, { counted }: Labels): { readable:
   if (counts) return { readable, lost: `${mayBeMore ? "At least " : ""}${counts} could not be read.` };
   return {
     readable,
-    lost: mayBeMore ? "Anything else that it held could not be read." : "Nothing seems to be missing.",
+    lost: mayBeMore ? "How much is missing can't be told." : "Nothing seems to be missing.",
   };
 }

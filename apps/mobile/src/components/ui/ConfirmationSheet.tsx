@@ -30,9 +30,12 @@ export function ConfirmationSheet({
       footer={
         <>
           {controls}
-          <View style={{ paddingBottom: keyboardHeight }}>
+          {/* Cancel gives way, so that large text on a small phone still leaves the controls in view. */}
+          {keyboardHeight > 0 ? (
+            <View testID="keyboard-room" style={{ height: keyboardHeight }} />
+          ) : (
             <Cancel />
-          </View>
+          )}
         </>
       }
     >
