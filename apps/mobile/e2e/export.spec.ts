@@ -1,16 +1,15 @@
-import { readFileSync } from "node:fs";
-
-import { readPool } from "../tools/browser-storage";
 import { expect, test, TODAY } from "./app";
+import { deleteAll, downloadExport, filesHolding } from "./your-data";
 
-test("the export downloads the rows as they are stored", async ({ app, page }) => {
+test("the export downloads the rows as they are stored", async ({ app }) => {
   await app.install();
   await app.addTask('Say "hi" 👍🏽');
   await app.field.fill("雨だった 🌧️ '); DROP TABLE x;--");
   await app.button("Settings").tap();
-  const [download] = await Promise.all([page.waitForEvent("download"), app.id("export-json").tap()]);
-  const file = JSON.parse(readFileSync(await download.path(), "utf8"));
-  expect(download.suggestedFilename()).toBe(`one-sentence-diary-${TODAY}.json`);
+  await expect(app.id("export-json")).toContainText("An export is your only backup. None made yet.");
+  const { name, file } = await downloadExport(app);
+  await expect(app.id("export-json")).toContainText("Last made on January 6.");
+  expect(name).toBe(`one-sentence-diary-${TODAY}.json`);
   expect([file.dayEntries[0].sentence, file.tasks[0].title]).toEqual([
     "雨だった 🌧️ '); DROP TABLE x;--",
     'Say "hi" 👍🏽',
@@ -30,10 +29,12 @@ test("Delete all data needs the word, returns to First launch and leaves no trac
   await app.button("Delete all data").tap();
   await page.getByLabel("Type delete to confirm").fill("delet");
   await expect(app.button("Delete everything")).toBeDisabled();
-  await page.getByLabel("Type delete to confirm").fill("  DeLete ");
-  await app.button("Delete everything").tap();
+  await page.getByLabel("Type delete to confirm").fill("delete".repeat(200_000));
+  await expect(page.getByLabel("Type delete to confirm")).toHaveValue("delete".repeat(4));
+  await app.button("Cancel").tap();
+  await deleteAll(app);
   await app.id("onboarding-skip").tap();
   await expect(app.field).toHaveValue("");
   await expect(app.id("streak-current")).toHaveText("0");
-  expect((await readPool(page)).filter(({ bytes }) => bytes.includes("secret"))).toEqual([]);
+  expect(await filesHolding(app, "secret")).toBe(0);
 });

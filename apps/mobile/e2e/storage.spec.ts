@@ -3,6 +3,12 @@ import { withDatabase } from "../tools/database-file";
 import { diaryFile, inventDays } from "../tools/seed";
 import { App, expect, test, TODAY, written } from "./app";
 
+test("the browser is asked not to evict the diary", async ({ app, page }) => {
+  await page.addInitScript(() => (navigator.storage.persist = async () => (window.wasAsked = true)));
+  await app.install();
+  expect(await page.evaluate(() => window.wasAsked)).toBe(true);
+});
+
 test("a second tab names the cause, and Retry opens the diary once the first is closed", async ({
   app,
   page,

@@ -4,7 +4,7 @@ import { launch, messages, pass, TODAY } from "../../../test/diary";
 import { disk } from "../../../test/disk";
 import { exportOf } from "../../../test/exports";
 import { asVersion1, damagedAround, PAGE_BYTES, withDatabase } from "../../../tools/database-file";
-import { diaryFile, inventDays } from "../../../tools/seed";
+import { diaryFile, inventDays, inventFullDays } from "../../../tools/seed";
 import { storedDay } from "./store";
 
 const DAYS = inventDays(400, TODAY, false).map((day) => ({
@@ -155,4 +155,21 @@ it.each([
 ])("the lock of a damaged diary %s", async (_, file, text, lock) => {
   const diary = await open(damagedAround(file, text));
   expect([faultOf(diary), diary.store.getState().settings.lock]).toEqual(["damaged", lock]);
+});
+
+it("notices, in a file too large to check whole, that days are missing from its table", async () => {
+  const days = inventFullDays(2500, TODAY);
+  const file = diaryFile(days);
+  const sound = await open(file);
+  await sound.rescue.lookForDamage();
+  expect([file.length > 2000 * PAGE_BYTES, faultOf(sound)]).toEqual([true, null]);
+
+  const at = file.indexOf(days[100].sentence);
+  file[at - (at % PAGE_BYTES) + 4]--;
+  const diary = await open(file);
+  await diary.rescue.lookForDamage();
+  expect([faultOf(diary), await diary.rescue.countLosses()]).toEqual([
+    "damaged",
+    { readableDays: 2499, lostDays: 1, lostTasks: 0, mayBeMore: false },
+  ]);
 });
