@@ -28,6 +28,7 @@ export function resetDevice() {
     haptics: { pressed: jest.fn(), lifted: jest.fn(), ticked: jest.fn(), dayWritten: jest.fn() },
     scheduler: createScheduler(),
     screenLock: new MemoryScreenLock(),
+    pickFile: jest.fn(async () => null),
     exportFiles: { share: jest.fn(async () => {}), shareBook: jest.fn(async () => {}), clear: jest.fn() },
   } satisfies TestDevice);
 }
