@@ -198,3 +198,22 @@ describe("while locked", () => {
     expect(screen.getByTestId("sentence-field", HIDDEN_TOO).props.editable).toBe(false);
   });
 });
+
+describe("a damaged diary whose settings are lost", () => {
+  beforeEach(() => disk.reset(Buffer.from("not a database ".repeat(500))));
+
+  it("offers its rescue only once unlocked", async () => {
+    device.screenLock.answer = "cancelled";
+    await start();
+    expect(screen.getByRole("button")).toHaveTextContent("Unlock");
+    await unlock();
+    expect(screen.getByRole("heading", { name: /damaged/ })).toBeOnTheScreen();
+  });
+
+  it("can be rescued on a phone with no passcode", async () => {
+    device.screenLock.answer = "no-passcode";
+    await start();
+    expect(screen.getByRole("heading", { name: /damaged/ })).toBeOnTheScreen();
+    expect(messages()).toEqual([NO_PASSCODE]);
+  });
+});

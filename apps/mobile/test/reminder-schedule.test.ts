@@ -176,7 +176,8 @@ describe.each(["ios", "android"])("on %s", (platform) => {
       await pass();
       await diary.deleteAll();
       await pass(6000);
-      expect([stored(), ringing()]).toEqual([[], []]);
+      expect(ringing()).toEqual([]);
+      expect((await relaunch()).store.getState().reminders).toEqual([]);
     });
 
     it("release 1.0.0's reminders never ring twice, and are replaced when they can be", async () => {
