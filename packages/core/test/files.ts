@@ -5,7 +5,7 @@ import { zipSync } from "fflate";
 
 import { openDiaryFile, Refusal } from "../src/import";
 
-export const TODAY = "2027-01-06";
+const TODAY = "2027-01-06";
 export const noPause = () => {};
 
 export const bytesOf = (content) =>

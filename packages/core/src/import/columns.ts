@@ -13,7 +13,7 @@ const SAMPLE_CELLS = 200;
 const LONGEST_MOOD = 20;
 
 /** What a spreadsheet's columns hold, by index. */
-export interface Columns {
+interface Columns {
   /** The note, after its title if there is one. */
   texts: number[];
   score?: number;

@@ -4,22 +4,22 @@ import { logFailure } from "@/lib/log";
 
 import type { ActionContext } from "./context";
 import type { Editing } from "./editing";
-import type * as Job from "./import-job";
+import type { ImportJob, startImport } from "./import-job";
 import type { Reminders } from "./reminders";
 import { toast } from "./toasts";
 
 export interface Importer {
   /** The import of the file that was chosen last, until its page is left. */
-  current: StoreApi<Job.ImportJob | null>;
+  current: StoreApi<ImportJob | null>;
   /** Opens the file chooser, and starts reading. Tells whether a file was chosen. */
   choose(): Promise<boolean>;
   close(): void;
 }
 
 export function createImporter(context: ActionContext, editing: Editing, reminders: Reminders): Importer {
-  const current = createStore<Job.ImportJob | null>(() => null);
+  const current = createStore<ImportJob | null>(() => null);
 
-  function replace(job: Job.ImportJob | null): void {
+  function replace(job: ImportJob | null): void {
     current.getState()?.cancel();
     current.setState(job, true);
   }
@@ -33,10 +33,10 @@ export function createImporter(context: ActionContext, editing: Editing, reminde
         const choosing = context.device.pickFile();
         // The readers and their libraries load while the chooser opens, rather than at launch.
         // eslint-disable-next-line @typescript-eslint/no-require-imports
-        const { startImport } = require("./import-job") as typeof Job;
+        const loaded = require("./import-job") as { startImport: typeof startImport };
         const file = await choosing;
         if (!file) return false;
-        replace(startImport(context, editing, reminders, file));
+        replace(loaded.startImport(context, editing, reminders, file));
         return true;
       } catch (error) {
         logFailure("Choosing a file", error);
