@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { EXPORT_FORMAT } from "@diary/core";
@@ -11,9 +11,10 @@ import { exportOf } from "../../../test/exports";
 import { device } from "../../../test/stand-ins";
 import { asVersion1 } from "../../../tools/database-file";
 import { diaryFile, inventDays } from "../../../tools/seed";
+import { MIGRATIONS } from "./migrations";
 
 const FIXTURES = join(__dirname, "../../../fixtures");
-const VERSIONS = readdirSync(FIXTURES).filter((name) => /^v\d/.test(name));
+const VERSIONS = MIGRATIONS.map((_, index) => `v${index + 1}`);
 
 it.each(VERSIONS)("opens the %s diary whole, and still exports each of its fields", async (version) => {
   disk.reset(readFileSync(join(FIXTURES, version, "diary.db")));
