@@ -103,3 +103,10 @@ test("an old page steps over a month's start, and doesn't show this week", async
   await expect(app.field).not.toBeFocused();
   await expect(app.id(`streak-day-${TODAY}`)).toHaveCount(0);
 });
+
+test("after a link to a day, the tabs under it still open days", async ({ app }) => {
+  await app.open(written(4, 5), "/day/2027-01-05");
+  await app.button("Back").tap();
+  await app.id("streak-day-2027-01-04").tap();
+  await expect(app.field).toHaveValue("Day 4");
+});

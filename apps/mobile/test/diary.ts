@@ -40,3 +40,8 @@ export async function undo(message) {
   undo();
   await pass();
 }
+
+export async function write(diary, text, date = TODAY) {
+  diary.sentences.type(date, text);
+  await pass(600);
+}

@@ -57,6 +57,22 @@ describe("the editor", () => {
     expect(screen.getByTestId("save-status")).toHaveTextContent("Saved");
   });
 
+  it("shows a failing write on every screen, long after its toast has gone", async () => {
+    await start([]);
+    await press("Settings");
+    disk.fail();
+    await press("Dark", "radio");
+    await wait(10_000);
+    expect(screen.queryByText("Couldn't save, retrying")).toBeNull();
+    for (const step of [[], ["Back"], [/Calendar/, "tab"], [/Progress/, "tab"]]) {
+      if (step.length > 0) await press(...step);
+      expect(screen.getByTestId("save-failure")).toBeOnTheScreen();
+    }
+    disk.interfere = null;
+    await wait(3000);
+    expect(screen.queryByTestId("save-failure")).toBeNull();
+  });
+
   it("announces the save and the hint", async () => {
     await start([]);
     fireEvent.changeText(screen.getByLabelText("Your sentence"), "Tired.");

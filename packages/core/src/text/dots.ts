@@ -22,7 +22,7 @@ const REST_OF_ADDRESS = /^[!-~]*[A-Za-z\d/]/;
 const REACH = 60;
 
 function isAbbreviation(word: string, after: string, usesCapitals: boolean): boolean {
-  if (/\p{N}$/u.test(word) || NO_VOWEL.test(word)) return true;
+  if (/\p{N}/u.test(word) || NO_VOWEL.test(word)) return true;
   if (ONE_LETTER.test(word)) return !EAST_ASIAN.test(word);
   if (ABBREVIATIONS.has(word) || ABBREVIATIONS.has(word.toLowerCase())) return true;
   // Otherwise by what follows: the sentence goes on.

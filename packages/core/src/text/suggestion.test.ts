@@ -41,6 +41,7 @@ it.each([
   "Bought example.com",
   ".NET all day",
   "Due Jan. 15",
+  "Grew to 5ft. 6in.",
   "2 lbs. of beef",
   "Got my Ph.D. today",
   "Omas 80. Geburtstag",

@@ -20,7 +20,7 @@ export function PageHeader({ title, eyebrow, titleTestID, onBack, children }: Pa
     <View style={styles.header}>
       {onBack && (
         <View style={styles.back}>
-          <GlyphButton glyph="previous" label="Back" onPress={onBack} />
+          <GlyphButton glyph="back" label="Back" onPress={onBack} />
         </View>
       )}
       <View style={styles.titles}>

@@ -1,4 +1,4 @@
-import { launch, messages, pass, restart, TODAY, undo } from "../../../test/diary";
+import { launch, messages, pass, restart, TODAY, undo, write } from "../../../test/diary";
 import { disk } from "../../../test/disk";
 import { fieldText, NEW_TASK, saveStatus } from "./drafts";
 import { keptBesideFields } from "./kept";
@@ -9,11 +9,6 @@ const shown = (diary) => keptBesideFields(diary.store.getState(), TODAY);
 const page = (diary) => [fieldText(diary.store.getState(), TODAY), ...shown(diary).map(({ text }) => text)];
 const stored = () => disk.rows("SELECT text FROM KeptText ORDER BY position").map(({ text }) => text);
 const titles = () => disk.rows("SELECT title FROM Task").map(({ title }) => title);
-
-async function write(diary, text, date = TODAY) {
-  diary.sentences.type(date, text);
-  await pass(600);
-}
 
 describe("an unfinished sentence", () => {
   it("stands under the saved fragment after a kill, and goes once it is fixed", async () => {

@@ -9,7 +9,7 @@ import { type Draft, isEditable, latest } from "./store";
 const UNFINISHED = { kind: "unfinished", taskId: null } as const;
 
 /** Gets the sentence field's text to the database: as the sentence if it can be one, and otherwise as kept text. */
-export interface SentenceDrafts {
+interface SentenceDrafts {
   type(date: DiaryDate, text: string): void;
   /** Puts a draft into the field and saves it at once. Unsaved text with another `keptId` stays as kept text. */
   put(date: DiaryDate, draft: Partial<Draft> & Pick<Draft, "text">): void;

@@ -1,4 +1,4 @@
-import { launch, messages, pass, TODAY } from "../../../test/diary";
+import { launch, messages, pass, TODAY, write } from "../../../test/diary";
 import { disk } from "../../../test/disk";
 import { device } from "../../../test/stand-ins";
 import { inventDays } from "../../../tools/seed";
@@ -7,11 +7,6 @@ import { toastStore } from "./toasts";
 
 const status = (diary, date = TODAY) => saveStatus(diary.store.getState(), date);
 const field = (diary, date = TODAY) => fieldText(diary.store.getState(), date);
-
-async function write(diary, text, date = TODAY) {
-  diary.sentences.type(date, text);
-  await pass(600);
-}
 
 describe("autosave", () => {
   it("does no database work until 600 ms after the last key, then writes once", async () => {
