@@ -10,6 +10,7 @@ const BREAK_RUN = new RegExp(`[${LINE_BREAKS}\\0]+`, "g");
 // Pairs are matched too: with the u flag, Babel's rewrite would take the character before a lone half.
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
+const INVISIBLE_EDGE = /^[\s\p{Default_Ignorable_Code_Point}]|[\s\p{Default_Ignorable_Code_Point}]$/u;
 
 /** A character is what a person sees: a grapheme. */
 export const countCharacters: (text: string) => number = countGraphemes;
@@ -20,14 +21,20 @@ export function storable(text: string): string {
 }
 
 /**
- * The characters of a text as it is stored: on one line, well formed and trimmed.
+ * A text as it is stored: on one line, well formed and trimmed.
  * Trimming takes whole characters, so an emoji or a word keeps its own trailing joiner or selector.
  */
-export function storedCharacters(text: string): string[] {
-  const characters = collectGraphemes(storable(text));
+export function storedText(text: string): string {
+  const line = storable(text);
+  if (!INVISIBLE_EDGE.test(line)) return line;
+  const characters = collectGraphemes(line);
   let start = 0;
   let end = characters.length;
   while (start < end && INVISIBLE.test(characters[start] ?? "")) start++;
   while (end > start && INVISIBLE.test(characters[end - 1] ?? "")) end--;
-  return characters.slice(start, end);
+  return characters.slice(start, end).join("");
+}
+
+export function storedCharacters(text: string): string[] {
+  return collectGraphemes(storedText(text));
 }

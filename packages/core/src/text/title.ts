@@ -1,4 +1,4 @@
-import { MAX_CODE_UNITS, storedCharacters } from "./characters";
+import { countCharacters, MAX_CODE_UNITS, storedText } from "./characters";
 
 export const TITLE_LIMIT = 80;
 export const TASKS_PER_DAY = 30;
@@ -8,9 +8,9 @@ export type TitleVerdict = { kind: "accepted"; title: string } | { kind: "empty"
 /** Judges a task's title, given how many other tasks its day has. */
 export function judgeTitle(text: string, otherTasks: number): TitleVerdict {
   if (text.length > MAX_CODE_UNITS) return { kind: "too-long" };
-  const characters = storedCharacters(text);
-  if (characters.length === 0) return { kind: "empty" };
-  if (characters.length > TITLE_LIMIT) return { kind: "too-long" };
+  const title = storedText(text);
+  if (title === "") return { kind: "empty" };
+  if (title.length > TITLE_LIMIT && countCharacters(title) > TITLE_LIMIT) return { kind: "too-long" };
   if (otherTasks >= TASKS_PER_DAY) return { kind: "day-full" };
-  return { kind: "accepted", title: characters.join("") };
+  return { kind: "accepted", title };
 }

@@ -58,13 +58,28 @@ export async function writeImport(db: SQLiteDatabase, rows: ImportRows, pace: Pa
     columns: (keyof Row & string)[],
     upsert = "",
   ): Promise<void> {
-    const values = columns.map((_, index) => `value ->> ${index}`);
-    const sql = `INSERT INTO ${table} (${columns.join()}) SELECT ${values.join()} FROM json_each(?) WHERE true ${upsert}`;
-    for (let start = 0; start < all.length; start += ROWS_PER_STATEMENT) {
+    if (all.length === 0) return;
+    // A path is read faster than an index, and OR ROLLBACK spares SQLite a journal for each statement.
+    const values = columns.map((_, index) => `value ->> '$[${index}]'`);
+    const sql = `INSERT OR ROLLBACK INTO ${table} (${columns.join()})
+      SELECT ${values.join()} FROM json_each(?) WHERE true ${upsert}`;
+    async function pack(start: number): Promise<string> {
+      await pace((written + Math.min(start, all.length)) / total);
       const batch = all.slice(start, start + ROWS_PER_STATEMENT);
-      await db.runAsync(sql, JSON.stringify(batch.map((row) => columns.map((column) => row[column]))));
-      await pace((written += batch.length) / total);
+      return JSON.stringify(batch.map((row) => columns.map((column) => row[column])));
     }
+
+    const statement = await db.prepareAsync(sql);
+    try {
+      let batch = await pack(0);
+      for (let start = 0; start < all.length; start += ROWS_PER_STATEMENT) {
+        // SQLite has a thread of its own, so the next batch is packed meanwhile.
+        [, batch] = await Promise.all([statement.executeAsync(batch), pack(start + ROWS_PER_STATEMENT)]);
+      }
+    } finally {
+      await statement.finalizeAsync();
+    }
+    written += all.length;
   }
 
   // Random ids land all over their index. SQLite's default cache of 2 MB would write its pages out again and again.
