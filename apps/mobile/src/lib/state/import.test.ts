@@ -101,7 +101,7 @@ it("writes nothing before the confirmation or when it fails, and can try again",
   const diary = await launch([]);
   const before = disk.bytes();
   const job = await preview(diary, file);
-  disk.fail((sql) => sql.startsWith("INSERT INTO Task"));
+  disk.fail((sql) => sql.includes("INTO Task"));
   await job.confirm();
   expect(job.state.getState()).toMatchObject({ stage: "waiting", fault: "write-failed" });
   expect(disk.bytes().equals(before)).toBe(true);
