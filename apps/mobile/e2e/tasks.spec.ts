@@ -26,6 +26,7 @@ test("a tap edits, and a deletion can be undone", async ({ app, page }) => {
   await page.keyboard.type("read");
   await page.keyboard.press("Enter");
   await app.drag(app.button("A"), { x: -150 });
+  await expect(app.button("A")).toHaveCount(0);
   await app.button("Undo").tap();
   await app.box(app.button("A"));
   await committed(app, "2 tasks");

@@ -31,6 +31,8 @@
       }
       textarea {
         field-sizing: content;
+        /* The default takes the direction from the first letter, whatever the app sets. */
+        unicode-bidi: isolate;
       }
       input[type="range"] {
         appearance: none;
