@@ -36,6 +36,17 @@ export interface Day {
 
 export const EMPTY_DAY: Day = { sentence: null, score: null, tasks: [], kept: [] };
 
+type EntryParts = Pick<Day, "sentence" | "score"> & { tasks: readonly unknown[] };
+
+export function isEntry({ sentence, score, tasks }: EntryParts): boolean {
+  return sentence !== null || score !== null || tasks.length > 0;
+}
+
+/** Whether a day is an entry, or has kept text. */
+export function hasContent(day: EntryParts & { kept: readonly unknown[] }): boolean {
+  return isEntry(day) || day.kept.length > 0;
+}
+
 /** The days of one month. A date that is absent has neither an entry nor kept text. */
 export type MonthOfDays = Readonly<Record<DiaryDate, Day>>;
 

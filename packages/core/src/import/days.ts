@@ -13,10 +13,6 @@ export const blankDay = (date: DiaryDate): ImportedDay => ({
 
 export const isVisible = (text: string): boolean => /[^\s\p{Default_Ignorable_Code_Point}]/u.test(text);
 
-export function hasContent({ sentence, score, tasks, kept }: ImportedDay): boolean {
-  return sentence !== null || score !== null || tasks.length > 0 || kept.length > 0;
-}
-
 export const byDate = (a: ImportedDay, b: ImportedDay): number => (a.date < b.date ? -1 : 1);
 
 /** Gives the day its sentence, and keeps the whole note if that is longer. */

@@ -1,7 +1,6 @@
 import type { DiaryDate } from "../calendar";
-import { type Day, EMPTY_DAY, type Snapshot } from "../records";
+import { type Day, EMPTY_DAY, hasContent, isEntry, type Snapshot } from "../records";
 import { TASKS_PER_DAY } from "../text";
-import { hasContent } from "./days";
 import { forEachPaced, type Pace } from "./pace";
 import type { ImportedDay } from "./types";
 
@@ -58,7 +57,6 @@ function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, usedIds: Set<str
   const score = ours.score ?? theirs.score;
   const { taskCount, surplus } = mergeTasks(merge, theirs, ours, usedIds, stamps);
 
-  const isEntry = ours.sentence !== null || ours.score !== null || ours.tasks.length > 0;
   const isFilled = sentence !== ours.sentence || score !== ours.score || taskCount > ours.tasks.length;
   if (isFilled) {
     merge.dayEntries.push({
@@ -67,7 +65,7 @@ function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, usedIds: Set<str
       score,
       taskCount,
       createdAt,
-      updatedAt: isEntry ? now : updatedAt,
+      updatedAt: isEntry(ours) ? now : updatedAt,
     });
   }
 

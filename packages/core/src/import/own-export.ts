@@ -1,9 +1,9 @@
 import { z } from "zod/v3";
 
 import { type DiaryDate, isDiaryDate } from "../calendar";
-import { EXPORT_FORMAT, KEPT_KINDS, MOST_REMINDERS, type Reminder } from "../records";
+import { EXPORT_FORMAT, hasContent, KEPT_KINDS, MOST_REMINDERS, type Reminder } from "../records";
 import { judgeSentence } from "../text";
-import { addTask, blankDay, byDate, hasContent, setNote } from "./days";
+import { addTask, blankDay, byDate, setNote } from "./days";
 import { storableLines } from "./note-text";
 import { forEachPaced, type Pace, paceOfStep } from "./pace";
 import { Refusal } from "./refusal";

@@ -1,4 +1,4 @@
-import type { DiaryDate } from "@diary/core";
+import { type DiaryDate, isEntry } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -31,13 +31,12 @@ export function DaySheet({ date, onClosed }: { date: DiaryDate; onClosed: () => 
     goTo.day(date);
   }
 
-  const isEmpty = day.sentence === null && day.score === null && day.tasks.length === 0;
   return (
     <Sheet
       label={label}
       testID="day-sheet"
       onClosed={onClosed}
-      footer={<TextButton label={isEmpty ? "Write" : "Edit"} onPress={edit} />}
+      footer={<TextButton label={isEntry(day) ? "Edit" : "Write"} onPress={edit} />}
     >
       <SpaceBetween>
         <AppText face="eyebrow" role="heading" style={styles.date}>

@@ -1,4 +1,4 @@
-import type { DiaryDate } from "@diary/core";
+import { type DiaryDate, hasContent } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -17,11 +17,9 @@ import { SPACE } from "@/theme";
 export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
   const { days } = useDiary();
   const day = useStoredDay(date);
-  const hasContent =
-    day && (day.sentence !== null || day.score !== null || day.tasks.length + day.kept.length > 0);
   return (
     <>
-      {hasContent && (
+      {day && hasContent(day) && (
         <View style={styles.entry}>
           {day.sentence && <DiaryText face="sentence" selectable text={day.sentence} />}
           <View style={styles.chip}>{day.score !== null && <ScoreChip score={day.score} />}</View>

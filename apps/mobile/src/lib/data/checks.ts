@@ -1,5 +1,5 @@
 // SQLite reports a page that makes no sense, but a flipped bit can leave one that makes sense and lacks rows.
-import { type DiaryDate, type DiaryMonth, type MonthOfDays, shiftMonth } from "@diary/core";
+import { type DiaryDate, type DiaryMonth, isEntry, type MonthOfDays, shiftMonth } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import { FaultError } from "./faults";
@@ -31,8 +31,7 @@ export async function readCheckedMonth(db: SQLiteDatabase, month: DiaryMonth): P
   );
   for (const [date, taskCount] of expected) {
     const day = days[date];
-    demand(day !== undefined && day.tasks.length >= taskCount);
-    demand(day.sentence !== null || day.score !== null || day.tasks.length > 0);
+    demand(day !== undefined && isEntry(day) && day.tasks.length >= taskCount);
   }
   return days;
 }

@@ -4,6 +4,7 @@ import {
   type DiaryYear,
   EXPORT_FORMAT,
   type ExportedSettings,
+  isEntry,
   yearOf,
 } from "@diary/core";
 
@@ -113,7 +114,7 @@ function withChange(rows: DayRows, date: DiaryDate, change: Partial<Day>, now: s
   };
   if (Object.keys(entryChange).length > 0) entry.updatedAt = now;
 
-  if (entry.sentence !== null || entry.score !== null || tasks.length > 0) others.dayEntries.push(entry);
+  if (isEntry({ ...entry, tasks })) others.dayEntries.push(entry);
   others.tasks.push(...tasks);
   others.keptTexts.push(...(kept?.map(placed) ?? day.keptTexts));
   return others;
