@@ -16,15 +16,23 @@ import { readJson } from "./json";
 
 const asBoolean = (column: string): string => `json(iif(${column}, 'true', 'false'))`;
 
+/** Launch waits for this. A list per column costs SQLite a third of an array per row, and the index gives the order. */
 export async function readSummaries(db: SQLiteDatabase): Promise<DaySummaries> {
-  const rows = await readJson<[DiaryDate, 0 | 1, number | null, number][]>(
+  const [dates, scores, taskCounts, unwritten] = await readJson<
+    [DiaryDate[], (number | null)[], number[], DiaryDate[]]
+  >(
     db,
-    `SELECT json_group_array(json_array(date, hasSentence, score, taskCount)) FROM (
-       SELECT date, score, taskCount,
-         date NOT IN (SELECT date FROM DayEntry INDEXED BY WithoutSentence WHERE sentence IS NULL) AS hasSentence
-       FROM DayEntry INDEXED BY DaySummary ORDER BY date)`,
+    `SELECT json_array(json_group_array(date), json_group_array(score), json_group_array(taskCount),
+       json((SELECT json_group_array(date) FROM DayEntry INDEXED BY WithoutSentence WHERE sentence IS NULL)))
+     FROM DayEntry INDEXED BY DaySummary`,
   );
-  return rows.map((row) => ({ date: row[0], hasSentence: row[1] === 1, score: row[2], taskCount: row[3] }));
+  const withoutSentence = new Set(unwritten);
+  return dates.map((date, index) => ({
+    date,
+    hasSentence: !withoutSentence.has(date),
+    score: scores[index] ?? null,
+    taskCount: taskCounts[index] ?? 0,
+  }));
 }
 
 export async function readMonth(db: SQLiteDatabase, month: DiaryMonth): Promise<MonthOfDays> {
