@@ -65,7 +65,7 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: THUMB },
+  heading: { minHeight: THUMB, alignContent: "center" },
   row: { flexDirection: "row", alignItems: "center" },
   slider: { flex: 1, marginRight: -KNOB / 2, marginLeft: SPACE.xs },
   number: { fontVariant: ["tabular-nums"] },
