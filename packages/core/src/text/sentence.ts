@@ -1,4 +1,4 @@
-import { MAX_CODE_UNITS, storedCharacters } from "./characters";
+import { MAX_CODE_UNITS, storedCharacters, storedText } from "./characters";
 
 export const SENTENCE_LIMIT = 140;
 
@@ -22,7 +22,12 @@ export type Verdict = { kind: "accepted"; sentence: string | null } | InnerMark 
 /** Applies the one-sentence rule to the text of the field. */
 export function judgeSentence(text: string): Verdict {
   if (text.length > MAX_CODE_UNITS) return { kind: "too-long" };
-  const characters = storedCharacters(text);
+  const sentence = storedText(text);
+  const accepted: Verdict = { kind: "accepted", sentence: sentence || null };
+  // Most sentences pass without being split into characters, which is the costly part.
+  if (sentence.length <= SENTENCE_LIMIT && !ENDING_MARK.test(sentence.slice(0, -1))) return accepted;
+
+  const characters = storedCharacters(sentence);
   if (characters.length > SENTENCE_LIMIT) return { kind: "too-long" };
 
   for (let index = 0; index < characters.length - 1; index++) {
@@ -34,7 +39,7 @@ export function judgeSentence(text: string): Verdict {
       .split(/\s/);
     return { kind: "inner-mark", mark, before: lastWord(characters.slice(0, index)), after };
   }
-  return { kind: "accepted", sentence: characters.join("") || null };
+  return accepted;
 }
 
 function lastWord(characters: string[]): string {
