@@ -11,6 +11,7 @@ it.each([
   ["Rain all day.", "Rain all day.", true],
   ["Ran 3.5 km with Dr. Lee.", "Ran 3․5 km with Dr․ Lee.", true],
   ["A title\n\nand its\nnote", "A title — and its note", true],
+  ["Went to the gym\nÉmile called,\nI cooked", "Went to the gym — Émile called, I cooked", true],
   ["Long day. Dinner with Sam was lovely.", "Long day.", false],
   ["Saw Dr. Lee. All clear.", "Saw Dr․ Lee.", false],
   ["疲れた。早く寝た。", "疲れた。", false],

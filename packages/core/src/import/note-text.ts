@@ -5,7 +5,8 @@ import { ENDING_MARKS } from "../text/sentence";
 const WORDS_THEN_ENDING = new RegExp(
   `([^${ENDING_MARKS}\\s][^${ENDING_MARKS}]*)([${ENDING_MARKS}]*["'”’»)\\]）」』]*)`,
 );
-const PARAGRAPH_BREAK = /(\S)[^\S\n]*\n\s*\n\s*/g;
+/** A blank line, or a line that starts with a capital. Any other break may only be wrapping. */
+const PARAGRAPH_BREAK = /(\S)[^\S\n]*\n(?:\s*\n\s*| *(?=\p{Lu}))/gu;
 const PAUSE = new RegExp(`[${ENDING_MARKS}…,;:—、，]`);
 /** Less than this before the last space means a script without spaces, or one very long word. */
 const SHORTEST_CUT = SENTENCE_LIMIT / 2;
