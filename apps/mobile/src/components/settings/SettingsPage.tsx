@@ -60,7 +60,7 @@ export function SettingsPage(): ReactNode {
           <ImportRow />
           <BookRow />
         </Group>
-        <Group title="Start again">
+        <Group title="Erase">
           <DeleteAll />
         </Group>
         <AboutGroup />

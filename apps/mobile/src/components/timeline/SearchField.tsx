@@ -56,5 +56,5 @@ const useStyles = themed((palette) => ({
   },
   // With large text, the count drops under the field.
   words: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", marginLeft: SPACE.sm },
-  field: { flexGrow: 1, flexBasis: 130, minWidth: 0, minHeight: THUMB },
+  field: { flexGrow: 1, flexBasis: 130, minWidth: 0, minHeight: THUMB, marginRight: SPACE.sm },
 }));
