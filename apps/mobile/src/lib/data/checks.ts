@@ -2,16 +2,12 @@
 import { type DiaryDate, type DiaryMonth, isEntry, type MonthOfDays, shiftMonth } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-import { FaultError } from "./faults";
+import { demand } from "./faults";
 import { readJson } from "./json";
 import { readMonth } from "./reads";
 
 /** About 8 MB: decades of an ordinary diary. */
 const MOST_PAGES_TO_CHECK_WHOLE = 2000;
-
-export function demand(isSound: boolean): asserts isSound {
-  if (!isSound) throw new FaultError("damaged");
-}
 
 /** Checks the pages, values and index sizes of one table, or else of the whole file up to its first fault. */
 export async function checkIntegrity(db: SQLiteDatabase, table?: string): Promise<void> {

@@ -1,4 +1,6 @@
 import { disk } from "../../../test/disk";
+import { damagedAround } from "../../../tools/database-file";
+import { diaryFile, inventDays } from "../../../tools/seed";
 import { NewerDiaryError, openDiaryData } from ".";
 import { MIGRATIONS } from "./migrations";
 
@@ -30,6 +32,21 @@ it.each([
   const data = openDiaryData();
   await expect(data.writeDay(date, change)).rejects.toThrow(/constraint|cannot store/);
   expect(disk.sentences()).toEqual({});
+});
+
+it("reads every summary at launch without touching the rows of other months", async () => {
+  const days = inventDays(400, "2027-01-06", true);
+  const unwritten = days.find(({ sentence }) => sentence === null);
+  const bare = days.map((day) => (day === unwritten ? { ...day, tasks: [] } : day));
+  disk.reset(damagedAround(diaryFile(bare), `${unwritten.date}T20`));
+  expect((await open()).summaries).toEqual(
+    bare.map(({ date, sentence, score, tasks }) => ({
+      date,
+      hasSentence: sentence !== null,
+      score,
+      taskCount: tasks.length,
+    })),
+  );
 });
 
 it("enforces foreign keys", async () => {

@@ -10,6 +10,10 @@ export class FaultError extends Error {
 
 export class NewerDiaryError extends Error {}
 
+export function demand(isSound: boolean): asserts isSound {
+  if (!isSound) throw new FaultError("damaged");
+}
+
 // SQLite's words for a bad page, a bad header, a schema that isn't that of its version, and a value of a wrong type.
 const DAMAGE = [
   /disk image is malformed/,

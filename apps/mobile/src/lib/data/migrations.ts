@@ -41,7 +41,7 @@ export const MIGRATIONS: readonly string[] = [
 
   // Kept text has no foreign key, as it can stand beside a day that is no entry.
   // DaySummary and WithoutSentence hold all that the figures need, so launch reads neither sentences nor tasks.
-  // One index on `sentence IS NOT NULL` would not do: SQLite still looks each row up in the table.
+  // SQLite would look each row up in the table for an indexed expression, or a column named only in the WHERE.
   `CREATE TABLE KeptText (
      id TEXT NOT NULL,
      date TEXT NOT NULL CHECK (date IS date(date, '+0 days')),
@@ -57,7 +57,7 @@ export const MIGRATIONS: readonly string[] = [
    ALTER TABLE DayEntry ADD COLUMN taskCount INTEGER NOT NULL DEFAULT 0;
    UPDATE DayEntry SET taskCount = (SELECT count(*) FROM Task WHERE Task.date = DayEntry.date);
    CREATE INDEX DaySummary ON DayEntry (date, score, taskCount);
-   CREATE INDEX WithoutSentence ON DayEntry (date) WHERE sentence IS NULL;
+   CREATE INDEX WithoutSentence ON DayEntry (date, sentence) WHERE sentence IS NULL;
 
    ALTER TABLE Settings ADD COLUMN showOnThisDay INTEGER NOT NULL DEFAULT 1 CHECK (showOnThisDay IN (0, 1));
    ALTER TABLE Settings ADD COLUMN lock INTEGER NOT NULL DEFAULT 0 CHECK (lock IN (0, 1));

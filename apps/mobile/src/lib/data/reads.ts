@@ -9,30 +9,43 @@ import {
   type Reminder,
   type Settings,
   shiftMonth,
+  summaryOn,
 } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import { demand } from "./faults";
 import { readJson } from "./json";
+
+const DATE_LENGTH = "YYYY-MM-DD".length;
 
 const asBoolean = (column: string): string => `json(iif(${column}, 'true', 'false'))`;
 
-/** Launch waits for this. A list per column costs SQLite a third of an array per row, and the index gives the order. */
+/** Launch waits for this. A list per column costs SQLite a quarter of an array per row, and the index gives the order. */
 export async function readSummaries(db: SQLiteDatabase): Promise<DaySummaries> {
-  const [dates, scores, taskCounts, unwritten] = await readJson<
-    [DiaryDate[], (number | null)[], number[], DiaryDate[]]
-  >(
-    db,
-    `SELECT json_array(json_group_array(date), json_group_array(score), json_group_array(taskCount),
-       json((SELECT json_group_array(date) FROM DayEntry INDEXED BY WithoutSentence WHERE sentence IS NULL)))
+  const lists = await db.getFirstAsync<Record<"dates" | "scores" | "taskCounts" | "unwritten", string>>(
+    `SELECT group_concat(date, '') AS dates, json_group_array(score) AS scores,
+       json_group_array(taskCount) AS taskCounts,
+       (SELECT json_group_array(date) FROM DayEntry INDEXED BY WithoutSentence WHERE sentence IS NULL) AS unwritten
      FROM DayEntry INDEXED BY DaySummary`,
   );
-  const withoutSentence = new Set(unwritten);
-  return dates.map((date, index) => ({
-    date,
-    hasSentence: !withoutSentence.has(date),
-    score: scores[index] ?? null,
+  if (!lists?.dates) return [];
+  const scores = JSON.parse(lists.scores) as (number | null)[];
+  const taskCounts = JSON.parse(lists.taskCounts) as number[];
+  // A date of another length would give every later day the wrong one.
+  demand(lists.dates.length === scores.length * DATE_LENGTH);
+
+  const summaries = scores.map((score, index) => ({
+    date: lists.dates.slice(index * DATE_LENGTH, (index + 1) * DATE_LENGTH),
+    hasSentence: true,
+    score,
     taskCount: taskCounts[index] ?? 0,
   }));
+  for (const date of JSON.parse(lists.unwritten) as DiaryDate[]) {
+    const summary = summaryOn(summaries, date);
+    demand(summary !== undefined);
+    summary.hasSentence = false;
+  }
+  return summaries;
 }
 
 export async function readMonth(db: SQLiteDatabase, month: DiaryMonth): Promise<MonthOfDays> {

@@ -1,7 +1,8 @@
 import type { DiaryYear, Snapshot } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-import { checkIntegrity, demand } from "./checks";
+import { checkIntegrity } from "./checks";
+import { demand } from "./faults";
 import { readJson } from "./json";
 
 /** The exported rows that belong to dates, each list by date and position. */
