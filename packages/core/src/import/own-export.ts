@@ -87,11 +87,15 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
     step: Pace,
     add: (day: ImportedDay, row: Row) => void,
   ): Promise<void> {
-    const found: [ImportedDay, Row][] = [];
-    const collect = onItsDay<Row>((row, day) => void found.push([day, row]));
+    const found = new Map<ImportedDay, Row[]>();
+    const collect = onItsDay<Row>((row, day) => {
+      if (!found.has(day)) found.set(day, []);
+      found.get(day)?.push(row);
+    });
     await readRows(name, rows, schema, paceOfStep(step, 0, 0.5), collect);
-    found.sort(([, a], [, b]) => (a.date === b.date ? a.position - b.position : a.date < b.date ? -1 : 1));
-    await forEachPaced(found, paceOfStep(step, 0.5, 1), ([day, row]) => add(day, row));
+    await forEachPaced([...found], paceOfStep(step, 0.5, 1), ([day, own]) =>
+      own.sort((a, b) => a.position - b.position).forEach((row) => add(day, row)),
+    );
   }
 
   await readRows("entry", file.dayEntries, entryRow, paceOfStep(pace, 0, 0.4), onItsDay(takeEntry));
