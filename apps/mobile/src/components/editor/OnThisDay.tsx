@@ -1,5 +1,5 @@
 import { type DiaryDate, type EarlierDays, earlierDays, summaryOn, yearOf } from "@diary/core";
-import { memo, type ReactNode, useState } from "react";
+import { memo, type ReactNode, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -19,7 +19,8 @@ const LINES_AT_FIRST = 10;
 /** What was written on `date` in earlier years. Today shows it only once it has its own sentence. */
 export function OnThisDay({ date }: { date: DiaryDate }): ReactNode {
   const labels = useLabels();
-  const summaries = useDiaryState((state) => state.summaries);
+  // Deferred, so that "Saved" and the streak never wait for these lines.
+  const summaries = useDeferredValue(useDiaryState((state) => state.summaries));
   const isPast = useDiaryState((state) => date < state.today);
   const isWanted = useDiaryState((state) => state.settings.showOnThisDay);
   const [limit, setLimit] = useState(LINES_AT_FIRST);
