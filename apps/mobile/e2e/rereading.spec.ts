@@ -89,6 +89,7 @@ test("a line of On this day opens its day and follows an edit, and the switch hi
   page,
 }) => {
   await app.open(EARLIER_YEARS);
+  await expect(app.id("on-this-day")).toBeInViewport({ ratio: 1 });
   await app.text("Signed for the flat.").tap();
   await expect(app.id("editor-date")).toHaveText("January 6, 2025");
   await app.write("Got the keys.");
