@@ -1,3 +1,5 @@
+import { collectGraphemes } from "unicode-segmenter/grapheme";
+
 import { MAX_CODE_UNITS, storedCharacters, storedText } from "./characters";
 
 export const SENTENCE_LIMIT = 140;
@@ -27,7 +29,7 @@ export function judgeSentence(text: string): Verdict {
   // Most sentences pass without being split into characters, which is the costly part.
   if (sentence.length <= SENTENCE_LIMIT && !ENDING_MARK.test(sentence.slice(0, -1))) return accepted;
 
-  const characters = storedCharacters(sentence);
+  const characters = collectGraphemes(sentence);
   if (characters.length > SENTENCE_LIMIT) return { kind: "too-long" };
 
   for (let index = 0; index < characters.length - 1; index++) {
