@@ -7,8 +7,10 @@ const APP = "apps/mobile";
 const SHIPPED = [`${APP}/{app,src}/**`, "packages/core/src/**"];
 const TESTS = ["**/*.{test,spec}.{ts,tsx}", "**/test/**", "**/e2e/**", "**/vitest.config.ts"];
 
-// A layer may import only from those after it.
-const LAYERS = ["app", "providers", "components", "hooks", "lib/state", "lib/data", "lib/device", "theme"];
+// A layer may import only from those after it. The state's folders, one per feature, make up one layer.
+const STATE = "lib/{diary,editing,backup,import,search,reminders,lock}";
+const LAYERS = ["app", "providers", "components", "hooks", STATE, "lib/data", "lib/device", "theme"];
+const asRegex = (glob) => glob.replace("{", "(").replace("}", ")").replaceAll(",", "|");
 const DEVICE_PACKAGES =
   "^expo(-(constants|crypto|document-picker|file-system|haptics|intent-launcher|linking|local-authentication|localization|navigation-bar|notifications|print|screen-capture|sharing|splash-screen|system-ui))?$";
 
@@ -20,15 +22,16 @@ function layerRules(layer, index) {
       message: "The index adds 2.5 MB. Import lucide-react-native/icons/NAME.",
     },
     ...LAYERS.slice(0, index).map((above) => ({
-      regex: `^@/${above}(/|$)`,
+      regex: `^@/${asRegex(above)}(/|$)`,
       message: `${layer} lies below ${above}.`,
     })),
   ];
   const forbid = (regex, message) => patterns.push({ regex, message, allowTypeImports: true });
   if (layer !== "lib/data") forbid("^expo-sqlite", "All SQL lives in lib/data.");
   if (layer !== "lib/device") forbid(DEVICE_PACKAGES, "Device APIs live in lib/device.");
-  if (layer !== "lib/state") forbid("^@/lib/data", "Reach the database through lib/state.");
-  if (layer !== "providers") forbid("^@/lib/device", "Take the device from the provider.");
+  if (![STATE, "lib/data"].includes(layer)) forbid("^@/lib/data", "Reach the database through the state.");
+  if (!["providers", "lib/device"].includes(layer))
+    forbid("^@/lib/device", "Take the device from the provider.");
   return {
     files: [layer === "app" ? `${APP}/app/**` : `${APP}/src/${layer}/**`],
     ignores: TESTS,

@@ -10,7 +10,7 @@ config.resolver.assetExts.push("wasm");
 const UNUSED = ["expo-symbols", "@expo/ui/jetpack-compose"];
 
 // expo-sqlite's worker gets the app's subclass of its file pool, and only that subclass gets the original.
-const OWN_POOL = require.resolve("./src/lib/data/file-pool.web.ts");
+const OWN_POOL = require.resolve("./src/lib/data/web/file-pool.web.ts");
 const POOL = join(require.resolve("expo-sqlite/package.json"), "../web/wa-sqlite/AccessHandlePoolVFS.js");
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -1,5 +1,10 @@
-import { openDiary } from "@/lib/state/diary";
-import { dismissToast, toastStore } from "@/lib/state/toasts";
+import { labelsFor } from "@diary/core";
+
+import { inWords } from "@/components/ui/wording";
+import { TOASTS, UNDOS } from "@/components/shell/toast-wording";
+import { openDiary } from "@/lib/diary/diary";
+import { toastStore } from "@/lib/diary/toasts";
+import { i18n } from "@/locale";
 
 import { diaryFile } from "../tools/seed";
 import { disk } from "./disk";
@@ -8,13 +13,21 @@ import { device } from "./stand-ins";
 export const TODAY = "2027-01-06";
 
 export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
-export const toasts = () => toastStore.getState().toasts;
-export const messages = () => toasts().map((toast) => toast.message);
+
+let running;
+afterEach(() => (running = undefined));
+
+/** The words of the toasts, and then of the step that Undo would take back. */
+export function messages() {
+  const { history = [], labels = labelsFor(device.region()) } = running?.store.getState() ?? {};
+  const shown = [...toastStore.getState().toasts, ...history.slice(-1)];
+  return shown.map((each) => i18n._(inWords({ ...TOASTS, ...UNDOS }, each, labels)));
+}
 
 /** Starts the app's state without its screens: on a new diary of `days`, or else on what the disk holds. */
 export async function launch(days) {
   if (days) disk.reset(diaryFile(days));
-  const diary = await openDiary(device);
+  const diary = (running = await openDiary(device));
   diary.resume();
   await pass();
   disk.log = [];
@@ -35,9 +48,8 @@ export async function restart() {
 }
 
 export async function undo(message) {
-  const { key, undo } = toasts().find((toast) => toast.message === message);
-  dismissToast(key);
-  undo();
+  expect(messages().at(-1)).toBe(message);
+  running.undo();
   await pass();
 }
 

@@ -92,6 +92,9 @@ class NativeStatement {
     this.columns = Object.keys(rows[0] ?? {});
     return { lastInsertRowId: 0, changes: 0, firstRowValues: rows[0] && Object.values(rows[0]) };
   }
+  async stepAsync() {
+    return null;
+  }
   async getColumnNamesAsync() {
     return this.columns;
   }

@@ -19,7 +19,8 @@ it("shows progress and can't be left while it writes, then opens Today", async (
   await start();
   offerFile(FILE);
   await press("I already have a diary");
-  disk.interfere = (sql) => sql.startsWith("INSERT") && new Promise((resolve) => setTimeout(resolve, 5000));
+  disk.interfere = (sql) =>
+    sql.includes("INTO DayEntry") && new Promise((resolve) => setTimeout(resolve, 5000));
   await press("Add to my diary");
   await press("Back");
   expect(screen.getByRole("progressbar", { name: "Adding to your diary" })).toBeOnTheScreen();

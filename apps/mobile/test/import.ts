@@ -22,7 +22,7 @@ export async function importFile(diary, content) {
   const job = await preview(diary, content);
   await job.confirm();
   await pass();
-  expect(job.state.getState()).toMatchObject({ stage: "done", fault: null });
+  expect(job.state.getState()).toMatchObject({ stage: "done", failure: null });
   return job.state.getState().plan;
 }
 

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { AccessibilityInfo, Modal } from "react-native";
 
-import { toast } from "@/lib/state/toasts";
+import { toast } from "@/lib/diary/toasts";
 
 import { diaryFile } from "../tools/seed";
 import { messages, TODAY } from "./diary";
@@ -168,11 +168,11 @@ describe("on leaving", () => {
   it("neither shows nor speaks a toast, and keeps it until unlocked", async () => {
     await leaveFor(60_000);
     AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
-    act(() => toast("Deleted a secret"));
+    act(() => toast({ code: "export-failed" }));
     await wait(9000);
-    expect([secrets(), announced()]).toEqual([0, []]);
+    expect([screen.queryByText("Couldn't export your diary"), announced()]).toEqual([null, []]);
     await unlock();
-    expect(screen.getByText("Deleted a secret")).toBeOnTheScreen();
+    expect(screen.getByText("Couldn't export your diary")).toBeOnTheScreen();
   });
 });
 

@@ -1,6 +1,6 @@
 import type { ClockTime } from "@diary/core";
 
-import type { Permission, ReminderScheduler } from "@/lib/device/scheduler.types";
+import type { Permission, ReminderScheduler } from "@/lib/device/scheduler/types";
 
 export interface MemoryScheduler extends ReminderScheduler {
   permission: Permission;

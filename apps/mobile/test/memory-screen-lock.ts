@@ -1,4 +1,4 @@
-import type { Authentication, ScreenLock } from "@/lib/device/screen-lock.types";
+import type { Authentication, ScreenLock } from "@/lib/device/screen-lock/types";
 
 /** The in-memory `ScreenLock`. */
 export class MemoryScreenLock implements ScreenLock {

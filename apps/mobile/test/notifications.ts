@@ -54,7 +54,6 @@ const calls = {
     system.channels.set(id, Math.min(importance, system.channels.get(id) ?? importance));
     return channel(id);
   },
-  deleteNotificationChannelAsync: async (id) => void system.channels.delete(id),
   // Like the real one, it does not check the permission.
   async scheduleNotificationAsync({ identifier = randomUUID(), ...request }) {
     system.requests.set(identifier, { identifier, ...request });

@@ -1,4 +1,4 @@
-import { toastStore } from "@/lib/state/toasts";
+import { toastStore } from "@/lib/diary/toasts";
 
 import { disk } from "./disk";
 import { resetDevice } from "./stand-ins";

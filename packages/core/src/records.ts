@@ -1,4 +1,5 @@
-import type { DiaryDate, WeekStart } from "./calendar/dates";
+import type { DiaryDate } from "./calendar/dates";
+import type { ExportedSettings } from "./settings";
 
 export interface DoneTask {
   id: string;
@@ -47,8 +48,16 @@ export function hasContent(day: EntryParts & { kept: readonly unknown[] }): bool
   return isEntry(day) || day.kept.length > 0;
 }
 
+export type ByDate<Value> = Readonly<Record<DiaryDate, Value>>;
+
+/** What a new row needs, and a pure function can't make. */
+export interface Stamps {
+  now: string;
+  newId: () => string;
+}
+
 /** The days of one month. A date that is absent has neither an entry nor kept text. */
-export type MonthOfDays = Readonly<Record<DiaryDate, Day>>;
+export type MonthOfDays = ByDate<Day>;
 
 export interface ClockTime {
   hour: number;
@@ -62,24 +71,6 @@ export interface Reminder extends ClockTime {
 }
 
 export const MOST_REMINDERS = 5;
-
-export type ThemeChoice = "system" | "light" | "dark";
-
-/** The settings that travel with an export. */
-export interface ExportedSettings {
-  theme: ThemeChoice;
-  weekStart: WeekStart;
-  onboarded: boolean;
-  lastOpenedDate: DiaryDate;
-  showOnThisDay: boolean;
-}
-
-export interface Settings extends ExportedSettings {
-  lock: boolean;
-  lastExportAt: string | null;
-  /** How many entries there were at the last export, or when the offer of one was dismissed. */
-  exportOfferBase: number;
-}
 
 export const EXPORT_FORMAT = { format: "one-sentence-diary", version: 2 } as const;
 

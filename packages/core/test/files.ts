@@ -28,7 +28,7 @@ export function fileOf(content, size) {
 export async function read(content, options = {}) {
   const reader = await openDiaryFile(fileOf(content), noPause);
   if (reader instanceof Refusal) return reader;
-  return reader({ today: TODAY, timeZone: "UTC", answers: {}, pace: noPause, ...options });
+  return reader({ today: TODAY, timeZone: "UTC", answers: {}, onProgress: noPause, ...options });
 }
 
 export const fixture = (name) => new Uint8Array(readFileSync(join(__dirname, "imports", name)));

@@ -1,7 +1,7 @@
 import type { Day, DiaryDate } from "@diary/core";
 import { useEffect } from "react";
 
-import { isDayLoaded, storedDay } from "@/lib/state/store";
+import { isDayLoaded, storedDay } from "@/lib/diary/store";
 
 import { useDiary, useDiaryState } from "./useDiary";
 

@@ -2,8 +2,8 @@ import { type Context, createContext, useContext } from "react";
 import { useStore } from "zustand";
 
 import type { Device } from "@/lib/device/types";
-import type { Diary } from "@/lib/state/diary";
-import type { DiaryState } from "@/lib/state/store";
+import type { Diary } from "@/lib/diary/diary";
+import type { DiaryState } from "@/lib/diary/store";
 
 export const DeviceContext = createContext<Device | null>(null);
 export const DiaryContext = createContext<Diary | null>(null);

@@ -18,8 +18,8 @@ export function useFirstSavePop(date: DiaryDate): AnimatedStyle<ViewStyle> {
 
   useEffect(
     () =>
-      events.on("commit", (commit) => {
-        if (commit.date !== date || !commit.isFirstSentence) return;
+      events.on("firstSentence", (written) => {
+        if (written !== date) return;
         scale.set(
           withSequence(
             withTiming(0.2, { duration: 0 }),

@@ -2,6 +2,8 @@ import type { DiaryDate } from "@diary/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { useMemo } from "react";
 
+import { LINKS } from "@/links";
+
 import { useDiary } from "./useDiary";
 
 interface Destinations {
@@ -19,16 +21,16 @@ export function useGoTo(): Destinations {
       today() {
         diary.turnToToday();
         if (router.canDismiss()) router.dismissAll();
-        router.navigate("/");
+        router.navigate(LINKS.today);
       },
       day(date) {
-        if (!openDay) return router.navigate(`/day/${date}`);
+        if (!openDay) return router.navigate(LINKS.day(date));
         // One day takes the place of another, so that they don't pile up behind Back.
         diary.tasks.submitTitles(openDay);
         router.setParams({ date });
       },
-      settings: () => router.navigate("/settings"),
-      back: () => (router.canGoBack() ? router.back() : router.replace("/")),
+      settings: () => router.navigate(LINKS.settings),
+      back: () => (router.canGoBack() ? router.back() : router.replace(LINKS.today)),
     }),
     [diary, openDay],
   );

@@ -1,9 +1,10 @@
+import { I18nProvider } from "@lingui/react";
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { RescueGate } from "@/components/rescue/RescueGate";
+import { RescueGate } from "@/components/backup/RescueGate";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
@@ -13,7 +14,8 @@ import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
 import { useLifecycle } from "@/hooks/useLifecycle";
 import { useLockLifecycle } from "@/hooks/useLockLifecycle";
 import { device } from "@/lib/device";
-import { type Diary, openDiary } from "@/lib/state/diary";
+import { type Diary, openDiary } from "@/lib/diary/diary";
+import { i18n } from "@/locale";
 import { FONT_FILES } from "@/theme";
 
 import { LiveReducedMotion } from "./LiveReducedMotion";
@@ -36,18 +38,20 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
 
   if (!opening || !(fontsLoaded || fontError)) return null;
   return (
-    <DeviceContext value={device}>
-      <LiveReducedMotion />
-      {"diary" in opening ? (
-        <DiaryContext value={opening.diary}>
-          <OpenDiary>{children}</OpenDiary>
-        </DiaryContext>
-      ) : (
-        <Theme choice="system">
-          <OpeningError error={opening.error} />
-        </Theme>
-      )}
-    </DeviceContext>
+    <I18nProvider i18n={i18n}>
+      <DeviceContext value={device}>
+        <LiveReducedMotion />
+        {"diary" in opening ? (
+          <DiaryContext value={opening.diary}>
+            <OpenDiary>{children}</OpenDiary>
+          </DiaryContext>
+        ) : (
+          <Theme choice="system">
+            <OpeningError error={opening.error} />
+          </Theme>
+        )}
+      </DeviceContext>
+    </I18nProvider>
   );
 }
 

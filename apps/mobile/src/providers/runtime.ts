@@ -1,4 +1,4 @@
-import type { Diary } from "@/lib/state/diary";
+import type { Diary } from "@/lib/diary/diary";
 
 /**
  * What lasts as long as the JavaScript runtime. Android mounts the root again when it recreates the activity,

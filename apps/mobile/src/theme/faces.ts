@@ -39,7 +39,7 @@ const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
 export const FACES = {
   sentence: face(28, 38, { ...WEIGHTS.regular, letterSpacing: -0.3 }, 1.5),
   title: face(26, 32, { ...WEIGHTS.strong, letterSpacing: -0.5 }, 1.5),
-  figure: face(36, 44, { ...WEIGHTS.strong, ...tabular, letterSpacing: -0.8 }, 1.5),
+  display: face(36, 44, { ...WEIGHTS.strong, ...tabular, letterSpacing: -0.8 }, 1.5),
   quote: face(20, 28, WEIGHTS.regular, 2),
   body: face(16, 22, WEIGHTS.regular),
   small: face(13, 18, WEIGHTS.regular),

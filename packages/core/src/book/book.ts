@@ -3,9 +3,9 @@ import { escapeUTF8 } from "entities/escape";
 import { type DiaryDate, type DiaryMonth, weekdayOf, type WeekStart } from "../calendar/dates";
 import type { Labels } from "../calendar/labels";
 import { type DiaryYear, monthOf } from "../calendar/months";
-import { buildYearGrid } from "../figures/grid";
-import { type DaySummaries, summariesInMonth } from "../figures/summaries";
-import { summariesInYear, yearsWithEntries } from "../figures/years";
+import { buildYearGrid } from "../stats/grid";
+import { type DaySummaries, summariesInMonth } from "../stats/summaries";
+import { summariesInYear, yearsWithEntries } from "../stats/years";
 import { type Day, EMPTY_DAY, type MonthOfDays } from "../records";
 import { isMostlyRightToLeft } from "../text/direction";
 import type { Paper } from "./paper";
@@ -40,7 +40,7 @@ async function yearSection(
   year: DiaryYear,
   { entries, readMonth, today, weekStart, labels }: BookContents,
 ): Promise<string> {
-  // An entry dated after today is printed, so the grid and its figures must reach it.
+  // An entry dated after today is printed, so the grid and its stats must reach it.
   const last = summariesInYear(entries, year).reduce(
     (latest, { date }) => (date > latest ? date : latest),
     today,

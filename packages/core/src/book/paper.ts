@@ -1,4 +1,4 @@
-import type { DaySummaries } from "../figures/summaries";
+import type { DaySummaries } from "../stats/summaries";
 
 /** In points, as is the margin. */
 export const PAPER_SIZES = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } } as const;

@@ -1,9 +1,9 @@
 import type { Labels } from "../calendar/labels";
 import type { DiaryYear } from "../calendar/months";
-import { LEVEL_NAMES, type YearGrid } from "../figures/grid";
-import { cellPath, GRID_HEIGHT, GRID_PITCH, gridPaths } from "../figures/grid-paths";
-import { levelOf } from "../figures/summaries";
-import { describeYear } from "../figures/years";
+import { LEVEL_NAMES, type YearGrid } from "../stats/grid";
+import { cellPath, GRID_HEIGHT, GRID_PITCH, gridPaths } from "../stats/grid-paths";
+import { levelOf } from "../stats/summaries";
+import { describeYear } from "../stats/years";
 
 export const BOOK_NAME = "One Sentence Diary";
 
@@ -11,7 +11,7 @@ const MONTH_ROW = 32;
 
 const shape = (path: string, level: number): string => `<path class="level-${level}" d="${path}"/>`;
 
-/** A year's first page: its figures, its grid and the legend. */
+/** A year's first page: its stats, its grid and the legend. */
 export function titlePage(year: DiaryYear, grid: YearGrid, labels: Labels): string {
   const box = [0, -MONTH_ROW, grid.columns * GRID_PITCH, MONTH_ROW + GRID_HEIGHT].join(" ");
   return [

@@ -1,6 +1,6 @@
 import type { DiaryDate } from "../calendar";
 import { type DateOrder, readDate } from "./date-spellings";
-import { forEachPaced, type Pace } from "./pace";
+import { forEachWithProgress, type ProgressCallback } from "./progress";
 
 /** A date from the file, and what it could mean. */
 export interface DateQuestion {
@@ -11,7 +11,7 @@ export interface DateQuestion {
 /** The order of a column's dates, with a question unless the dates themselves settle it. */
 export async function findDateOrder(
   cells: readonly string[],
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<{ order: DateOrder; question?: DateQuestion }> {
   const distinct = (part: RegExp): number =>
     new Set(cells.flatMap((cell) => part.exec(cell)?.[1] ?? [])).size;
@@ -20,7 +20,7 @@ export async function findDateOrder(
   const orders: DateOrder[] = mayStartWithYear ? ["day", "month", "year"] : ["day", "month"];
 
   const open: DateQuestion[] = [];
-  await forEachPaced(cells, pace, (example) => {
+  await forEachWithProgress(cells, onProgress, (example) => {
     const readings = orders.map((order) => ({ order, date: readDate(example, order) }));
     if (readings.some(({ date }) => date !== readings[0]?.date)) open.push({ example, readings });
   });

@@ -3,8 +3,8 @@ import { z } from "zod/v3";
 import { dateInZone, isDiaryDate } from "../calendar";
 import { gatherNotes, type DatedNote } from "./notes";
 import { textOfMarkdown } from "./plain-text";
-import { anyList, faultOf, optionalText } from "./schemas";
-import type { Reader, RowFault } from "./types";
+import { anyList, rowProblemOf, optionalText } from "./schemas";
+import type { Reader, RowProblem } from "./types";
 
 const hasItems = z.unknown().transform((items) => Array.isArray(items) && items.length > 0);
 const journal = z.object({ entries: anyList });
@@ -19,9 +19,9 @@ const entry = z.object({
   tags: hasItems,
 });
 
-function readEntry(row: unknown, deviceZone: string | undefined): DatedNote | RowFault {
+function readEntry(row: unknown, deviceZone: string | undefined): DatedNote | RowProblem {
   const { data, error } = entry.safeParse(row);
-  if (!data) return faultOf(error, "creationDate");
+  if (!data) return rowProblemOf(error, "creationDate");
   const { creationDate, text } = data;
   const written = creationDate.slice(0, 10);
   const time = Date.parse(creationDate);

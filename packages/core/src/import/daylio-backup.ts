@@ -4,8 +4,8 @@ import { dateOf } from "./date-spellings";
 import { isLevel, scoreOfLevel } from "./moods";
 import { gatherNotes, type DatedNote } from "./notes";
 import { textOfHtml } from "./plain-text";
-import { anyList, faultOf, numeric, optionalText } from "./schemas";
-import type { Reader, RowFault } from "./types";
+import { anyList, rowProblemOf, numeric, optionalText } from "./schemas";
+import type { Reader, RowProblem } from "./types";
 
 const backup = z.object({ dayEntries: anyList, customMoods: anyList, tags: anyList.catch([]) });
 const mood = z.object({ id: numeric, mood_group_id: numeric.refine(isLevel) });
@@ -36,9 +36,9 @@ export function recogniseDaylioBackup(json: unknown): Reader | null {
   const moods = byId(file.customMoods, mood);
   const tags = byId(file.tags, tag);
 
-  function readEntry(row: unknown): DatedNote | RowFault {
+  function readEntry(row: unknown): DatedNote | RowProblem {
     const { data, error } = entry.safeParse(row);
-    if (!data) return faultOf(error, "year", "month", "day");
+    if (!data) return rowProblemOf(error, "year", "month", "day");
     const group = moods.get(data.mood)?.mood_group_id;
     return {
       // January is 0, and the best mood is 1.

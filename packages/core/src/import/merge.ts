@@ -1,7 +1,7 @@
 import type { DiaryDate } from "../calendar";
-import { type Day, EMPTY_DAY, hasContent, isEntry, type Snapshot } from "../records";
+import { type Day, EMPTY_DAY, hasContent, isEntry, type Snapshot, type Stamps } from "../records";
 import { TASKS_PER_DAY } from "../text";
-import { forEachPaced, type Pace } from "./pace";
+import { forEachWithProgress, type ProgressCallback } from "./progress";
 import type { ImportedDay } from "./types";
 
 /** What the diary holds that a file could run into. */
@@ -9,11 +9,6 @@ export interface StoredDays {
   days: Readonly<Record<DiaryDate, Day>>;
   /** Those of the file's task ids that are in use, on any day. */
   taskIds: readonly string[];
-}
-
-interface Stamps {
-  now: string;
-  newId: () => string;
 }
 
 /** The rows that an import writes. Tasks and kept texts are new; an entry may be one with its gaps filled. */
@@ -100,12 +95,12 @@ export async function mergeDays(
   days: readonly ImportedDay[],
   stored: StoredDays,
   stamps: Stamps,
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<Merge> {
   const counts = { new: 0, addedTo: 0, same: 0, blank: 0, otherSentence: 0, otherScore: 0 };
   const merge: Merge = { dayEntries: [], tasks: [], keptTexts: [], counts };
   const usedIds = new Set(stored.taskIds);
-  await forEachPaced(days, pace, (day) =>
+  await forEachWithProgress(days, onProgress, (day) =>
     mergeDay(merge, day, stored.days[day.date] ?? EMPTY_DAY, usedIds, stamps),
   );
   return merge;

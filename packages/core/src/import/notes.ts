@@ -1,7 +1,7 @@
 import { type DiaryDate, isDiaryDate } from "../calendar";
 import { addTask, blankDay, byDate, isVisible, keepText, setNote } from "./days";
-import { forEachPaced, paceOfStep } from "./pace";
-import type { ImportedDay, ImportedDiary, ImportSource, LeftOutRow, ReadOptions, RowFault } from "./types";
+import { forEachWithProgress, progressOfStep } from "./progress";
+import type { ImportedDay, ImportedDiary, ImportSource, LeftOutRow, ReadOptions, RowProblem } from "./types";
 
 /** One row or entry of another app's file. A day can have several. */
 export interface DatedNote {
@@ -19,7 +19,7 @@ export interface DatedNote {
   /** Names for what the row holds and the diary has no place for. */
   unused?: string[];
   /** What was wrong with a part of the row. The rest of it is imported. */
-  fault?: RowFault;
+  problem?: RowProblem;
 }
 
 function dayOf(date: DiaryDate, notes: DatedNote[]): ImportedDay {
@@ -36,15 +36,15 @@ function dayOf(date: DiaryDate, notes: DatedNote[]): ImportedDay {
 /** Gathers another app's rows into days. A row that reads as null is a title or a header. */
 export async function gatherNotes<Row>(
   { source, list, rows }: { source: ImportSource; list: "row" | "entry"; rows: readonly Row[] },
-  readRow: (row: Row, index: number) => DatedNote | RowFault | null,
-  { today, answers, pace }: ReadOptions,
+  readRow: (row: Row, index: number) => DatedNote | RowProblem | null,
+  { today, answers, onProgress }: ReadOptions,
 ): Promise<ImportedDiary> {
   const byDay = new Map<DiaryDate, DatedNote[]>();
   const leftOut: LeftOutRow[] = [];
   const unused = new Set<string>();
   let hasActivities = false;
 
-  function take(note: DatedNote): RowFault | undefined {
+  function take(note: DatedNote): RowProblem | undefined {
     if (!isDiaryDate(note.date)) return { reason: "bad-date", value: note.date };
     if (note.date > today) return { reason: "future" };
     note.unused?.forEach((name) => unused.add(name));
@@ -52,20 +52,22 @@ export async function gatherNotes<Row>(
     hasActivities ||= listed.length > 0;
     const activities = answers.withoutActivities ? [] : listed;
     if (!note.texts.some(isVisible) && !note.scores?.length && !note.asides?.length && listed.length === 0) {
-      return note.fault ?? { reason: "empty" };
+      return note.problem ?? { reason: "empty" };
     }
     if (!byDay.has(note.date)) byDay.set(note.date, []);
     byDay.get(note.date)?.push({ ...note, activities });
-    return note.fault && { ...note.fault, isPartial: true };
+    return note.problem && { ...note.problem, isPartial: true };
   }
 
-  await forEachPaced(rows, paceOfStep(pace, 0, 0.4), (row, index) => {
+  await forEachWithProgress(rows, progressOfStep(onProgress, 0, 0.4), (row, index) => {
     const note = readRow(row, index);
-    const fault = note && ("reason" in note ? note : take(note));
-    if (fault) leftOut.push({ ...fault, list, number: index + 1 });
+    const problem = note && ("reason" in note ? note : take(note));
+    if (problem) leftOut.push({ ...problem, list, number: index + 1 });
   });
   const days: ImportedDay[] = [];
-  await forEachPaced([...byDay], paceOfStep(pace, 0.4, 1), ([date, notes]) => days.push(dayOf(date, notes)));
+  await forEachWithProgress([...byDay], progressOfStep(onProgress, 0.4, 1), ([date, notes]) =>
+    days.push(dayOf(date, notes)),
+  );
   return {
     source,
     days: days.sort(byDate),

@@ -2,7 +2,7 @@ import { recogniseDayOne } from "./day-one";
 import { recogniseDaylioBackup } from "./daylio-backup";
 import { OLD_DAYLIO_HEADER, recogniseDaylioCsv } from "./daylio-csv";
 import { recogniseExport } from "./own-export";
-import type { Pace } from "./pace";
+import type { ProgressCallback } from "./progress";
 import { recognisePixels } from "./pixels";
 import { Refusal } from "./refusal";
 import { recogniseSpreadsheet } from "./spreadsheet";
@@ -32,10 +32,13 @@ function recognise(texts: string[]): Reader | null {
   );
 }
 
-/** Knows a file by its content, and returns its reader. It rejects only if `file.read` or `pace` does. */
-export async function openDiaryFile(file: ByteSource, pace: Pace): Promise<Reader | Refusal> {
+/** Knows a file by its content, and returns its reader. It rejects only if `file.read` or `onProgress` does. */
+export async function openDiaryFile(
+  file: ByteSource,
+  onProgress: ProgressCallback,
+): Promise<Reader | Refusal> {
   try {
-    return recognise(await unpack(file, pace)) ?? new Refusal("unknown");
+    return recognise(await unpack(file, onProgress)) ?? new Refusal("unknown");
   } catch (error) {
     if (error instanceof Refusal) return error;
     throw error;

@@ -2,13 +2,14 @@ import { z } from "zod/v3";
 
 import { type DiaryDate, isDiaryDate } from "../calendar";
 import { EXPORT_FORMAT, hasContent, KEPT_KINDS, MOST_REMINDERS, type Reminder } from "../records";
+import { exportedSettings, validSettings } from "../settings";
 import { judgeSentence } from "../text";
 import { addTask, blankDay, byDate, setNote } from "./days";
 import { storableLines } from "./note-text";
-import { forEachPaced, type Pace, paceOfStep } from "./pace";
+import { forEachWithProgress, type ProgressCallback, progressOfStep } from "./progress";
 import { Refusal } from "./refusal";
-import { anyList, faultOf } from "./schemas";
-import type { ImportedDay, ImportedDiary, LeftOutRow, Reader, RowFault } from "./types";
+import { anyList, rowProblemOf } from "./schemas";
+import type { ImportedDay, ImportedDiary, LeftOutRow, Reader, RowProblem } from "./types";
 
 /** An id or a timestamp. */
 const token = z.string().regex(/^[ -~]{1,200}$/);
@@ -22,15 +23,7 @@ const body = z.object({
   tasks: anyList,
   keptTexts: anyList.default([]),
   reminders: anyList.default([]),
-  settings: z
-    .object({
-      theme: z.enum(["system", "light", "dark"]),
-      weekStart: z.union([z.literal(0), z.literal(1)]),
-      lastOpenedDate: z.string().refine(isDiaryDate),
-      showOnThisDay: z.boolean(),
-    })
-    .partial()
-    .catch({}),
+  settings: z.unknown().transform((found) => exportedSettings(validSettings(found))),
 });
 const entryRow = z.object({
   date: z.string(),
@@ -48,12 +41,12 @@ const keptRow = z.object({
 });
 const reminderRow = z.object({ id: token, hour: upTo(23), minute: upTo(59), enabled: z.boolean() });
 
-function faultOfRow(row: unknown, error: z.ZodError): RowFault {
-  if (error.issues[0]?.path[0] !== "score") return faultOf(error, "date");
+function problemOfRow(row: unknown, error: z.ZodError): RowProblem {
+  if (error.issues[0]?.path[0] !== "score") return rowProblemOf(error, "date");
   return { reason: "bad-score", value: JSON.stringify((row as { score: unknown }).score) };
 }
 
-async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<ImportedDiary> {
+async function readExport(file: z.infer<typeof body>, onProgress: ProgressCallback): Promise<ImportedDiary> {
   const days = new Map<DiaryDate, ImportedDay>();
   const leftOut: LeftOutRow[] = [];
   const reminders: Reminder[] = [];
@@ -62,19 +55,19 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
     name: LeftOutRow["list"],
     rows: unknown[],
     schema: z.ZodType<Row>,
-    step: Pace,
-    take: (row: Row) => RowFault | void,
+    step: ProgressCallback,
+    take: (row: Row) => RowProblem | void,
   ): Promise<void> =>
-    forEachPaced(rows, step, (row, index) => {
+    forEachWithProgress(rows, step, (row, index) => {
       const parsed = schema.safeParse(row);
-      const fault = parsed.success ? take(parsed.data) : faultOfRow(row, parsed.error);
-      if (fault) leftOut.push({ ...fault, list: name, number: index + 1 });
+      const problem = parsed.success ? take(parsed.data) : problemOfRow(row, parsed.error);
+      if (problem) leftOut.push({ ...problem, list: name, number: index + 1 });
     });
 
   // Any row can begin a day: an export from a damaged diary may hold tasks without their entry.
   const onItsDay =
-    <Row extends { date: string }>(take: (row: Row, day: ImportedDay) => RowFault | void) =>
-    (row: Row): RowFault | void => {
+    <Row extends { date: string }>(take: (row: Row, day: ImportedDay) => RowProblem | void) =>
+    (row: Row): RowProblem | void => {
       if (!days.has(row.date) && isDiaryDate(row.date)) days.set(row.date, blankDay(row.date));
       const day = days.get(row.date);
       return day ? take(row, day) : { reason: "bad-date", value: row.date };
@@ -84,7 +77,7 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
     name: LeftOutRow["list"],
     rows: unknown[],
     schema: z.ZodType<Row>,
-    step: Pace,
+    step: ProgressCallback,
     add: (day: ImportedDay, row: Row) => void,
   ): Promise<void> {
     const found = new Map<ImportedDay, Row[]>();
@@ -92,16 +85,16 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
       if (!found.has(day)) found.set(day, []);
       found.get(day)?.push(row);
     });
-    await readRows(name, rows, schema, paceOfStep(step, 0, 0.5), collect);
-    await forEachPaced([...found], paceOfStep(step, 0.5, 1), ([day, own]) =>
+    await readRows(name, rows, schema, progressOfStep(step, 0, 0.5), collect);
+    await forEachWithProgress([...found], progressOfStep(step, 0.5, 1), ([day, own]) =>
       own.sort((a, b) => a.position - b.position).forEach((row) => add(day, row)),
     );
   }
 
-  await readRows("entry", file.dayEntries, entryRow, paceOfStep(pace, 0, 0.4), onItsDay(takeEntry));
-  await inPosition("task", file.tasks, taskRow, paceOfStep(pace, 0.4, 0.9), addTask);
-  await inPosition("kept", file.keptTexts, keptRow, paceOfStep(pace, 0.9, 1), addKept);
-  await readRows("reminder", file.reminders, reminderRow, paceOfStep(pace, 1, 1), (row) => {
+  await readRows("entry", file.dayEntries, entryRow, progressOfStep(onProgress, 0, 0.4), onItsDay(takeEntry));
+  await inPosition("task", file.tasks, taskRow, progressOfStep(onProgress, 0.4, 0.9), addTask);
+  await inPosition("kept", file.keptTexts, keptRow, progressOfStep(onProgress, 0.9, 1), addKept);
+  await readRows("reminder", file.reminders, reminderRow, progressOfStep(onProgress, 1, 1), (row) => {
     const isTwin = ({ id, hour, minute }: Reminder): boolean =>
       id === row.id || (hour === row.hour && minute === row.minute);
     if (reminders.some(isTwin)) return { reason: "repeated" };
@@ -119,7 +112,7 @@ async function readExport(file: z.infer<typeof body>, pace: Pace): Promise<Impor
   };
 }
 
-function takeEntry({ sentence, ...rest }: z.infer<typeof entryRow>, day: ImportedDay): RowFault | void {
+function takeEntry({ sentence, ...rest }: z.infer<typeof entryRow>, day: ImportedDay): RowProblem | void {
   if (day.createdAt !== undefined) return { reason: "repeated" };
   Object.assign(day, rest);
   const verdict = judgeSentence(sentence ?? "");
@@ -137,5 +130,5 @@ export function recogniseExport(json: unknown): Reader | null {
   if (version > EXPORT_FORMAT.version) throw new Refusal("newer-export");
   const file = body.safeParse(json).data;
   if (!file) throw new Refusal("cut-off");
-  return ({ pace }) => readExport(file, pace);
+  return ({ onProgress }) => readExport(file, onProgress);
 }

@@ -3,8 +3,8 @@ import { z } from "zod/v3";
 import { readDate } from "./date-spellings";
 import { isLevel, scoreOfLevel } from "./moods";
 import { gatherNotes, type DatedNote } from "./notes";
-import { anyList, faultOf, numeric, optionalText } from "./schemas";
-import type { Reader, RowFault } from "./types";
+import { anyList, rowProblemOf, numeric, optionalText } from "./schemas";
+import type { Reader, RowProblem } from "./types";
 
 // The keys of all three shapes that Pixels has written: flat, nested and current.
 const pixel = z.object({
@@ -19,9 +19,9 @@ const pixel = z.object({
 
 const moodScore = numeric.refine(isLevel).transform(scoreOfLevel);
 
-function readPixel(row: unknown): DatedNote | RowFault {
+function readPixel(row: unknown): DatedNote | RowProblem {
   const { data, error } = pixel.safeParse(row);
-  if (!data) return faultOf(error, "date");
+  if (!data) return rowProblemOf(error, "date");
   const entries = data.entries ?? [];
   const moods = entries.filter(({ type }) => /^(mood)?$/i.test(type)).map(({ value }) => value);
   const levels = [data.mood, ...(data.scores ?? []), ...moods].filter(Boolean);
@@ -31,7 +31,7 @@ function readPixel(row: unknown): DatedNote | RowFault {
     texts: [data.notes, ...entries.map(({ notes }) => notes)],
     scores: levels.flatMap((level) => moodScore.safeParse(level).data ?? []),
     unused: data.emotions.length + data.tags.length > 0 ? ["Emotions and tags"] : [],
-    fault: odd === undefined ? undefined : { reason: "bad-score", value: JSON.stringify(odd) },
+    problem: odd === undefined ? undefined : { reason: "bad-score", value: JSON.stringify(odd) },
   };
 }
 

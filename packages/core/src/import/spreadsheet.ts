@@ -26,11 +26,15 @@ function likelyScale(cells: string[]): number {
   return SCORE_SCALES.find(fit) ?? 100;
 }
 
-function readScore(cell: string, columnScale: number, moods: MoodNames): Pick<DatedNote, "scores" | "fault"> {
+function readScore(
+  cell: string,
+  columnScale: number,
+  moods: MoodNames,
+): Pick<DatedNote, "scores" | "problem"> {
   if (!/\p{Nd}/u.test(cell)) return { scores: /^[-–—?]*$|^n\/?a$/i.test(cell) ? [] : moods.scoresOf(cell) };
   const { value = NaN, scale = columnScale } = parseScore(cell) ?? {};
   const score = scale === 5 ? scoreOfLevel(value) : (value * 100) / scale;
-  return score >= 0 && score <= 100 ? { scores: [score] } : { fault: { reason: "bad-score", value: cell } };
+  return score >= 0 && score <= 100 ? { scores: [score] } : { problem: { reason: "bad-score", value: cell } };
 }
 
 /** Joins the last cells of a typed line where they read as one text: "Rain" and " then sun". */

@@ -4,7 +4,7 @@ import { findDateOrder } from "./date-order";
 import { DAY_COUNT, readDate } from "./date-spellings";
 import { createMoodNames, type MoodNames } from "./moods";
 import { gatherNotes, type DatedNote } from "./notes";
-import { paceOfStep } from "./pace";
+import { progressOfStep } from "./progress";
 import { Refusal } from "./refusal";
 import type { ImportedDiary, ImportSource, ReadOptions } from "./types";
 
@@ -91,9 +91,12 @@ export async function gatherTable(
   readRow: (row: string[], moods: MoodNames) => Omit<DatedNote, "date">,
   options: ReadOptions,
 ): Promise<ImportedDiary> {
-  const { answers, pace } = options;
+  const { answers, onProgress } = options;
   const dateCell = (row: string[]): string => row[dateColumn]?.trim() ?? "";
-  const { order, question } = await findDateOrder(rows.slice(start).map(dateCell), paceOfStep(pace, 0, 0.2));
+  const { order, question } = await findDateOrder(
+    rows.slice(start).map(dateCell),
+    progressOfStep(onProgress, 0, 0.2),
+  );
   const moods = createMoodNames(answers.moods);
 
   const diary = await gatherNotes(
@@ -105,7 +108,7 @@ export async function gatherTable(
       const date = readDate(value, answers.dateOrder ?? order);
       return date ? { date, ...readRow(row, moods) } : { reason: "bad-date", value };
     },
-    { ...options, pace: paceOfStep(pace, 0.2, 1) },
+    { ...options, onProgress: progressOfStep(onProgress, 0.2, 1) },
   );
   return { ...diary, questions: { ...diary.questions, moods: moods.own(), dateOrder: question } };
 }

@@ -1,8 +1,9 @@
 import type { DiaryDate } from "../calendar";
-import type { DoneTask, ExportedSettings, KeptText, Reminder } from "../records";
+import type { DoneTask, KeptText, Reminder } from "../records";
+import type { ExportedSettings } from "../settings";
 import type { DateQuestion } from "./date-order";
 import type { DateOrder } from "./date-spellings";
-import type { Pace } from "./pace";
+import type { ProgressCallback } from "./progress";
 
 export type ImportSource = "export" | "daylio" | "day-one" | "pixels" | "spreadsheet";
 
@@ -20,7 +21,7 @@ export interface ImportedDay {
   updatedAt?: string;
 }
 
-export interface RowFault {
+export interface RowProblem {
   reason: "no-date" | "bad-date" | "bad-score" | "repeated" | "unreadable" | "future" | "empty";
   /** The date or score as the file has it. */
   value?: string;
@@ -28,7 +29,7 @@ export interface RowFault {
   isPartial?: boolean;
 }
 
-export interface LeftOutRow extends RowFault {
+export interface LeftOutRow extends RowProblem {
   list: "row" | "entry" | "task" | "kept" | "reminder";
   /** Counted from 1. */
   number: number;
@@ -69,7 +70,7 @@ export interface ReadOptions {
   /** The device's, for instants that name no zone. */
   timeZone: string | undefined;
   answers: Answers;
-  pace: Pace;
+  onProgress: ProgressCallback;
 }
 
 /** Called again whenever an answer changes. */

@@ -2,7 +2,7 @@ import { base64 } from "@scure/base";
 import { unzipSync } from "fflate";
 
 import { EXPORT_FORMAT } from "../records";
-import { type Pace, paceOfStep } from "./pace";
+import { type ProgressCallback, progressOfStep } from "./progress";
 import { Refusal } from "./refusal";
 
 declare const TextDecoder: new (
@@ -38,11 +38,11 @@ function isBinary(bytes: Uint8Array): boolean {
   return !isUtf16 && bytes.subarray(0, MB).some((byte) => byte > 0 && byte < 9);
 }
 
-async function decodeText(bytes: Uint8Array, pace: Pace): Promise<string> {
+async function decodeText(bytes: Uint8Array, onProgress: ProgressCallback): Promise<string> {
   const decoder = new TextDecoder("utf-8", { fatal: true });
   const parts: string[] = [];
   for (let start = 0; start < bytes.length; start += MB) {
-    await pace(start / bytes.length);
+    await onProgress(start / bytes.length);
     try {
       parts.push(decoder.decode(bytes.subarray(start, start + MB), { stream: start + MB < bytes.length }));
     } catch {
@@ -80,18 +80,18 @@ function unzipDiaries(zip: Uint8Array): Uint8Array[] {
   return Object.values(unzipSync(zip, { filter: isWanted }));
 }
 
-async function textOf(bytes: Uint8Array, pace: Pace): Promise<string> {
+async function textOf(bytes: Uint8Array, onProgress: ProgressCallback): Promise<string> {
   // Daylio's backup is JSON in base64, whose opening brace comes out as "ew" or "ey".
-  if (!/^e[wy][\w+/]{40}/.test(peek(bytes))) return decodeText(bytes, pace);
-  const wrapped = await decodeText(bytes, paceOfStep(pace, 0, 0.5));
+  if (!/^e[wy][\w+/]{40}/.test(peek(bytes))) return decodeText(bytes, onProgress);
+  const wrapped = await decodeText(bytes, progressOfStep(onProgress, 0, 0.5));
   return decodeText(
     decoded(() => base64.decode(wrapped.replace(/\s+/g, ""))),
-    paceOfStep(pace, 0.5, 1),
+    progressOfStep(onProgress, 0.5, 1),
   );
 }
 
 /** The texts in a file. One that is past a limit is refused before it is read. */
-export async function unpack(file: ByteSource, pace: Pace): Promise<string[]> {
+export async function unpack(file: ByteSource, onProgress: ProgressCallback): Promise<string[]> {
   if (file.size > MAX_FILE_MB * MB) throw new Refusal("file-too-large");
   const head = await file.read(Math.min(HEAD_BYTES, file.size));
   const isZip = /^PK[^ -~]/.test(peek(head));
@@ -102,12 +102,12 @@ export async function unpack(file: ByteSource, pace: Pace): Promise<string[]> {
   const bytes = new Uint8Array(file.size);
   bytes.set(head);
   for (let start = head.length; start < file.size; start += 4 * MB) {
-    await pace(start / file.size / 3);
+    await onProgress(start / file.size / 3);
     bytes.set(await file.read(Math.min(4 * MB, file.size - start)), start);
   }
   const texts: string[] = [];
   for (const member of isZip ? decoded(() => unzipDiaries(bytes)) : [bytes]) {
-    texts.push(await textOf(member, paceOfStep(pace, 1 / 3, 1)));
+    texts.push(await textOf(member, progressOfStep(onProgress, 1 / 3, 1)));
   }
   return texts;
 }

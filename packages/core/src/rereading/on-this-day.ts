@@ -1,6 +1,6 @@
 import { type DiaryDate, isDiaryDate, shiftDate } from "../calendar/dates";
 import { monthOf, shiftMonth } from "../calendar/months";
-import { type DaySummaries, summaryOn } from "../figures/summaries";
+import { type DaySummaries, summaryOn } from "../stats/summaries";
 
 export interface EarlierDays {
   apart: "years" | "month" | "week";

@@ -38,3 +38,10 @@ export function storedText(text: string): string {
 export function storedCharacters(text: string): string[] {
   return collectGraphemes(storedText(text));
 }
+
+const withoutPunctuation = (text: string): string => text.replace(/[\s\p{P}]/gu, "");
+
+/** Whether `text` contains `words`, so that putting it in their place loses punctuation at most. */
+export function holdsWords(text: string | null, words: string): boolean {
+  return text !== null && withoutPunctuation(text).includes(withoutPunctuation(words));
+}

@@ -6,6 +6,7 @@ export interface Rewrite {
   sentence: string;
   /** Only dots were kept, sentences were joined, or marks were merged, moved or dropped. */
   change: "dots" | "joined" | "marks";
+  looksTheSame: boolean;
 }
 
 const MARK = `[${ENDING_MARKS}]`;
@@ -61,7 +62,7 @@ export function suggestRewrite(text: string): Rewrite | null {
     const verdict = judgeSentence(joined);
     if (verdict.kind !== "accepted" || verdict.sentence === null) continue;
     const change = joined !== tidied ? "joined" : tidied !== dotted ? "marks" : "dots";
-    return { sentence: verdict.sentence, change };
+    return { sentence: verdict.sentence, change, looksTheSame: change === "dots" };
   }
   return null;
 }

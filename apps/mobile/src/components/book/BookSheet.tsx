@@ -5,8 +5,8 @@ import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { Segments } from "@/components/ui/Segments";
 import { Sheet } from "@/components/ui/Sheet";
-import { YearChoices } from "@/components/month/YearChoices";
-import { useFigure } from "@/hooks/useFigures";
+import { YearChoices } from "@/components/calendar/YearChoices";
+import { useStat } from "@/hooks/useStats";
 
 export interface BookChoice {
   /** Null is all of them. */
@@ -25,7 +25,7 @@ const ALL = "All";
 const PAPERS = (["A4", "Letter"] as const).map((value) => ({ value, label: value }));
 
 export function BookSheet({ choice, onChange, onSave, onClosed }: BookSheetProps): ReactNode {
-  const years = useFigure(yearsWithEntries);
+  const years = useStat(yearsWithEntries);
   return (
     <Sheet
       label="Year and paper"

@@ -2,8 +2,8 @@ import { type DiaryDate, type DiaryMonth, monthOf, shiftMonth, summariesInMonth 
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { DaySheet } from "@/components/day/DaySheet";
-import { MonthPicker } from "@/components/month/MonthPicker";
+import { DaySheet } from "./DaySheet";
+import { MonthPicker } from "./MonthPicker";
 import { TextButton } from "@/components/ui/Buttons";
 import { Page } from "@/components/ui/Page";
 import { useDiaryState } from "@/hooks/useDiary";

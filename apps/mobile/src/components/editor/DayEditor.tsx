@@ -11,7 +11,7 @@ import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
 import { useLeave } from "@/hooks/useLeave";
-import { isFuture } from "@/lib/state/store";
+import { isFuture } from "@/lib/diary/store";
 import { SPACE } from "@/theme";
 
 import { DayHeader } from "./DayHeader";
@@ -34,7 +34,7 @@ export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pu
   const isLoaded = useDayLoaded(date);
   const isTab = place === "tab";
   const scroller = useAnimatedRef<KeyboardAwareScrollViewRef>();
-  useLeave(useDiary().flush);
+  useLeave(useDiary().leaveDay);
 
   return (
     <Page>

@@ -7,7 +7,7 @@ import { LinkButton } from "@/components/ui/Buttons";
 import { KeptTextBlock } from "@/components/ui/KeptTextBlock";
 import { Unfold } from "@/components/ui/Unfold";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { keptBesideFields } from "@/lib/state/kept";
+import { keptBesideFields } from "@/lib/editing/fields";
 import { SPACE } from "@/theme";
 
 interface DayKeptTextsProps {
@@ -44,7 +44,7 @@ export function DayKeptTexts({ date, onContinue }: DayKeptTextsProps): ReactNode
               <LinkButton
                 testID="kept-discard"
                 label="Discard"
-                onPress={() => diary.kept.discard(date, kept)}
+                onPress={() => diary.days.discardKept(date, kept)}
               />
             </KeptTextBlock>
           </View>

@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { LinkButton } from "@/components/ui/Buttons";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
-import { latest } from "@/lib/state/store";
+import { latestDay } from "@/lib/diary/store";
 import { SPACE, THUMB } from "@/theme";
 
 import { KNOB } from "./score-scale";
@@ -16,7 +16,7 @@ import { ScoreTrack } from "./ScoreTrack";
 export function DayScore({ date }: { date: DiaryDate }): ReactNode {
   const { days } = useDiary();
   const { haptics } = useDevice();
-  const score = useDiaryState((state) => latest(state, date, "score"));
+  const score = useDiaryState((state) => latestDay(state, date).score);
   const [sliding, setSliding] = useState<number | null>(null);
   const lastTen = useRef<number>(null);
   const shown = sliding ?? score;

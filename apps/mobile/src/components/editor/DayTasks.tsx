@@ -8,9 +8,8 @@ import Sortable, { type SortableGridRenderItem } from "react-native-sortables";
 
 import { AppText } from "@/components/ui/AppText";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
-import { NEW_TASK } from "@/lib/state/drafts";
-import { latest } from "@/lib/state/store";
-import { isBeingEdited } from "@/lib/state/task-titles";
+import { latestDay } from "@/lib/diary/store";
+import { isBeingEdited, NEW_TASK } from "@/lib/editing/fields";
 import { EASE, SPACE } from "@/theme";
 
 import { SwipeTask } from "./SwipeTask";
@@ -29,7 +28,7 @@ interface DayTasksProps {
 export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode {
   const diary = useDiary();
   const { haptics } = useDevice();
-  const tasks = useDiaryState((state) => latest(state, date, "tasks"));
+  const tasks = useDiaryState((state) => latestDay(state, date).tasks);
   const editing = useDiaryState((state) => tasks.some(({ id }) => isBeingEdited(state, date, id)));
   const renderTask = useCallback<SortableGridRenderItem<DoneTask>>(
     ({ item, index }) => <SwipeTask date={date} task={item} position={index} />,

@@ -6,7 +6,7 @@ import { LinkButton } from "@/components/ui/Buttons";
 import { Unfold } from "@/components/ui/Unfold";
 import { useBusy } from "@/hooks/useBusy";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { isExportDue } from "@/lib/state/export";
+import { isExportDue } from "@/lib/backup/export";
 import { SPACE } from "@/theme";
 
 /** One quiet line on Today, when enough has been written since the last export. */

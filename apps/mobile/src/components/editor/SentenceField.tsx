@@ -11,8 +11,9 @@ import {
 
 import { Field } from "@/components/ui/Field";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { fieldText } from "@/lib/state/drafts";
-import { storedDay } from "@/lib/state/store";
+import { useFieldText } from "@/hooks/useFieldText";
+import { SENTENCE } from "@/lib/editing/fields";
+import { storedDay } from "@/lib/diary/store";
 import { SPACE } from "@/theme";
 
 import { SentenceFooter } from "./SentenceFooter";
@@ -26,8 +27,8 @@ export function SentenceField({
   date: DiaryDate;
   input: RefObject<TextInput | null>;
 }): ReactNode {
-  const { store, sentences } = useDiary();
-  const text = useDiaryState((state) => fieldText(state, date));
+  const { store, sentences, flush } = useDiary();
+  const text = useFieldText(date, SENTENCE);
   const isToday = useDiaryState((state) => date >= state.shownDate);
   // A missed day is opened in order to write it. Kept text would lie under the keyboard, though.
   const [isMissed] = useState(() => !isToday && !text && storedDay(store.getState(), date).kept.length === 0);
@@ -38,7 +39,7 @@ export function SentenceField({
   const [refusedAt, setRefusedAt] = useState<string | null>(null);
 
   function handleChange(typed: string): void {
-    const edit = fitEdit(fieldText(store.getState(), date), typed, selected.current);
+    const edit = fitEdit(text, typed, selected.current);
     setCaret(edit.caret === null ? undefined : { start: edit.caret, end: edit.caret });
     setRefusedAt(edit.refused ? edit.text : null);
     sentences.type(date, edit.text);
@@ -74,9 +75,8 @@ export function SentenceField({
             setCaret(undefined);
           }}
           onKeyPress={handleKey}
-          onSubmitEditing={sentences.flush}
-          onFocus={() => sentences.focus(date)}
-          onBlur={sentences.flush}
+          onSubmitEditing={flush}
+          onBlur={flush}
           style={styles.field}
         />
         <SentenceHint

@@ -9,7 +9,7 @@ import { LiveRegion } from "@/components/ui/LiveRegion";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFirstSavePop } from "@/hooks/useFirstSavePop";
-import { type SaveStatus, saveStatus } from "@/lib/state/drafts";
+import { type SaveStatus, saveStatus } from "@/lib/editing/fields";
 import { SPACE } from "@/theme";
 
 const STATUS_TEXT: Record<SaveStatus, string> = {

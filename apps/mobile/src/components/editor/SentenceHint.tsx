@@ -12,7 +12,7 @@ interface SentenceHintProps {
   text: string;
   /** The last edit was too large to take. */
   refused: boolean;
-  onRewrite: (text: string) => void;
+  onRewrite: (rewrite: Rewrite) => void;
 }
 
 interface Hint {
@@ -77,7 +77,7 @@ export function SentenceHint({ text, refused, onRewrite }: SentenceHintProps): R
               look="pill"
               testID="sentence-suggestion"
               label={REWRITE_LABELS[rewrite.change]}
-              onPress={() => onRewrite(rewrite.sentence)}
+              onPress={() => onRewrite(rewrite)}
             />
           </View>
         )}

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { useDiaryState } from "@/hooks/useDiary";
-import { useStreaks } from "@/hooks/useFigures";
+import { useStreaks } from "@/hooks/useStats";
 import { useLabels } from "@/hooks/useLabels";
 import { SPACE, themed } from "@/theme";
 

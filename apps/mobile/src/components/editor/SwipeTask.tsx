@@ -7,7 +7,7 @@ import Sortable from "react-native-sortables";
 import { Glyph } from "@/components/ui/Glyph";
 import { TaskLine } from "@/components/ui/TaskLine";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { isBeingEdited } from "@/lib/state/task-titles";
+import { isBeingEdited } from "@/lib/editing/fields";
 import { themed } from "@/theme";
 
 import { TitleField } from "./TitleField";

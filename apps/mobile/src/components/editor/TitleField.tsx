@@ -1,4 +1,4 @@
-import { type DiaryDate, MAX_CODE_UNITS } from "@diary/core";
+import { type DiaryDate, MAX_CODE_UNITS, TASKS_PER_DAY, TITLE_LIMIT } from "@diary/core";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { AppState, Platform, StyleSheet, View } from "react-native";
@@ -9,12 +9,16 @@ import { Glyph } from "@/components/ui/Glyph";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Unfold } from "@/components/ui/Unfold";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { NEW_TASK } from "@/lib/state/drafts";
-import { titleText, titleVerdict } from "@/lib/state/task-titles";
-import { TITLE_REFUSALS } from "@/lib/state/tasks";
+import { fieldText, NEW_TASK, titleVerdict } from "@/lib/editing/fields";
 import { SPACE } from "@/theme";
 
 import { TitleSuggestions } from "./TitleSuggestions";
+
+const TITLE_REFUSALS = {
+  empty: "A task needs a title.",
+  "too-long": `A task can have up to ${TITLE_LIMIT} characters.`,
+  "day-full": `A day can have up to ${TASKS_PER_DAY} tasks.`,
+};
 
 /** A field also loses focus when another app or window takes it. The diarist has not finished then. */
 const isInFront = (): boolean =>
@@ -27,7 +31,7 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
   const onScreen = useIsFocused();
   const wasTapped = useDiaryState((state) => state.editedTask === id);
   const isNew = id === NEW_TASK;
-  const text = useDiaryState((state) => titleText(state, date, id));
+  const text = useDiaryState((state) => fieldText(state, date, id));
   const kind = useDiaryState((state) => titleVerdict(state, date, id).kind);
   // Answers what the text itself doesn't show: Return on an empty add field, or a paste that was not taken.
   const [answer, setAnswer] = useState("");

@@ -6,7 +6,7 @@ import { DiaryText } from "@/components/ui/DiaryText";
 import { Press } from "@/components/ui/Press";
 import { Unfold } from "@/components/ui/Unfold";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { latest } from "@/lib/state/store";
+import { latestDay } from "@/lib/diary/store";
 import { CORNER, SPACE, themed } from "@/theme";
 
 // In a browser, pressing a chip would take the focus from the field before the press counted.
@@ -22,7 +22,7 @@ interface TitleSuggestionsProps {
 export function TitleSuggestions({ date, typed, onPick }: TitleSuggestionsProps): ReactNode {
   const styles = useStyles();
   const { lookups } = useDiary();
-  const tasks = useDiaryState((state) => latest(state, date, "tasks"));
+  const tasks = useDiaryState((state) => latestDay(state, date).tasks);
   const [used, setUsed] = useState<UsedTitles>();
   useEffect(() => void lookups.usedTitles().then(setUsed), [lookups]);
   const titles = used ? titlesToOffer(used, typed, tasks) : [];

@@ -9,10 +9,10 @@ import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { Unfold } from "@/components/ui/Unfold";
 import { useDayLoaded } from "@/hooks/useDay";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { useFigure } from "@/hooks/useFigures";
+import { useStat } from "@/hooks/useStats";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
-import { storedDay } from "@/lib/state/store";
+import { storedDay } from "@/lib/diary/store";
 import { SPACE } from "@/theme";
 
 const streakWithYesterday = (summaries: DaySummaries, today: DiaryDate): number =>
@@ -29,10 +29,10 @@ export function YesterdayOffer({ today }: { today: DiaryDate }): ReactNode {
 }
 
 function Offer({ today, yesterday }: { today: DiaryDate; yesterday: DiaryDate }): ReactNode {
-  const { sentences } = useDiary();
+  const { days } = useDiary();
   const labels = useLabels();
   const goTo = useGoTo();
-  const streak = useFigure(streakWithYesterday);
+  const streak = useStat(streakWithYesterday);
   const hasSentence = useDiaryState((state) => storedDay(state, today).sentence !== null);
   const canMove = useDayLoaded(yesterday) && hasSentence;
   const weekday = labels.weekday(yesterday);
@@ -50,7 +50,7 @@ function Offer({ today, yesterday }: { today: DiaryDate; yesterday: DiaryDate })
           strong
           testID="write-yesterday"
           label={canMove ? `Move to ${weekday}` : `Write for ${weekday}`}
-          onPress={() => (canMove ? sentences.move(today, yesterday) : goTo.day(yesterday))}
+          onPress={() => (canMove ? days.move(today, yesterday) : goTo.day(yesterday))}
         />
       </SpaceBetween>
     </Card>

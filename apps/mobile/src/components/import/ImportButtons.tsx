@@ -5,10 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { ActionRow } from "@/components/settings/Rows";
 import { LinkButton } from "@/components/ui/Buttons";
 import { useDiary } from "@/hooks/useDiary";
+import { LINKS } from "@/links";
 
 function useChooseFile(): () => void {
   const { importer } = useDiary();
-  return () => void importer.choose().then((isChosen) => isChosen && router.navigate("/import"));
+  return () => void importer.choose().then((isChosen) => isChosen && router.navigate(LINKS.import));
 }
 
 export function ImportRow(): ReactNode {

@@ -8,14 +8,15 @@ import { TextButton } from "@/components/ui/Buttons";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Notice } from "@/components/ui/Notice";
 import { useDiary } from "@/hooks/useDiary";
+import { LINKS } from "@/links";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
-import { type ImportJob, needsDateOrder } from "@/lib/state/import-job";
+import { type ImportJob, needsDateOrder } from "@/lib/import/import-job";
 
 import { ImportFrame } from "./ImportFrame";
 import { ImportPreview, PreviewHeadline } from "./ImportPreview";
 import { ImportProgress } from "./ImportProgress";
-import { describeFault, READABLE_FILES, WRITE_FAILED } from "./wording";
+import { describeFailure, READABLE_FILES, WRITE_FAILED } from "./wording";
 
 export function ImportPage(): ReactNode {
   const { importer } = useDiary();
@@ -34,16 +35,16 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
   const labels = useLabels();
   const goTo = useGoTo();
   const state = useStore(job.state);
-  const { stage, progress, plan, fault } = state;
+  const { stage, progress, plan, failure } = state;
   const areDatesOpen = needsDateOrder(state);
   // Words typed while the import is being written would be typed on days that it is about to change.
   usePreventRemove(stage === "writing", () => undefined);
   useEffect(() => {
-    if (stage === "done") router.dismissTo("/");
+    if (stage === "done") router.dismissTo(LINKS.today);
   }, [stage]);
 
-  if (fault && fault !== "write-failed") {
-    const message = describeFault(fault, labels);
+  if (failure && failure !== "write-failed") {
+    const message = describeFailure(failure, labels);
     return (
       <ImportFrame
         testID="import-error"
@@ -76,8 +77,8 @@ function ImportSteps({ job }: { job: ImportJob }): ReactNode {
       headline={plan && <PreviewHeadline plan={plan} areDatesOpen={areDatesOpen} />}
       footer={
         <>
-          <LiveRegion spoken={fault ? WRITE_FAILED : ""}>
-            {fault && (
+          <LiveRegion spoken={failure ? WRITE_FAILED : ""}>
+            {failure && (
               <AppText face="small" weight="strong">
                 {WRITE_FAILED}
               </AppText>

@@ -7,7 +7,7 @@ import { DiaryText } from "@/components/ui/DiaryText";
 import { ScoreChip } from "@/components/ui/ScoreChip";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useLabels } from "@/hooks/useLabels";
-import type { ImportPlan } from "@/lib/state/import-plan";
+import type { ImportPlan } from "@/lib/import/import-plan";
 import { SPACE, themed } from "@/theme";
 
 import { type Answering, DateOrderQuestion, OtherQuestions, Section } from "./ImportQuestions";

@@ -1,7 +1,7 @@
 import type { Labels } from "@diary/core";
 import type { ImportedDay, LeftOutRow } from "@diary/core/import";
 
-import type { ImportPlan } from "@/lib/state/import-plan";
+import type { ImportPlan } from "@/lib/import/import-plan";
 
 interface TallyLine {
   label: string;

@@ -22,7 +22,7 @@ export const WRITE_FAILED = "Couldn't save, so nothing was imported. Free some s
 
 const SAVE_AS_CSV = "Open it in your spreadsheet app and save it as “CSV UTF-8”.";
 
-const FAULTS: Record<RefusalReason | "read-failed", [title: string, detail: string]> = {
+const FAILURES: Record<RefusalReason | "read-failed", [title: string, detail: string]> = {
   "read-failed": ["Couldn't read this file", "Save it to this device and choose it again."],
   empty: ["This file is empty", "Export it again, and choose the new file."],
   "file-too-large": [
@@ -57,11 +57,11 @@ const FAULTS: Record<RefusalReason | "read-failed", [title: string, detail: stri
   unknown: ["No diary was found in this file", READABLE_FILES],
 };
 
-export function describeFault(
-  fault: Refusal | "read-failed",
+export function describeFailure(
+  failure: Refusal | "read-failed",
   labels: Labels,
 ): { title: string; detail: string } {
-  const { reason, row } = fault === "read-failed" ? { reason: fault, row: undefined } : fault;
-  const [title, detail] = FAULTS[reason];
+  const { reason, row } = failure === "read-failed" ? { reason: failure, row: undefined } : failure;
+  const [title, detail] = FAILURES[reason];
   return { title: row ? `${title} in row ${labels.number(row)}` : title, detail };
 }

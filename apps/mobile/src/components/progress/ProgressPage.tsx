@@ -1,13 +1,13 @@
-import { type DiaryDate, TREND_WEEKS, weeklyFigures } from "@diary/core";
+import { type DiaryDate, TREND_WEEKS, weeklyStats } from "@diary/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { DaySheet } from "@/components/day/DaySheet";
+import { DaySheet } from "@/components/calendar/DaySheet";
 import { AppText } from "@/components/ui/AppText";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiaryState } from "@/hooks/useDiary";
-import { useFigure, useStreaks } from "@/hooks/useFigures";
+import { useStat, useStreaks } from "@/hooks/useStats";
 import { useLabels } from "@/hooks/useLabels";
 import { useSheet } from "@/hooks/useSheet";
 import { SPACE } from "@/theme";
@@ -22,7 +22,7 @@ export function ProgressPage(): ReactNode {
     <Page>
       <Scroller>
         <PageHeader eyebrow="All time" title="Progress" />
-        <Figures onOpen={sheet.open} />
+        <Stats onOpen={sheet.open} />
       </Scroller>
       {sheet.subject && <DaySheet date={sheet.subject} onClosed={sheet.close} />}
     </Page>
@@ -30,10 +30,10 @@ export function ProgressPage(): ReactNode {
 }
 
 // Memoised, so that opening the sheet does not draw the charts again.
-const Figures = memo(function Figures({ onOpen }: { onOpen: (date: DiaryDate) => void }): ReactNode {
+const Stats = memo(function Stats({ onOpen }: { onOpen: (date: DiaryDate) => void }): ReactNode {
   const { current, longest } = useStreaks();
   const entries = useDiaryState((state) => state.summaries.length);
-  const weeks = useFigure(weeklyFigures);
+  const weeks = useStat(weeklyStats);
   return (
     <View style={styles.blocks}>
       <View style={styles.tiles}>
@@ -57,7 +57,7 @@ const Figures = memo(function Figures({ onOpen }: { onOpen: (date: DiaryDate) =>
 function Tile({ value, label, testID }: { value: number; label: string; testID: string }): ReactNode {
   return (
     <View accessible style={styles.tile}>
-      <AppText face="figure" testID={testID}>
+      <AppText face="display" testID={testID}>
         {useLabels().number(value)}
       </AppText>
       <AppText face="small" tone="quiet">

@@ -1,4 +1,4 @@
-import { TREND_WEEKS, type WeekFigures } from "@diary/core";
+import { TREND_WEEKS, type WeekStats } from "@diary/core";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
@@ -15,14 +15,14 @@ const DOT_RADIUS = 5;
 const down = (score: number): number => DOT_RADIUS + (1 - score / 100) * PLOT_HEIGHT;
 const across = (index: number): string => `${((index + 0.5) / TREND_WEEKS) * 100}%`;
 
-export function ScoreTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
+export function ScoreTrend({ weeks }: { weeks: WeekStats[] }): ReactNode {
   const labels = useLabels();
   return (
     <WeekChart
       title="Average score"
       testID="score-chart"
       weeks={weeks}
-      figureOf={({ averageScore }) => (averageScore === null ? null : labels.number(averageScore, 1))}
+      valueTextOf={({ averageScore }) => (averageScore === null ? null : labels.number(averageScore, 1))}
       plot={(named) => <ScoreLine scores={weeks.map((week) => week.averageScore)} named={named} />}
     />
   );

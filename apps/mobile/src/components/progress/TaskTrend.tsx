@@ -1,4 +1,4 @@
-import type { WeekFigures } from "@diary/core";
+import type { WeekStats } from "@diary/core";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,7 +7,7 @@ import { themed } from "@/theme";
 
 import { PLOT_HEIGHT, WeekChart } from "./WeekChart";
 
-export function TaskTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
+export function TaskTrend({ weeks }: { weeks: WeekStats[] }): ReactNode {
   const labels = useLabels();
   const styles = useStyles();
   const most = Math.max(1, ...weeks.map((week) => week.tasks));
@@ -16,7 +16,7 @@ export function TaskTrend({ weeks }: { weeks: WeekFigures[] }): ReactNode {
       title="Tasks completed"
       testID="task-chart"
       weeks={weeks}
-      figureOf={({ tasks }) => labels.number(tasks)}
+      valueTextOf={({ tasks }) => labels.number(tasks)}
       plot={(named) =>
         weeks.map(({ start, tasks }, index) => (
           <View key={start} style={styles.column}>

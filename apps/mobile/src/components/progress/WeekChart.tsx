@@ -1,4 +1,4 @@
-import type { DiaryDate, WeekFigures } from "@diary/core";
+import type { DiaryDate, WeekStats } from "@diary/core";
 import { type ReactNode, useCallback, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -17,15 +17,15 @@ export const PLOT_HEIGHT = 96;
 interface WeekChartProps {
   title: string;
   testID: string;
-  weeks: WeekFigures[];
+  weeks: WeekStats[];
   /** Null for a week that has no score. */
-  figureOf: (week: WeekFigures) => string | null;
+  valueTextOf: (week: WeekStats) => string | null;
   /** Draws a column per week, and marks the one at `named`. */
   plot: (named: number) => ReactNode;
 }
 
 /** The frame of both weekly charts. It names one week: the one touched, or else the latest with a value. */
-export function WeekChart({ title, testID, weeks, figureOf, plot }: WeekChartProps): ReactNode {
+export function WeekChart({ title, testID, weeks, valueTextOf, plot }: WeekChartProps): ReactNode {
   const labels = useLabels();
   const { haptics } = useDevice();
   const today = useDiaryState((state) => state.today);
@@ -36,11 +36,11 @@ export function WeekChart({ title, testID, weeks, figureOf, plot }: WeekChartPro
   const last = weeks.length - 1;
   const week =
     weeks.find((each) => each.start === touched) ??
-    weeks.filter((each) => figureOf(each) !== null).pop() ??
+    weeks.filter((each) => valueTextOf(each) !== null).pop() ??
     weeks[last];
   if (!week) return null;
   const named = weeks.indexOf(week);
-  const value = figureOf(week);
+  const value = valueTextOf(week);
 
   function touch({ x }: { x: number }): void {
     const index = Math.max(0, Math.min(last, Math.floor((x / width) * weeks.length)));

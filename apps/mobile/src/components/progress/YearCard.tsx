@@ -18,7 +18,7 @@ import { GlyphButton } from "@/components/ui/Buttons";
 import { Card } from "@/components/ui/Card";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Segments } from "@/components/ui/Segments";
-import { useFigure } from "@/hooks/useFigures";
+import { useStat } from "@/hooks/useStats";
 import { useLabels } from "@/hooks/useLabels";
 import { SPACE } from "@/theme";
 
@@ -35,13 +35,13 @@ const SHADINGS = [
 const chartedYears = (summaries: DaySummaries, today: DiaryDate): DiaryYear[] =>
   yearsWithEntries(summariesBetween(summaries, "", shiftDate(today, 1)));
 
-/** The grid with its controls and figures. It opens on the last 53 weeks, and steps back by calendar year. */
+/** The grid with its controls and stats. It opens on the last 53 weeks, and steps back by calendar year. */
 export function YearCard({ onOpen }: { onOpen: (date: DiaryDate) => void }): ReactNode {
   const labels = useLabels();
   const [year, setYear] = useState<DiaryYear | null>(null);
   const [shading, setShading] = useState(BY_WRITING);
-  const years = useFigure(chartedYears);
-  const grid = useFigure(
+  const years = useStat(chartedYears);
+  const grid = useStat(
     useCallback(
       (summaries: DaySummaries, today: DiaryDate, weekStart: WeekStart) =>
         buildYearGrid(summaries, today, weekStart, year),
@@ -54,7 +54,7 @@ export function YearCard({ onOpen }: { onOpen: (date: DiaryDate) => void }): Rea
   const place = year ? years.indexOf(year) : -1;
   const step = (by: number): void => setYear(years[place + by] ?? null);
   const title = year ?? `Last ${GRID_WEEKS} weeks`;
-  const figures = years.length === 0 ? "Write today to start" : describeYear(grid, labels);
+  const stats = years.length === 0 ? "Write today to start" : describeYear(grid, labels);
 
   return (
     <Card style={styles.card}>
@@ -92,9 +92,9 @@ export function YearCard({ onOpen }: { onOpen: (date: DiaryDate) => void }): Rea
         </View>
       </View>
       <ContributionGrid title={title} grid={grid} shading={shading} onOpen={onOpen} />
-      <LiveRegion spoken={figures}>
+      <LiveRegion spoken={stats}>
         <AppText testID="grid-figures" face="small" weight="medium">
-          {figures}
+          {stats}
         </AppText>
       </LiveRegion>
       <GridLegend names={shading.legend} />

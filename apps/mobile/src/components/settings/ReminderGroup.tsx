@@ -6,8 +6,8 @@ import { TextButton } from "@/components/ui/Buttons";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
 import { logFailure } from "@/lib/log";
-import { freeTime, isPermissionMissing } from "@/lib/state/reminders";
-import { toast } from "@/lib/state/toasts";
+import { freeTime, isPermissionMissing } from "@/lib/reminders/reminders";
+import { toast } from "@/lib/diary/toasts";
 
 import { Group } from "./Group";
 import { ReminderRow } from "./ReminderRow";
@@ -16,7 +16,7 @@ import { TimePrompt } from "./TimePrompt";
 
 function complain(error: unknown): void {
   logFailure("Opening the system settings", error);
-  toast("Couldn't open the system settings");
+  toast({ code: "system-settings-failed" });
 }
 
 export function ReminderGroup(): ReactNode {

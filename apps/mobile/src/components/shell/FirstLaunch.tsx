@@ -7,7 +7,7 @@ import { TextButton } from "@/components/ui/Buttons";
 import { Page, Scroller } from "@/components/ui/Page";
 import { useDiary } from "@/hooks/useDiary";
 import { useLabels } from "@/hooks/useLabels";
-import { EVENING } from "@/lib/state/reminders";
+import { EVENING } from "@/lib/reminders/reminders";
 import { SPACE } from "@/theme";
 
 export function FirstLaunch(): ReactNode {
@@ -25,7 +25,7 @@ export function FirstLaunch(): ReactNode {
       <Scroller>
         <View style={styles.pitch}>
           <AppText face="eyebrow">One Sentence Diary</AppText>
-          <AppText face="figure" role="heading">
+          <AppText face="display" role="heading">
             One sentence a day.
           </AppText>
           <AppText face="quote" style={styles.example}>

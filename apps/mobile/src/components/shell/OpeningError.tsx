@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 
 import { useDevice } from "@/hooks/useDiary";
-import { type OpeningFault, openingFault } from "@/lib/state/opening-fault";
+import { type OpenFailure, openFailureOf } from "@/lib/diary/open-failure";
 
 import { ErrorPage } from "./ErrorPage";
 
-const FAULTS: Record<OpeningFault, { title: string; advice: string }> = {
+const FAILURES: Record<OpenFailure, { title: string; advice: string }> = {
   newer: {
     title: "This diary is from a newer version",
     advice: "Update the app to open it. Nothing has been changed.",
@@ -26,8 +26,8 @@ const FAULTS: Record<OpeningFault, { title: string; advice: string }> = {
 
 /** Retrying restarts the app, because the browser's database worker does not recover from a failed start. */
 export function OpeningError({ error }: { error: unknown }): ReactNode {
-  const fault = openingFault(error);
-  const { title, advice } = FAULTS[fault];
-  const detail = fault === "unreadable" ? `${advice} ${String(error).replace(/^(Error: )+/, "")}` : advice;
+  const failure = openFailureOf(error);
+  const { title, advice } = FAILURES[failure];
+  const detail = failure === "unreadable" ? `${advice} ${String(error).replace(/^(Error: )+/, "")}` : advice;
   return <ErrorPage title={title} detail={detail} onAction={useDevice().restart} />;
 }

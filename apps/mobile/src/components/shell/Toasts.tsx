@@ -1,4 +1,6 @@
-import { type ReactNode, useEffect } from "react";
+import { useLingui } from "@lingui/react/macro";
+import { usePathname } from "expo-router";
+import { type ReactNode, useCallback, useEffect } from "react";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,55 +9,85 @@ import { useStore } from "zustand";
 import { AppText } from "@/components/ui/AppText";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Press } from "@/components/ui/Press";
+import { inWords } from "@/components/ui/wording";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useIsLocked } from "@/hooks/useIsLocked";
-import { dismissToast, type Toast, toastStore } from "@/lib/state/toasts";
+import { useLabels } from "@/hooks/useLabels";
+import { dismissToast, toastStore } from "@/lib/diary/toasts";
+import { dateAtPath } from "@/links";
 import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
+
+import { TOASTS, UNDOS } from "./toast-wording";
 
 const READ_MS = 5000;
 const UNDO_MS = 8000;
 
-/** Sits above the tab bar, or above the keyboard while that is open. */
+/** The messages, and the newest step that can be undone. They sit above the tab bar, or above the keyboard. */
 export function Toasts(): ReactNode {
+  const { t } = useLingui();
+  const labels = useLabels();
   const styles = useStyles();
+  const diary = useDiary();
   const { toasts } = useStore(toastStore);
+  const undo = useDiaryState(({ history }) => history[history.length - 1]);
+  const today = useDiaryState((state) => state.today);
+  const openDate = dateAtPath(
+    usePathname(),
+    useDiaryState((state) => state.shownDate),
+  );
+  const expireUndos = useCallback(() => diary.expireUndos(openDate), [diary, openDate]);
   const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+
+  const messages = toasts.map((toast) => t(inWords(TOASTS, toast, labels)));
+  const change = undo && t(inWords(UNDOS, undo, labels));
+  const day = undo?.date && undo.date !== openDate && labels.fullDate(undo.date, today);
+  const undoMessage = day && change ? t`${day}: ${change}` : change;
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.layer, { bottom }]}>
-      <LiveRegion role="status" spoken={toasts[toasts.length - 1]?.message ?? ""} style={styles.stack}>
-        {toasts.map((each) => (
-          <ToastMessage key={each.key} toast={each} />
+      <LiveRegion role="status" spoken={messages[messages.length - 1] ?? ""} style={styles.stack}>
+        {toasts.map((toast, index) => (
+          <ToastBar key={toast.code} subject={toast} message={messages[index]} onExpired={dismissToast} />
         ))}
+      </LiveRegion>
+      <LiveRegion role="status" spoken={undoMessage ?? ""} style={styles.stack}>
+        {undo && (
+          <ToastBar subject={undo} message={undoMessage} onExpired={expireUndos} onUndo={diary.undo} />
+        )}
       </LiveRegion>
     </KeyboardStickyView>
   );
 }
 
-function ToastMessage({ toast }: { toast: Toast }): ReactNode {
+interface ToastBarProps<Subject> {
+  /** The time starts again when this changes. */
+  subject: Subject;
+  message: string | undefined;
+  onExpired: (subject: Subject) => void;
+  onUndo?: () => void;
+}
+
+function ToastBar<Subject>({ subject, message, onExpired, onUndo }: ToastBarProps<Subject>): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
-  const { key, message, undo } = toast;
   const isLocked = useIsLocked();
+  const duration = onUndo ? UNDO_MS : READ_MS;
 
   useEffect(() => {
     if (isLocked) return;
-    const timer = setTimeout(() => dismissToast(toast.key), toast.undo ? UNDO_MS : READ_MS);
+    const timer = setTimeout(() => onExpired(subject), duration);
     return () => clearTimeout(timer);
-  }, [toast, isLocked]);
+  }, [subject, onExpired, duration, isLocked]);
 
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>
       <AppText tone="paper" style={styles.message}>
         {message}
       </AppText>
-      {undo && (
-        <Press
-          onPress={() => {
-            dismissToast(key);
-            undo();
-          }}
-        >
+      {onUndo && (
+        <Press testID="undo" onPress={onUndo}>
           <AppText tone="paper" weight="strong">
-            Undo
+            {t`Undo`}
           </AppText>
         </Press>
       )}

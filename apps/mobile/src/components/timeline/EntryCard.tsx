@@ -29,7 +29,7 @@ export function DayCard({ date, children }: { date: DiaryDate; children: ReactNo
     <Press testID={`timeline-card-${date}`} onPress={open} style={styles.card}>
       <SpaceBetween>
         <AppText face="eyebrow">{`${labels.weekday(date)} ${Number(date.slice(8))}`}</AppText>
-        <View style={styles.figures}>
+        <View style={styles.stats}>
           {taskCount > 0 && (
             <AppText face="small" tone="quiet">
               {labels.counted(taskCount, "task")}
@@ -62,5 +62,5 @@ const useStyles = themed((palette) => ({
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },
-  figures: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
+  stats: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
 }));

@@ -4,14 +4,14 @@ import { type ReactElement, type ReactNode, useRef, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 
-import { MonthPicker } from "@/components/month/MonthPicker";
+import { MonthPicker } from "@/components/calendar/MonthPicker";
 import { AppText } from "@/components/ui/AppText";
 import { LinkButton } from "@/components/ui/Buttons";
 import { Notice } from "@/components/ui/Notice";
 import { Page } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { useDiary } from "@/hooks/useDiary";
-import { useFigure } from "@/hooks/useFigures";
+import { useStat } from "@/hooks/useStats";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
 import { useSheet } from "@/hooks/useSheet";
@@ -30,7 +30,7 @@ export function TimelinePage(): ReactNode {
   const labels = useLabels();
   const { months, search } = useDiary();
   const goTo = useGoTo();
-  const entries = useFigure(newestFirst);
+  const entries = useStat(newestFirst);
   const { terms, found, isComplete } = useStore(search.store);
   const days: readonly ListedDay[] = terms.length > 0 ? found : entries;
   const newest = days[0];

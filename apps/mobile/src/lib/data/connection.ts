@@ -3,8 +3,8 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import { logFailure } from "@/lib/log";
 
-import { checkIntegrity } from "./checks";
-import { type Fault, FaultError, faultOf, NewerDiaryError } from "./faults";
+import { checkIntegrity } from "./recovery/checks";
+import { type FileProblem, UnusableFileError, fileProblemOf, NewerDiaryError } from "./recovery/problems";
 import { databaseName } from "./files";
 import { MIGRATIONS } from "./migrations";
 import { createQueue } from "./queue";
@@ -13,7 +13,7 @@ type Access = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) => Promise
 
 /** All access takes its turn in one queue, as overlapping transactions corrupt each other. */
 interface Connection {
-  /** Opens and migrates the file when it has to. Once there is a fault it refuses, so that no write adds to it. */
+  /** Opens and migrates the file when it has to. Once there is a problem it refuses, so that no write adds to it. */
   read: Access;
   /** The same, as one transaction. */
   transact: Access;
@@ -21,7 +21,7 @@ interface Connection {
   readAsIs: Access;
   /** Closes the file for `dispose` to take away. The next transaction starts a new one. */
   replace(dispose: () => Promise<void>): Promise<void>;
-  fault: StoreApi<Fault | null>;
+  problem: StoreApi<FileProblem | null>;
 }
 
 // With the default rollback journal, secure_delete leaves no copy of deleted words; a WAL file would.
@@ -31,7 +31,7 @@ const AS_IS = "PRAGMA query_only = ON; PRAGMA writable_schema = ON;";
 
 export function createConnection(): Connection {
   const queue = createQueue();
-  const fault = createStore<Fault | null>(() => null);
+  const problem = createStore<FileProblem | null>(() => null);
   let current: SQLiteDatabase | undefined;
 
   async function open(pragmas: string): Promise<SQLiteDatabase> {
@@ -51,24 +51,24 @@ export function createConnection(): Connection {
       job().catch(async (error: unknown) => {
         // Closing rolls back. Whatever state the failure left, the next try starts as a launch does.
         await close();
-        const found = faultOf(error);
+        const found = fileProblemOf(error);
         if (!found) throw error;
         logFailure("Using the diary", error);
-        fault.setState(found);
-        throw new FaultError(found);
+        problem.setState(found);
+        throw new UnusableFileError(found);
       }),
     );
   }
 
   const read: Access = (work) =>
     inTurn(async () => {
-      const known = fault.getState();
-      if (known) throw new FaultError(known);
+      const known = problem.getState();
+      if (known) throw new UnusableFileError(known);
       return work(current ?? (await migrate(await open(FOR_USE))));
     });
 
   return {
-    fault,
+    problem,
     read,
 
     transact: (work) =>
@@ -89,7 +89,7 @@ export function createConnection(): Connection {
       inTurn(async () => {
         await close();
         await dispose();
-        fault.setState(null);
+        problem.setState(null);
       }),
   };
 }
@@ -112,9 +112,9 @@ async function migrate(db: SQLiteDatabase): Promise<SQLiteDatabase> {
     await db.execAsync("COMMIT");
     return db;
   } catch (error) {
-    if (version === 0 || faultOf(error)) throw error;
+    if (version === 0 || fileProblemOf(error)) throw error;
     logFailure("Migrating", error);
-    throw new FaultError("not-upgraded");
+    throw new UnusableFileError("not-upgraded");
   }
 }
 

@@ -1,3 +1,5 @@
+import { EMPTY_DAY } from "@diary/core";
+
 import { disk } from "../../../test/disk";
 import { damagedAround } from "../../../tools/database-file";
 import { diaryFile, inventDays } from "../../../tools/seed";
@@ -5,6 +7,8 @@ import { NewerDiaryError, openDiaryData } from ".";
 import { MIGRATIONS } from "./migrations";
 
 const open = () => openDiaryData().readOverview("2027-01");
+const writeDay = (data, date, parts) =>
+  data.writeDays({ [date]: { ...EMPTY_DAY, ...parts } }, Object.keys(parts));
 const task = (id, title = id) => ({ id, title, createdAt: "2027-01-06T12:00:00.000Z" });
 
 it("refuses a newer database and leaves it untouched", async () => {
@@ -30,7 +34,7 @@ it.each([
   ["2027-01-06", { tasks: Array.from({ length: 31 }, (_, index) => task(`t${index}`)) }],
 ])("constrains %s, case %#", async (date, change) => {
   const data = openDiaryData();
-  await expect(data.writeDay(date, change)).rejects.toThrow(/constraint|cannot store/);
+  await expect(writeDay(data, date, change)).rejects.toThrow(/constraint|cannot store/);
   expect(disk.sentences()).toEqual({});
 });
 
@@ -59,9 +63,9 @@ it("enforces foreign keys", async () => {
 it("keeps overlapping transactions apart", async () => {
   const data = openDiaryData();
   const results = await Promise.allSettled([
-    data.writeDay("2027-01-04", { sentence: "First" }),
-    data.writeDay("2027-01-05", { sentence: "Fails late", tasks: [task("a", "")] }),
-    data.writeDay("2027-01-06", { sentence: "Third" }),
+    writeDay(data, "2027-01-04", { sentence: "First" }),
+    writeDay(data, "2027-01-05", { sentence: "Fails late", tasks: [task("a", "")] }),
+    writeDay(data, "2027-01-06", { sentence: "Third" }),
   ]);
   expect(results.map((result) => result.status)).toEqual(["fulfilled", "rejected", "fulfilled"]);
   expect(disk.sentences()).toEqual({ "2027-01-04": "First", "2027-01-06": "Third" });
@@ -70,9 +74,9 @@ it("keeps overlapping transactions apart", async () => {
 it("saves again after a failure in which even the rollback would fail", async () => {
   const data = openDiaryData();
   let isBroken = false;
-  disk.fail((sql) => (isBroken ||= sql.startsWith("DELETE FROM DayEntry")));
-  await expect(data.writeDay("2027-01-05", { sentence: "Half written" })).rejects.toThrow("full");
+  disk.fail((sql) => (isBroken ||= sql === "COMMIT"));
+  await expect(writeDay(data, "2027-01-05", { sentence: "Half written" })).rejects.toThrow("full");
   disk.interfere = null;
-  await data.writeDay("2027-01-06", { sentence: "Saved" });
+  await writeDay(data, "2027-01-06", { sentence: "Saved" });
   expect(disk.sentences()).toEqual({ "2027-01-06": "Saved" });
 });

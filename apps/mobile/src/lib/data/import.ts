@@ -6,12 +6,13 @@ import {
   type Reminder,
   type Settings,
 } from "@diary/core";
-import type { ImportedDay, Merge, Pace, StoredDays } from "@diary/core/import";
+import type { ImportedDay, Merge, ProgressCallback, StoredDays } from "@diary/core/import";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import { readJson } from "./json";
 import { readMonth } from "./reads";
-import { writeReminders, writeSettings } from "./writes";
+import type { Source } from "./rows";
+import { insertSql, packRows, TABLES, writeReminders, writeSettings } from "./writes";
 
 const ROWS_PER_STATEMENT = 4000;
 
@@ -24,7 +25,7 @@ export interface ImportRows extends Omit<Merge, "counts"> {
 export async function readOverlap(
   db: SQLiteDatabase,
   imported: readonly ImportedDay[],
-  pace: Pace,
+  onProgress: ProgressCallback,
 ): Promise<StoredDays> {
   const stored = await readJson<DiaryMonth[]>(
     db,
@@ -37,7 +38,7 @@ export async function readOverlap(
   const wanted = new Set(imported.map(({ date }) => monthOf(date)));
   const shared = stored.filter((month) => wanted.has(month));
   for (const [index, month] of shared.entries()) {
-    await pace(index / shared.length);
+    await onProgress(index / shared.length);
     Object.assign(days, await readMonth(db, month));
   }
   const taskIds = await readJson<string[]>(
@@ -48,28 +49,22 @@ export async function readOverlap(
   return { days, taskIds };
 }
 
-export async function writeImport(db: SQLiteDatabase, rows: ImportRows, pace: Pace): Promise<void> {
+export async function writeImport(
+  db: SQLiteDatabase,
+  rows: ImportRows,
+  onProgress: ProgressCallback,
+): Promise<void> {
   const total = rows.dayEntries.length + rows.tasks.length + rows.keptTexts.length;
   let written = 0;
 
-  async function insert<Row>(
-    table: string,
-    all: Row[],
-    columns: (keyof Row & string)[],
-    upsert = "",
-  ): Promise<void> {
+  async function insert(table: Source, all: readonly object[], upsert?: string): Promise<void> {
     if (all.length === 0) return;
-    // A path is read faster than an index, and OR ROLLBACK spares SQLite a journal for each statement.
-    const values = columns.map((_, index) => `value ->> '$[${index}]'`);
-    const sql = `INSERT OR ROLLBACK INTO ${table} (${columns.join()})
-      SELECT ${values.join()} FROM json_each(?) WHERE true ${upsert}`;
     async function pack(start: number): Promise<string> {
-      await pace((written + Math.min(start, all.length)) / total);
-      const batch = all.slice(start, start + ROWS_PER_STATEMENT);
-      return JSON.stringify(batch.map((row) => columns.map((column) => row[column])));
+      await onProgress((written + Math.min(start, all.length)) / total);
+      return packRows(table, all.slice(start, start + ROWS_PER_STATEMENT));
     }
 
-    const statement = await db.prepareAsync(sql);
+    const statement = await db.prepareAsync(insertSql(table, upsert));
     try {
       let batch = await pack(0);
       for (let start = 0; start < all.length; start += ROWS_PER_STATEMENT) {
@@ -85,14 +80,13 @@ export async function writeImport(db: SQLiteDatabase, rows: ImportRows, pace: Pa
   // Random ids land all over their index. SQLite's default cache of 2 MB would write its pages out again and again.
   await db.execAsync("PRAGMA cache_size = -64000");
   await insert(
-    "DayEntry",
+    TABLES.dayEntries,
     rows.dayEntries,
-    ["date", "sentence", "score", "taskCount", "createdAt", "updatedAt"],
     `ON CONFLICT (date) DO UPDATE SET sentence = ifnull(sentence, excluded.sentence),
        score = ifnull(score, excluded.score), taskCount = excluded.taskCount, updatedAt = excluded.updatedAt`,
   );
-  await insert("Task", rows.tasks, ["id", "date", "title", "position", "createdAt"]);
-  await insert("KeptText", rows.keptTexts, ["id", "date", "position", "kind", "taskId", "createdAt", "text"]);
+  await insert(TABLES.tasks, rows.tasks);
+  await insert(TABLES.keptTexts, rows.keptTexts);
   await writeReminders(db, rows.reminders);
   await writeSettings(db, rows.settings);
   await db.execAsync("PRAGMA cache_size = -2000");

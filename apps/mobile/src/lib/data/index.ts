@@ -1,4 +1,5 @@
 import type {
+  ByDate,
   Day,
   DayWords,
   DiaryDate,
@@ -8,28 +9,28 @@ import type {
   Reminder,
   Settings,
 } from "@diary/core";
-import type { ImportedDay, Pace, StoredDays } from "@diary/core/import";
+import type { ImportedDay, ProgressCallback, StoredDays } from "@diary/core/import";
 import type { StoreApi } from "zustand/vanilla";
 
-import { checkFile, readCheckedMonth } from "./checks";
+import { checkFile, readCheckedMonth } from "./recovery/checks";
 import { createConnection } from "./connection";
-import { type Fault, FaultError } from "./faults";
+import { type FileProblem, UnusableFileError } from "./recovery/problems";
 import { deleteDatabases, setDatabaseAside } from "./files";
 import { type ImportRows, readOverlap, writeImport } from "./import";
 import { readSentences, readUsedTitles, readWordsBefore } from "./lookups";
 import { type Overview, readOverview, salvageOverview } from "./overview";
 import { type DayRows, readYears } from "./rows";
-import { type Salvage, salvageRows } from "./salvage";
-import { writeDay, writeReminders, writeSettings } from "./writes";
+import { type Salvage, salvageRows } from "./recovery/salvage";
+import { writeDays, writeReminders, writeSettings } from "./writes";
 
-export { type Fault, FaultError, NewerDiaryError } from "./faults";
+export { type FileProblem, UnusableFileError, NewerDiaryError } from "./recovery/problems";
 export { createQueue, type Queue } from "./queue";
-export type { DayRows } from "./rows";
-export type { Losses } from "./salvage";
+export { type DayRows, rowsOfDays } from "./rows";
+export type { Losses } from "./recovery/salvage";
 
 /** Each call is one transaction. */
 export interface DiaryData {
-  /** All that launch needs; of the words, only those of `month`. With a fault, it holds no days. */
+  /** All that launch needs; of the words, only those of `month`. With a problem, it holds no days. */
   readOverview(month: DiaryMonth): Promise<Overview>;
   readMonth(month: DiaryMonth): Promise<MonthOfDays>;
   readWordsBefore(date: DiaryDate): Promise<DayWords[]>;
@@ -38,14 +39,15 @@ export interface DiaryData {
   readYears<Converted>(
     convert: (rows: DayRows, year: DiaryYear) => Converted,
   ): Promise<Map<DiaryYear, Converted>>;
-  readOverlap(imported: readonly ImportedDay[], pace: Pace): Promise<StoredDays>;
-  writeImport(rows: ImportRows, pace: Pace): Promise<void>;
-  writeDay(date: DiaryDate, change: Partial<Day>): Promise<void>;
+  readOverlap(imported: readonly ImportedDay[], onProgress: ProgressCallback): Promise<StoredDays>;
+  writeImport(rows: ImportRows, onProgress: ProgressCallback): Promise<void>;
+  /** Writes the named `parts` of whole days. */
+  writeDays(days: ByDate<Day>, parts: readonly (keyof Day)[]): Promise<void>;
   writeReminders(reminders: readonly Reminder[]): Promise<void>;
   writeSettings(settings: Settings): Promise<void>;
 
-  /** Set by the first call that meets it. From then on, reads and writes reject with a `FaultError`. */
-  fault: StoreApi<Fault | null>;
+  /** Set by the first call that meets it. From then on, reads and writes reject with a `UnusableFileError`. */
+  problem: StoreApi<FileProblem | null>;
   checkFile(): Promise<void>;
   salvage(): Promise<Salvage>;
   /** Leaves the file where only `erase` reaches it, and goes on with an empty diary. */
@@ -55,11 +57,11 @@ export interface DiaryData {
 }
 
 export function openDiaryData(): DiaryData {
-  const { transact, read, readAsIs, replace, fault } = createConnection();
+  const { transact, read, readAsIs, replace, problem } = createConnection();
   return {
     readOverview: (month) =>
       transact((db) => readOverview(db, month)).catch((error: unknown) => {
-        if (error instanceof FaultError) return readAsIs(salvageOverview);
+        if (error instanceof UnusableFileError) return readAsIs(salvageOverview);
         throw error;
       }),
     readMonth: (month) => transact((db) => readCheckedMonth(db, month)),
@@ -67,13 +69,13 @@ export function openDiaryData(): DiaryData {
     readSentences: (dates) => transact((db) => readSentences(db, dates)),
     readUsedTitles: () => transact(readUsedTitles),
     readYears: (convert) => read((db) => readYears(db, convert)),
-    readOverlap: (imported, pace) => transact((db) => readOverlap(db, imported, pace)),
-    writeImport: (rows, pace) => transact((db) => writeImport(db, rows, pace)),
-    writeDay: (date, change) => transact((db) => writeDay(db, date, change)),
+    readOverlap: (imported, onProgress) => transact((db) => readOverlap(db, imported, onProgress)),
+    writeImport: (rows, onProgress) => transact((db) => writeImport(db, rows, onProgress)),
+    writeDays: (days, parts) => transact((db) => writeDays(db, days, parts)),
     writeReminders: (reminders) => transact((db) => writeReminders(db, reminders)),
     writeSettings: (settings) => transact((db) => writeSettings(db, settings)),
 
-    fault,
+    problem,
     checkFile: () => read(checkFile),
     salvage: () => readAsIs(salvageRows),
     setAside: () => replace(setDatabaseAside),

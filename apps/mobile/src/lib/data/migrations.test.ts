@@ -3,7 +3,7 @@ import { join } from "node:path";
 
 import { EXPORT_FORMAT } from "@diary/core";
 
-import { openDiary } from "@/lib/state/diary";
+import { openDiary } from "@/lib/diary/diary";
 
 import { launch, TODAY } from "../../../test/diary";
 import { disk } from "../../../test/disk";
@@ -26,7 +26,7 @@ it.each(VERSIONS)("opens the %s diary whole, and still exports each of its field
     ...EXPORT_FORMAT,
     exportedAt: expect.any(String),
   });
-  expect(diary.rescue.fault.getState()).toBeNull();
+  expect(diary.rescue.problem.getState()).toBeNull();
 });
 
 describe("a version 1 diary", () => {
@@ -36,7 +36,7 @@ describe("a version 1 diary", () => {
     if (bytes) disk.reset(bytes);
     const diary = await launch();
     const { summaries, settings } = diary.store.getState();
-    return { summaries, settings, exported: await exportOf(diary), fault: diary.rescue.fault.getState() };
+    return { summaries, settings, exported: await exportOf(diary), problem: diary.rescue.problem.getState() };
   }
 
   it("becomes the diary that this version would have stored", async () => {
@@ -48,7 +48,7 @@ describe("a version 1 diary", () => {
     const old = asVersion1(file);
     disk.reset(old);
     disk.fail();
-    expect(await open()).toMatchObject({ fault: "not-upgraded", exported: expected.exported });
+    expect(await open()).toMatchObject({ problem: "not-upgraded", exported: expected.exported });
     expect(disk.bytes().equals(old)).toBe(true);
     expect(await open(disk.bytes())).toEqual(expected);
   });

@@ -40,7 +40,7 @@ export const MIGRATIONS: readonly string[] = [
    ) STRICT;`,
 
   // Kept text has no foreign key, as it can stand beside a day that is no entry.
-  // DaySummary and WithoutSentence hold all that the figures need, so launch reads neither sentences nor tasks.
+  // DaySummary and WithoutSentence hold all that the stats need, so launch reads neither sentences nor tasks.
   // SQLite would look each row up in the table for an indexed expression, or a column named only in the WHERE.
   `CREATE TABLE KeptText (
      id TEXT NOT NULL,
@@ -63,4 +63,6 @@ export const MIGRATIONS: readonly string[] = [
    ALTER TABLE Settings ADD COLUMN lock INTEGER NOT NULL DEFAULT 0 CHECK (lock IN (0, 1));
    ALTER TABLE Settings ADD COLUMN lastExportAt TEXT;
    ALTER TABLE Settings ADD COLUMN exportOfferBase INTEGER NOT NULL DEFAULT 0;`,
+
+  `ALTER TABLE Settings ADD COLUMN others TEXT NOT NULL DEFAULT '{}' CHECK (json_valid(others));`,
 ];

@@ -3,7 +3,7 @@ import type { SQLiteDatabase } from "expo-sqlite";
 
 import { logFailure } from "@/lib/log";
 
-import { checkIntegrity, readCheckedMonth } from "./checks";
+import { checkIntegrity, readCheckedMonth } from "./recovery/checks";
 import { readReminders, readSettings, readSummaries, readUnfinishedDates } from "./reads";
 
 export interface Overview {
@@ -41,10 +41,8 @@ export async function salvageOverview(db: SQLiteDatabase): Promise<Overview> {
 async function salvageSettings(db: SQLiteDatabase): Promise<Partial<Settings>> {
   try {
     await checkIntegrity(db, "Settings");
-    const row = await db.getFirstAsync<Pick<Settings, "theme" | "weekStart">>("SELECT * FROM Settings");
-    if (row && "lock" in row) return { ...(await readSettings(db)) };
-    // Version 1 had no lock.
-    if (row) return { theme: row.theme, weekStart: row.weekStart };
+    const settings = await readSettings(db);
+    if (settings) return settings;
   } catch (error) {
     logFailure("Salvaging the settings", error);
   }

@@ -10,10 +10,11 @@ import {
   type Settings,
   shiftMonth,
   summaryOn,
+  validSettings,
 } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-import { demand } from "./faults";
+import { assertUndamaged } from "./recovery/problems";
 import { readJson } from "./json";
 
 const DATE_LENGTH = "YYYY-MM-DD".length;
@@ -32,7 +33,7 @@ export async function readSummaries(db: SQLiteDatabase): Promise<DaySummaries> {
   const scores = JSON.parse(lists.scores) as (number | null)[];
   const taskCounts = JSON.parse(lists.taskCounts) as number[];
   // A date of another length would give every later day the wrong one.
-  demand(lists.dates.length === scores.length * DATE_LENGTH);
+  assertUndamaged(lists.dates.length === scores.length * DATE_LENGTH);
 
   const summaries = scores.map((score, index) => ({
     date: lists.dates.slice(index * DATE_LENGTH, (index + 1) * DATE_LENGTH),
@@ -42,7 +43,7 @@ export async function readSummaries(db: SQLiteDatabase): Promise<DaySummaries> {
   }));
   for (const date of JSON.parse(lists.unwritten) as DiaryDate[]) {
     const summary = summaryOn(summaries, date);
-    demand(summary !== undefined);
+    assertUndamaged(summary !== undefined);
     summary.hasSentence = false;
   }
   return summaries;
@@ -89,13 +90,8 @@ export function readReminders(db: SQLiteDatabase): Promise<Reminder[]> {
   );
 }
 
-export function readSettings(db: SQLiteDatabase): Promise<Settings | null> {
-  return readJson(
-    db,
-    `SELECT json_object('theme', theme, 'weekStart', weekStart,
-       'onboarded', ${asBoolean("onboarded")}, 'lastOpenedDate', lastOpenedDate,
-       'showOnThisDay', ${asBoolean("showOnThisDay")}, 'lock', ${asBoolean("lock")},
-       'lastExportAt', lastExportAt, 'exportOfferBase', exportOfferBase)
-     FROM Settings`,
-  );
+/** Reads the settings of any version of the database. */
+export async function readSettings(db: SQLiteDatabase): Promise<Partial<Settings> | null> {
+  const row = await db.getFirstAsync<{ others?: string }>("SELECT * FROM Settings");
+  return row && validSettings({ ...(JSON.parse(row.others ?? "{}") as object), ...row });
 }

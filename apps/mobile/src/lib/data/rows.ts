@@ -1,8 +1,8 @@
-import type { DiaryYear, Snapshot } from "@diary/core";
+import { type ByDate, type Day, type DiaryYear, isEntry, type Snapshot } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-import { checkIntegrity } from "./checks";
-import { demand } from "./faults";
+import { checkIntegrity } from "./recovery/checks";
+import { assertUndamaged } from "./recovery/problems";
 import { readJson } from "./json";
 
 /** The exported rows that belong to dates, each list by date and position. */
@@ -18,6 +18,20 @@ export const SOURCES: Record<keyof DayRows, Source> = {
   tasks: { from: "Task", columns: ["id", "date", "title", "position", "createdAt"] },
   keptTexts: { from: "KeptText", columns: ["id", "date", "kind", "text", "taskId", "position", "createdAt"] },
 };
+
+/** The rows that store `days`, as if they were first written at `now`. */
+export function rowsOfDays(days: ByDate<Day>, now: string): DayRows {
+  const dated = Object.entries(days);
+  return {
+    dayEntries: dated
+      .filter(([, day]) => isEntry(day))
+      .map(([date, { sentence, score }]) => ({ date, sentence, score, createdAt: now, updatedAt: now })),
+    tasks: dated.flatMap(([date, { tasks }]) => tasks.map((task, position) => ({ ...task, date, position }))),
+    keptTexts: dated.flatMap(([date, { kept }]) =>
+      kept.map((text, position) => ({ ...text, date, position })),
+    ),
+  };
+}
 
 export function readRows<Row>(
   db: SQLiteDatabase,
@@ -57,7 +71,7 @@ export async function readYears<Converted>(
       tasks: await read(SOURCES.tasks, "date, position"),
       keptTexts: await read(SOURCES.keptTexts, "date, position"),
     };
-    demand(rows.tasks.length >= taskCount);
+    assertUndamaged(rows.tasks.length >= taskCount);
     years.set(year, convert(rows, year));
   }
   return years;

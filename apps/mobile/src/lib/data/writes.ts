@@ -1,54 +1,64 @@
-import type { Day, DiaryDate, KeptText, Reminder, Settings } from "@diary/core";
+import type { ByDate, Day, DiaryDate, Reminder, Settings } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
-/** Writes the parts of a day that `change` names. The row comes with the first part and goes with the last. */
-export async function writeDay(db: SQLiteDatabase, date: DiaryDate, change: Partial<Day>): Promise<void> {
-  const { sentence, score, tasks, kept } = change;
-  if (kept) await writeKept(db, date, kept);
-  if (sentence === undefined && score === undefined && !tasks) return;
+import { rowsOfDays, type Source, SOURCES } from "./rows";
 
-  await db.runAsync(
-    `INSERT INTO DayEntry (date, sentence, score, taskCount, createdAt, updatedAt)
-     VALUES ($date, $sentence, $score, ifnull($taskCount, 0), $now, $now)
-     ON CONFLICT (date) DO UPDATE SET
-       sentence = iif($setSentence, $sentence, sentence), score = iif($setScore, $score, score),
-       taskCount = ifnull($taskCount, taskCount), updatedAt = $now`,
-    {
-      $date: date,
-      $sentence: sentence ?? null,
-      $setSentence: sentence !== undefined,
-      $score: score ?? null,
-      $setScore: score !== undefined,
-      $taskCount: tasks?.length ?? null,
-      $now: new Date().toISOString(),
-    },
-  );
+/** The entry's row also counts its tasks, which an export leaves out. */
+export const TABLES = {
+  ...SOURCES,
+  dayEntries: { ...SOURCES.dayEntries, columns: [...SOURCES.dayEntries.columns, "taskCount"] },
+};
 
-  if (tasks) {
-    await db.runAsync("DELETE FROM Task WHERE date = ?", date);
-    await db.runAsync(
-      `INSERT INTO Task (id, date, title, position, createdAt)
-       SELECT value ->> 'id', ?, value ->> 'title', key, value ->> 'createdAt' FROM json_each(?)`,
-      date,
-      JSON.stringify(tasks),
-    );
-  }
-
-  await db.runAsync(
-    `DELETE FROM DayEntry WHERE date = ? AND sentence IS NULL AND score IS NULL
-     AND NOT EXISTS (SELECT 1 FROM Task WHERE Task.date = DayEntry.date)`,
-    date,
-  );
+/** Inserts the rows of `packRows`. A path is read faster than an index, and OR ROLLBACK spares a statement journal. */
+export function insertSql({ from, columns }: Source, upsert = ""): string {
+  const values = columns.map((_, index) => `value ->> '$[${index}]'`);
+  return `INSERT OR ROLLBACK INTO ${from} (${columns.join()})
+    SELECT ${values.join()} FROM json_each(?) WHERE true ${upsert}`;
 }
 
-async function writeKept(db: SQLiteDatabase, date: DiaryDate, kept: readonly KeptText[]): Promise<void> {
-  await db.runAsync("DELETE FROM KeptText WHERE date = ?", date);
-  await db.runAsync(
-    `INSERT INTO KeptText (id, date, position, kind, taskId, createdAt, text)
-     SELECT value ->> 'id', ?, key, value ->> 'kind', value ->> 'taskId', value ->> 'createdAt', value ->> 'text'
-     FROM json_each(?)`,
-    date,
-    JSON.stringify(kept),
+export function packRows({ columns }: Source, rows: readonly object[]): string {
+  return JSON.stringify(rows.map((row) => columns.map((column) => row[column as keyof typeof row])));
+}
+
+/** Writes the named `parts` of whole days. An entry's row comes with its first part and goes with its last. */
+export async function writeDays(
+  db: SQLiteDatabase,
+  days: ByDate<Day>,
+  parts: readonly (keyof Day)[],
+): Promise<void> {
+  const rows = rowsOfDays(days, new Date().toISOString());
+  const dates = Object.keys(days);
+  async function clear({ from }: Source, cleared: DiaryDate[]): Promise<void> {
+    if (cleared.length === 0) return;
+    await db.runAsync(
+      `DELETE FROM ${from} WHERE date IN (SELECT value FROM json_each(?))`,
+      JSON.stringify(cleared),
+    );
+  }
+  async function insert(table: Source, added: readonly object[], upsert?: string): Promise<void> {
+    if (added.length > 0) await db.runAsync(insertSql(table, upsert), packRows(table, added));
+  }
+
+  if (parts.includes("kept")) {
+    await clear(TABLES.keptTexts, dates);
+    await insert(TABLES.keptTexts, rows.keptTexts);
+  }
+  const columns = [...new Set(parts)].flatMap((part) =>
+    part === "kept" ? [] : part === "tasks" ? "taskCount" : part,
+  );
+  if (columns.length === 0) return;
+
+  const entries = rows.dayEntries.map((entry) => ({ ...entry, taskCount: days[entry.date]?.tasks.length }));
+  const updates = [...columns, "updatedAt"].map((column) => `${column} = excluded.${column}`);
+  await insert(TABLES.dayEntries, entries, `ON CONFLICT (date) DO UPDATE SET ${updates.join()}`);
+  if (parts.includes("tasks")) {
+    await clear(TABLES.tasks, dates);
+    await insert(TABLES.tasks, rows.tasks);
+  }
+  const withEntry = new Set(entries.map(({ date }) => date));
+  await clear(
+    TABLES.dayEntries,
+    dates.filter((date) => !withEntry.has(date)),
   );
 }
 
@@ -62,20 +72,22 @@ export async function writeReminders(db: SQLiteDatabase, reminders: readonly Rem
   }
 }
 
+/** These have a column. Any other goes into `others` as JSON, so a new setting needs no migration. */
+const SETTING_COLUMNS: string[] = [
+  "theme",
+  "weekStart",
+  "onboarded",
+  "lastOpenedDate",
+  "showOnThisDay",
+  "lock",
+  "lastExportAt",
+  "exportOfferBase",
+];
+
 export async function writeSettings(db: SQLiteDatabase, settings: Settings): Promise<void> {
-  await db.runAsync(
-    `REPLACE INTO Settings
-       (id, theme, weekStart, onboarded, lastOpenedDate, showOnThisDay, lock, lastExportAt, exportOfferBase)
-     VALUES (1, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [
-      settings.theme,
-      settings.weekStart,
-      settings.onboarded,
-      settings.lastOpenedDate,
-      settings.showOnThisDay,
-      settings.lock,
-      settings.lastExportAt,
-      settings.exportOfferBase,
-    ],
-  );
+  const others = Object.entries(settings).filter(([name]) => !SETTING_COLUMNS.includes(name));
+  const table = { from: "Settings", columns: ["id", ...SETTING_COLUMNS, "others"] };
+  const row = { ...settings, id: 1, others: JSON.stringify(Object.fromEntries(others)) };
+  await db.execAsync("DELETE FROM Settings");
+  await db.runAsync(insertSql(table), packRows(table, [row]));
 }

@@ -1,9 +1,9 @@
 import type { Region } from "@diary/core";
 
-import type { ExportFiles } from "./export-files.types";
-import type { FilePicker } from "./file-picker.types";
-import type { ReminderScheduler } from "./scheduler.types";
-import type { ScreenLock } from "./screen-lock.types";
+import type { ExportFiles } from "./export-files/types";
+import type { FilePicker } from "./file-picker/types";
+import type { ReminderScheduler } from "./scheduler/types";
+import type { ScreenLock } from "./screen-lock/types";
 
 export interface Haptics {
   pressed(): void;

@@ -1,6 +1,0 @@
-import { Appearance } from "react-native";
-
-import type { Device } from "./types";
-
-export const overrideScheme: Device["overrideScheme"] = (scheme) =>
-  Appearance.setColorScheme(scheme ?? "unspecified");

@@ -1,0 +1,84 @@
+import { labelsFor, type Settings } from "@diary/core";
+import { createNanoEvents } from "nanoevents";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { openDiaryData } from "@/lib/data";
+import type { Device } from "@/lib/device/types";
+
+import { type BookMaker, createBookMaker } from "@/lib/backup/book";
+import { type Clock, createClock } from "./clock";
+import type { ActionContext, DiaryEvents } from "./context";
+import { createEditing, type Editing } from "@/lib/editing/editing";
+import { createEraser, type Eraser } from "./erase";
+import { createExporter, type Exporter } from "@/lib/backup/export";
+import { createImporter, type Importer } from "@/lib/import/import";
+import { readState } from "./loading";
+import { createLock, type DiaryLock } from "@/lib/lock/lock";
+import { createLookups, type Lookups } from "@/lib/search/lookups";
+import { createMonths, type Months } from "./months";
+import { createReminders, type Reminders } from "@/lib/reminders/reminders";
+import { createRescue, type Rescue } from "@/lib/backup/rescue";
+import { createRetrier } from "@/lib/editing/retries";
+import { createSearch, type Search } from "@/lib/search/search";
+import { changeSettings } from "./settings";
+import type { DiaryState } from "./store";
+
+export interface Diary extends Editing, Clock, Exporter, BookMaker, Eraser {
+  store: StoreApi<DiaryState>;
+  events: DiaryEvents;
+  importer: Importer;
+  months: Months;
+  search: Search;
+  lookups: Lookups;
+  reminders: Reminders;
+  lock: DiaryLock;
+  rescue: Rescue;
+  changeSettings(change: Partial<Settings>): void;
+  finishFirstLaunch(options: { remind: boolean }): Promise<void>;
+  /** Called on launch and on each return to the foreground. */
+  resume(): void;
+}
+
+export async function openDiary(device: Device): Promise<Diary> {
+  const data = openDiaryData();
+  const initial = await readState(data, device);
+  const store = createStore<DiaryState>(() => initial);
+  const events: DiaryEvents = createNanoEvents();
+  const writes = createRetrier({ code: "save-failed" }, (isSaveFailing) => store.setState({ isSaveFailing }));
+
+  const context: ActionContext = { store, data, device, writes, events };
+  const editing = createEditing(context);
+  const clock = createClock(context, editing);
+  const reminders = createReminders(context);
+
+  return {
+    ...editing,
+    ...clock,
+    ...createExporter(context, editing),
+    ...createBookMaker(context, editing),
+    ...createEraser(context, editing, reminders),
+    store,
+    events,
+    months: createMonths(context),
+    search: createSearch(context),
+    lookups: createLookups(context),
+    importer: createImporter(context, editing, reminders),
+    reminders,
+    lock: createLock(context),
+    rescue: createRescue(context),
+    changeSettings: (change) => changeSettings(context, change),
+
+    async finishFirstLaunch({ remind }) {
+      await reminders.answerFirstLaunch(remind);
+      changeSettings(context, { onboarded: true });
+    },
+
+    resume() {
+      clock.turnUnlessTyping();
+      store.setState({ labels: labelsFor(device.region()) });
+      const { today, settings } = store.getState();
+      if (settings.lastOpenedDate !== today) changeSettings(context, { lastOpenedDate: today });
+      void reminders.reconcile();
+    },
+  };
+}

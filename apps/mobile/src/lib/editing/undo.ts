@@ -1,0 +1,52 @@
+import { type ClockTime, type DiaryDate, type Step, undoingChange } from "@diary/core";
+
+import type { ActionContext } from "@/lib/diary/context";
+import { latestDay, without } from "@/lib/diary/store";
+
+import { applyChange } from "./changes";
+import { keptInField, SENTENCE } from "./fields";
+
+type DayEdit =
+  | { code: "sentence-cleared" | "sentence-changed" | "sentence-rewritten" | "sentence-replaced" }
+  | { code: "score-cleared" | "text-discarded" | "entry-deleted" }
+  | { code: "score-changed"; from: number }
+  | { code: "task-deleted"; title: string }
+  | { code: "moved"; to: DiaryDate; scoreStayed: boolean; tasksStayed: number };
+
+/** One step of the history. */
+export type Undo = {
+  date?: DiaryDate;
+  /** This part's edits are undone as one, back to the day as it was opened, for as long as it stays open. */
+  held?: "sentence" | "score";
+} & ((Step & DayEdit) | { code: "reminder-deleted"; time: ClockTime; restore: () => void });
+
+export function dropUndos({ store }: ActionContext, isDropped: (undo: Undo) => boolean): void {
+  store.setState(({ history }) => ({ history: history.filter((undo) => !isDropped(undo)) }));
+}
+
+export function offerUndo({ store }: ActionContext, undo: Undo): void {
+  store.setState(({ history }) => ({ history: [...history, undo] }));
+}
+
+/** Takes back the newest step of the history. Drafts must be stored first. */
+export function undoLast(context: ActionContext): void {
+  const { store, device } = context;
+  const state = store.getState();
+  const undo = state.history[state.history.length - 1];
+  if (!undo) return;
+  store.setState({ history: state.history.slice(0, -1) });
+  if ("restore" in undo) return undo.restore();
+
+  // Refused text would hide the sentence that comes back, so it goes beside the field.
+  for (const [date, parts] of Object.entries(undo.inverse)) {
+    if ("sentence" in parts && keptInField(state, date, SENTENCE))
+      store.setState(({ keptInSentenceField }) => ({
+        keptInSentenceField: without(keptInSentenceField, date),
+      }));
+  }
+  const stamps = { now: new Date().toISOString(), newId: device.newId };
+  applyChange(
+    context,
+    undoingChange(undo, (date) => latestDay(state, date), stamps),
+  );
+}

@@ -1,0 +1,105 @@
+import {
+  daysWithTerms,
+  type DiaryDate,
+  narrowsSearch,
+  type SearchableDay,
+  searchTerms,
+  toSearchable,
+  wordsOf,
+} from "@diary/core";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { ActionContext } from "@/lib/diary/context";
+import { createRetrier } from "@/lib/editing/retries";
+
+/** How long the diary's words stay in memory once the field is empty, in case another search follows. */
+const LINGER_MS = 60_000;
+const AFTER_EVERY_DATE = "A";
+const BEFORE_EVERY_DATE = "";
+
+export interface SearchState {
+  /** The field as typed. */
+  query: string;
+  /** Empty when nothing is being looked for. */
+  terms: readonly string[];
+  /** Newest first. */
+  found: readonly SearchableDay[];
+  /** False while older days are still to be read, so that `found` may grow. */
+  isComplete: boolean;
+}
+
+export interface Search {
+  store: StoreApi<SearchState>;
+  setQuery(query: string): void;
+}
+
+/** Days, newest first, with `replacement` in place of the one on `date`. */
+function replaceDay(
+  days: readonly SearchableDay[],
+  date: DiaryDate,
+  replacement: SearchableDay[],
+): SearchableDay[] {
+  const place = days.findIndex((day) => day.date <= date);
+  if (place < 0) return days.concat(replacement);
+  return days.slice(0, place).concat(replacement, days.slice(days[place]?.date === date ? place + 1 : place));
+}
+
+/**
+ * The first key starts reading the diary's words, newest first. A read belongs to no query: what arrives is
+ * matched against the terms of that moment, so an earlier query has no result that could replace a later one's.
+ */
+export function createSearch({ store: diary, data, events }: ActionContext): Search {
+  const store = createStore<SearchState>(() => ({ query: "", terms: [], found: [], isComplete: false }));
+  const reads = createRetrier({ code: "search-failed" });
+  /** Every day from `since` on. */
+  let read = { days: [] as SearchableDay[], since: AFTER_EVERY_DATE };
+  let linger: ReturnType<typeof setTimeout> | undefined;
+
+  const needsMore = (): boolean => store.getState().terms.length > 0 && !store.getState().isComplete;
+
+  async function readRest(): Promise<void> {
+    while (needsMore()) {
+      const reading = read;
+      const batch = (await data.readWordsBefore(read.since)).map(toSearchable);
+      if (reading !== read) continue;
+      read.days.push(...batch);
+      read.since = batch[batch.length - 1]?.date ?? BEFORE_EVERY_DATE;
+      store.setState(({ found, terms }) => ({
+        found: found.concat(daysWithTerms(batch, terms)),
+        isComplete: batch.length === 0,
+      }));
+    }
+  }
+
+  function forget(): void {
+    read = { days: [], since: AFTER_EVERY_DATE };
+    store.setState({ found: [], isComplete: false });
+  }
+
+  function setQuery(query: string): void {
+    const earlier = store.getState();
+    const terms = searchTerms(query);
+    const candidates = narrowsSearch(terms, earlier.terms) ? earlier.found : read.days;
+    // A key that leaves the terms as they are, such as a space, redraws no card.
+    const isSame = terms.join(" ") === earlier.terms.join(" ");
+    store.setState(isSame ? { query } : { query, terms, found: daysWithTerms(candidates, terms) });
+    clearTimeout(linger);
+    if (terms.length > 0) reads.run("words", readRest);
+    else linger = setTimeout(forget, LINGER_MS);
+  }
+
+  events.on("commit", ({ date, after }) => {
+    if (date < read.since) return;
+    const day = [toSearchable(wordsOf(date, after))];
+    read.days = replaceDay(read.days, date, day);
+    store.setState(({ found, terms }) => ({ found: replaceDay(found, date, daysWithTerms(day, terms)) }));
+  });
+
+  events.on("reload", () => {
+    forget();
+    // Delete all leads back to First launch, and the query goes with the rest.
+    setQuery(diary.getState().settings.onboarded ? store.getState().query : "");
+  });
+
+  return { store, setQuery };
+}

@@ -1,0 +1,60 @@
+import { type DiaryDate, isDiaryDate, type WeekStart } from "./calendar/dates";
+
+interface Setting<Value> {
+  initial: Value;
+  /** The value that a database or a file stands for, or undefined if it can't be one. */
+  read: (found: unknown) => Value | undefined;
+}
+
+function oneOf<const Value>(initial: Value, ...others: Value[]): Setting<Value> {
+  return { initial, read: (found) => [initial, ...others].find((value) => value === found) };
+}
+
+/** SQLite stores these as 0 and 1. */
+function toggle(initial: boolean): Setting<boolean> {
+  const values: unknown[] = [true, false, 1, 0];
+  return { initial, read: (found) => (values.includes(found) ? Boolean(found) : undefined) };
+}
+
+function checked<Value>(initial: Value, isValid: (found: unknown) => boolean): Setting<Value> {
+  return { initial, read: (found) => (isValid(found) ? (found as Value) : undefined) };
+}
+
+/** These travel with an export. To add a setting, add a line to this list or the next. */
+const EXPORTED = {
+  theme: oneOf("system", "light", "dark"),
+  weekStart: oneOf<WeekStart>(0, 1),
+  onboarded: toggle(false),
+  lastOpenedDate: checked<DiaryDate>(
+    "1970-01-01",
+    (found) => typeof found === "string" && isDiaryDate(found),
+  ),
+  showOnThisDay: toggle(true),
+};
+
+const SETTINGS = {
+  ...EXPORTED,
+  lock: toggle(false),
+  lastExportAt: checked<string | null>(null, (found) => typeof found === "string"),
+  /** How many entries there were at the last export, or when the offer of one was dismissed. */
+  exportOfferBase: checked<number>(0, Number.isInteger),
+};
+
+export type Settings = { [Name in keyof typeof SETTINGS]: (typeof SETTINGS)[Name]["initial"] };
+export type ExportedSettings = Pick<Settings, keyof typeof EXPORTED>;
+export type ThemeChoice = Settings["theme"];
+
+export const INITIAL_SETTINGS = Object.fromEntries(
+  Object.entries(SETTINGS).map(([name, { initial }]) => [name, initial]),
+) as Settings;
+
+/** The settings for which `found` has a valid value. */
+export function validSettings(found: unknown): Partial<Settings> {
+  const values = Object(found) as Record<string, unknown>;
+  const read = Object.entries(SETTINGS).map(([name, setting]) => [name, setting.read(values[name])]);
+  return Object.fromEntries(read.filter(([, value]) => value !== undefined)) as Partial<Settings>;
+}
+
+export function exportedSettings(settings: Partial<Settings>): Partial<ExportedSettings> {
+  return Object.fromEntries(Object.entries(settings).filter(([name]) => name in EXPORTED));
+}
