@@ -45,3 +45,11 @@ const withoutPunctuation = (text: string): string => text.replace(/[\s\p{P}]/gu,
 export function holdsWords(text: string | null, words: string): boolean {
   return text !== null && withoutPunctuation(text).includes(withoutPunctuation(words));
 }
+
+/** As much of a text as is shown at first: about `length` code units, ending after a line, a word or a character. */
+export function startOfText(text: string, length = 1000): string {
+  if (text.length <= length) return text;
+  const head = text.slice(0, length);
+  const end = ["\n", " "].map((gap) => head.lastIndexOf(gap) + 1).find((at) => at > length / 2);
+  return end ? head.slice(0, end) : collectGraphemes(head).slice(0, -1).join("") || head;
+}

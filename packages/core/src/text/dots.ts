@@ -1,5 +1,5 @@
 /** U+2024 looks like a dot and is no ending mark. */
-const KEPT_DOT = "\u2024";
+export const KEPT_DOT = "\u2024";
 
 /** Scripts in which one character can be a word, and a sentence can follow a dot without a space. */
 const EAST_ASIAN = /[\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
@@ -9,9 +9,15 @@ const ABBREVIATIONS = new Set(
   `Jan Feb Mar Apr Jun Jul Aug Sep Sept Oct Okt Nov Dec Dez Mon Tue Tues Wed Thu Thur Thurs Fri Sat Sun
    prof Capt Rev Gen Col Maj Adm Gov Sen Rep Pres Hon Esq Messrs Mme Mlle Sra Srta Dra Sig Dott Ing Dipl Mag Lic
    Avv Univ Inst Assoc Assn Inc Corp Bros Co Ave Av Avda Ste Sta Sto Hwy Pkwy Rte Mass Calif Fla Wash Penn
-   apt dept govt approx appt etc incl inkl excl esp est misc min mins max sec secs oz yr yrs yd yds doz vol ca
+   asst supt supv exec admin dir intl natl coord apt dept govt approx appt etc incl inkl excl esp est misc min mins max sec secs oz yr yrs yd yds doz vol ca
    ex ext eg ie al usw evtl tel ul ул им гг др руб тыс стр проф ген кв см श्री प्रो`.split(/\s+/),
 );
+
+/** These lead into a name, so a capital after them says nothing. */
+const TITLE = /^(mrs?|ms|dr|prof|capt|rev|sgt|lt|mt|messrs|mme|mlle|sra?|srta|dra|dott|vs|ul|ул|им|проф)$/iu;
+/** Words that start a sentence far more often than they go on from an abbreviation. */
+const OPENER =
+  /^(I|It|We|He|She|They|The|Then|There|That|This|A|At|And|But|So|Now|Not|My|Went|Got|Had|Felt|Slept|Saw|Ate|Made|Came|Took|Ran|Did|Was|Very|Too|Still|\p{L}{3,}ed)(?![\p{L}.])/u;
 
 const WORD_BEFORE = /[\p{L}\p{M}\p{N}'’]*$/u;
 const ONE_LETTER = /^\p{L}\p{M}*$/u;
@@ -33,25 +39,41 @@ function isAbbreviation(word: string, after: string, usesCapitals: boolean): boo
   );
 }
 
-function mayNotEnd(before: string, after: string, usesCapitals: boolean): boolean {
+interface Reading {
+  isEnding: boolean;
+  isSure: boolean;
+}
+
+const PART_OF_WORD: Reading = { isEnding: false, isSure: true };
+
+function readDot(before: string, after: string, usesCapitals: boolean): Reading {
   const token = `${/\S*$/.exec(before)?.[0]}${/^\S*/.exec(after)?.[0]}`;
-  if (/[/@]|\d\.\d/.test(token) && REST_OF_ADDRESS.test(after)) return true;
-  if (/[.．]$/.test(before) || /^[.．]/.test(after)) return false;
-  if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) return true;
-  return isAbbreviation(WORD_BEFORE.exec(before)?.[0] ?? "", after, usesCapitals);
+  if (/[/@]|\d\.\d/.test(token) && REST_OF_ADDRESS.test(after)) return PART_OF_WORD;
+  if (/[.．]$/.test(before) || /^[.．]/.test(after)) return { isEnding: true, isSure: true };
+  if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) return PART_OF_WORD;
+
+  const word = WORD_BEFORE.exec(before)?.[0] ?? "";
+  const next = after.trimStart();
+  if (!isAbbreviation(word, after, usesCapitals)) {
+    // No list has every abbreviation. A short word with a capital, inside the sentence, may be one.
+    return { isEnding: true, isSure: !/[\p{L},] \p{Lu}\p{L}{1,5}$/u.test(before) };
+  }
+  if (OPENER.test(next)) return { isEnding: true, isSure: false };
+  if (TITLE.test(word) || (usesCapitals && !/^\p{Lu}/u.test(next))) return PART_OF_WORD;
+  return { isEnding: /^\p{Lu}{2,}$/u.test(word), isSure: false };
 }
 
 /**
- * Turns each inner dot that may not be an ending, as in a number, an abbreviation or an address, into `KEPT_DOT`.
- * In doubt it keeps the dot, since that changes nothing that is read. The length stays the same.
+ * Turns each inner dot that is probably no ending, as in a number, an abbreviation or an address, into `KEPT_DOT`.
+ * The "unlikely" reading takes each doubtful dot the other way. The length stays the same.
  */
-export function keepDots(text: string): string {
+export function keepDots(text: string, reading: "likely" | "unlikely" = "likely"): string {
   const last = text.trimEnd().length - 1;
   const usesCapitals = /^\P{L}*\p{Lu}/u.test(text);
-  return text.replace(/[.．]/g, (dot: string, at: number) =>
-    at < last &&
-    mayNotEnd(text.slice(Math.max(0, at - REACH), at), text.slice(at + 1, at + REACH), usesCapitals)
-      ? KEPT_DOT
-      : dot,
-  );
+  return text.replace(/[.．]/g, (dot: string, at: number) => {
+    if (at >= last) return dot;
+    const [before, after] = [text.slice(Math.max(0, at - REACH), at), text.slice(at + 1, at + REACH)];
+    const { isEnding, isSure } = readDot(before, after, usesCapitals);
+    return isEnding === (isSure || reading === "likely") ? dot : KEPT_DOT;
+  });
 }
