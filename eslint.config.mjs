@@ -3,6 +3,8 @@ import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import tseslint from "typescript-eslint";
 
+import core from "./packages/core/package.json" with { type: "json" };
+
 const APP = "apps/mobile";
 const SHIPPED = [`${APP}/{app,src}/**`, "packages/core/src/**"];
 const TESTS = ["**/*.{test,spec}.{ts,tsx}", "**/test/**", "**/e2e/**", "**/vitest.config.ts"];
@@ -114,7 +116,7 @@ export default defineConfig(
         {
           patterns: [
             {
-              regex: "^(?!\\.|unicode-segmenter|zod|papaparse|fflate|entities|@scure/base)",
+              regex: `^(?!\\.|${Object.keys(core.dependencies).join("|")})`,
               message: "The core is pure.",
             },
           ],

@@ -31,6 +31,15 @@ test("midnight never changes the date under someone typing", async ({ app }) => 
   await expect(app.id(`timeline-card-${TODAY}`)).toContainText("Almost midnight");
 });
 
+test("a short absence over midnight keeps the page", async ({ app }) => {
+  await app.setTime(`${TODAY}T23:59:00Z`);
+  await app.install();
+  await app.field.fill("Half a sen");
+  await app.resumeAt("2027-01-07T00:00:05Z");
+  await expect(app.button("It's now January 7. Turn the page")).toBeVisible();
+  await expect(app.field).toHaveValue("Half a sen");
+});
+
 test("Today turns to the new date on coming back from Settings", async ({ app }) => {
   await app.install();
   await app.button("Settings").tap();

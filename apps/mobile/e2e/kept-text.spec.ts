@@ -1,3 +1,6 @@
+import { plantDatabase } from "../tools/browser-storage";
+import { withDatabase } from "../tools/database-file";
+import { diaryFile } from "../tools/seed";
 import { expect, test, TODAY } from "./app";
 
 const SCAN = "Dr. Lee said the scan was clear";
@@ -11,7 +14,7 @@ test("refused words outlive a restart, and are found again the next day", async 
   await app.setTime("2027-01-07T12:00:00Z");
   await page.reload();
 
-  await app.button("Unfinished text from January 6 ›").tap();
+  await app.text("Wednesday isn't saved yet").tap();
   await expect(app.id("kept-text")).toContainText(SCAN);
   await expect(app.id("task-add")).toHaveValue("x".repeat(85));
   await expect(app.field).toHaveValue("");
@@ -20,11 +23,40 @@ test("refused words outlive a restart, and are found again the next day", async 
   await app.button("Undo").tap();
   await app.id("kept-continue").tap();
   await expect(app.field).toBeFocused();
-  await app.button("Keep the dot").tap();
+  await app.id("sentence-suggestion").tap();
   await expect(app.status).toHaveText("Saved");
   await page.reload();
   await expect(app.field).toHaveValue(SCAN.replace(".", "\u2024"));
   await expect(app.id("kept-text")).toHaveCount(0);
+});
+
+test("refused text shows in the Timeline, and one tap on its sheet saves it", async ({ app, page }) => {
+  await app.open([]);
+  await app.write("Saw Dr.");
+  await app.field.fill("Saw Dr. Lee today");
+  await app.tab("timeline");
+  await expect(app.id(`timeline-card-${TODAY}`)).toContainText("Not saved yet");
+  await page.goto("/");
+  await expect(app.id("kept-text")).toHaveText(
+    "Not saved yetSaw Dr. Lee todaySave as writtenContinueDiscard",
+  );
+  await app.tab("calendar");
+  await app.openSheet(app.id(`calendar-day-${TODAY}`));
+  await app.id("day-sheet").getByTestId("kept-save").tap();
+  await expect(app.id("day-sheet")).not.toContainText("Not saved yet");
+  expect(await app.rows("SELECT sentence FROM DayEntry")).toEqual([{ sentence: "Saw Dr\u2024 Lee today" }]);
+});
+
+test("a 5 MB note shows its start, and more on request", async ({ app, page }) => {
+  const note = Array.from({ length: 500_000 }, (_, index) => `word${index}`).join(" ");
+  const { bytes } = withDatabase(diaryFile([]), (db) =>
+    db.run("INSERT INTO KeptText VALUES ('a', ?, 0, 'original', NULL, '', ?)", [TODAY, note]),
+  );
+  await plantDatabase(page, bytes);
+  await page.goto("/");
+  await expect(app.id("kept-text")).toHaveText(/^Originalword0 .{900,1000}Show more/);
+  await app.button("Show more").tap();
+  await expect(app.id("kept-text")).toContainText(note.slice(0, 20_000));
 });
 
 test("a visit to another app does not split a task", async ({ app, page }) => {

@@ -17,12 +17,14 @@ test("0 is a score, and clearing it removes the entry", async ({ app }) => {
 });
 
 for (const press of ["tap", "click"]) {
-  test(`an unset score has no knob, and a ${press} in the middle scores 50`, async ({ app }) => {
+  test(`an unset score has a hollow knob and its ends, and a ${press} in the middle scores 50`, async ({
+    app,
+  }) => {
     await app.install();
-    await expect(app.text("Optional")).toBeVisible();
-    await expect(app.id("score-knob")).toHaveCount(0);
+    await expect(app.id("score-slider").locator("..")).toHaveText("0100");
+    await expect(app.id("score-knob")).toHaveCSS("background-color", "rgb(250, 250, 250)");
     await app.id("score-slider")[press]();
-    await expect(app.id("score-knob")).toBeVisible();
+    await expect(app.id("score-knob")).toHaveCSS("background-color", "rgb(24, 24, 27)");
     await app.write("Scored");
     expect(await stored(app)).toBe(50);
   });

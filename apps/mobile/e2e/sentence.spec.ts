@@ -9,17 +9,62 @@ test("a tap anywhere in the writing area starts typing", async ({ app, page }) =
   await expect(app.field).toBeFocused();
 });
 
-test("the rewrite is applied only on a tap", async ({ app, page }) => {
+test("the rewrite is shown first, applied only on a tap, and leaves the caret at its end", async ({
+  app,
+  page,
+}) => {
   await app.install();
   await app.field.fill("Tired. Slept early.");
-  await expect(app.id("sentence-hint")).toContainText("The dot in “Tired.” reads as an ending.");
+  await expect(app.id("sentence-hint")).toHaveText("One sentence only");
+  await expect(app.id("sentence-suggestion")).toHaveText("Save asTired — Slept early.");
+  await expect(app.id("sentence-alternative")).toHaveCount(0);
   await app.tab("calendar");
   await app.tab("today");
   await expect(app.field).toHaveValue("Tired. Slept early.");
   await app.id("sentence-suggestion").tap();
   await expect(app.status).toHaveText("Saved");
+  await expect(app.field).toBeFocused();
+  expect(await caret(app)).toBe(20);
   await page.reload();
   await expect(app.field).toHaveValue("Tired — Slept early.");
+});
+
+test("Return saves text that only needs its dots kept, and keeps the keyboard up for any other", async ({
+  app,
+}) => {
+  await app.install();
+  await app.field.fill("GOT THE JOB!!");
+  await app.field.press("Enter");
+  await expect(app.text("One sentence only")).toHaveCSS("color", "rgb(250, 250, 250)");
+  await expect(app.status).toHaveText("Not saved");
+  await expect(app.field).toBeFocused();
+
+  await app.field.fill("Ran 3.5 km with Dr. Lee");
+  await expect(app.id("sentence-suggestion")).toHaveText("Save as written");
+  await app.field.press("Enter");
+  await expect(app.status).toHaveText("Saved");
+  await expect(app.field).not.toBeFocused();
+});
+
+test("a doubtful dot is offered both ways, and a mark in a name is pointed at", async ({ app }) => {
+  await app.install();
+  await app.field.fill("Paid $3.50 to see P!nk");
+  await expect(app.id("sentence-hint")).toContainText("The mark in “P!nk”");
+  await expect(app.id("sentence-suggestion")).toHaveCount(0);
+  await app.field.fill("Watched TV. Went to bed.");
+  await expect(app.id("sentence-suggestion")).toContainText("Watched TV — Went to bed.");
+  await app.id("sentence-alternative").tap();
+  await expect(app.field).toHaveValue("Watched TV\u2024 Went to bed.");
+});
+
+test("the hint for 140 refused characters stays above a small phone's keyboard", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.install();
+  await app.field.fill("Up early and to the office. ".repeat(5));
+  await page.setViewportSize({ width: 320, height: 568 - 260 });
+  for (const id of ["sentence-hint", "sentence-suggestion"])
+    await expect(app.id(id)).toBeInViewport({ ratio: 0.99 });
+  await expect(app.field).toBeInViewport();
 });
 
 test("a composition spans an autosave", async ({ app, page, context }) => {

@@ -19,7 +19,8 @@ afterEach(() => (running = undefined));
 
 /** The words of the toasts, and then of the step that Undo would take back. */
 export function messages() {
-  const { history = [], labels = labelsFor(device.region()) } = running?.store.getState() ?? {};
+  const history = running?.store.getState().history ?? [];
+  const labels = labelsFor(device.region());
   const shown = [...toastStore.getState().toasts, ...history.slice(-1)];
   return shown.map((each) => i18n._(inWords({ ...TOASTS, ...UNDOS }, each, labels)));
 }

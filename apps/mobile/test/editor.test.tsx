@@ -79,10 +79,33 @@ describe("the editor", () => {
     await wait(600);
     expect(announced().at(-1)).toBe("Saved");
     fireEvent.changeText(field(), "Tired. Slept");
-    expect(announced().slice(-2)).toEqual([
-      "One sentence only. The dot in “Tired.” reads as an ending.",
-      "Not saved",
+    expect(announced().slice(-2)).toEqual(["One sentence only", "Not saved"]);
+  });
+
+  it("announces the hint again for each Return that saves nothing", async () => {
+    await start([]);
+    fireEvent.changeText(field(), "GOT THE JOB!!");
+    const before = announced().length;
+    fireEvent(field(), "submitEditing");
+    fireEvent(field(), "submitEditing");
+    await wait();
+    expect([announced().slice(before), disk.sentences()]).toEqual([
+      ["One sentence only", "One sentence only"],
+      {},
     ]);
+  });
+
+  it("holds a past day's Undo while it is open, then names the day for eight seconds", async () => {
+    await start([{ date: "2027-01-05", sentence: "Rain" }], "/day/2027-01-05");
+    fireEvent.changeText(field(), "Sun");
+    await wait(600);
+    await wait(30_000);
+    expect(screen.getByText("Sentence changed")).toBeOnTheScreen();
+    await press("Back");
+    await wait(7500);
+    expect(screen.getByText("Tuesday, January 5: Sentence changed")).toBeOnTheScreen();
+    await wait(600);
+    expect(screen.queryByTestId("undo")).toBeNull();
   });
 
   it("keeps unsaved words through a crash and its Retry", async () => {

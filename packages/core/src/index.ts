@@ -2,6 +2,7 @@ export * from "./book";
 export * from "./calendar";
 export * from "./stats";
 export * from "./changes";
+export * from "./languages";
 export * from "./records";
 export * from "./settings";
 export * from "./rereading";

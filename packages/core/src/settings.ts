@@ -1,4 +1,6 @@
+import type { Paper } from "./book/paper";
 import { type DiaryDate, isDiaryDate, type WeekStart } from "./calendar/dates";
+import { type Language, LANGUAGES } from "./languages";
 
 interface Setting<Value> {
   initial: Value;
@@ -23,6 +25,7 @@ function checked<Value>(initial: Value, isValid: (found: unknown) => boolean): S
 /** These travel with an export. To add a setting, add a line to this list or the next. */
 const EXPORTED = {
   theme: oneOf("system", "light", "dark"),
+  language: oneOf<"system" | Language>("system", ...LANGUAGES),
   weekStart: oneOf<WeekStart>(0, 1),
   onboarded: toggle(false),
   lastOpenedDate: checked<DiaryDate>(
@@ -35,6 +38,10 @@ const EXPORTED = {
 const SETTINGS = {
   ...EXPORTED,
   lock: toggle(false),
+  /** The paper that the last book was made for. Until then it follows the region. */
+  paper: oneOf<Paper | null>(null, "A4", "Letter"),
+  /** Set from the confirmation of an import until its commit, so that the next launch knows of one cut short. */
+  isImporting: toggle(false),
   lastExportAt: checked<string | null>(null, (found) => typeof found === "string"),
   /** How many entries there were at the last export, or when the offer of one was dismissed. */
   exportOfferBase: checked<number>(0, Number.isInteger),

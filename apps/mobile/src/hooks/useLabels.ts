@@ -1,8 +1,8 @@
-import type { Labels } from "@diary/core";
+import { type Labels, labelsFor } from "@diary/core";
 
 import { useDiaryState } from "./useDiary";
 
 /** Dates, clock times and numbers as the phone's region writes them. */
 export function useLabels(): Labels {
-  return useDiaryState((state) => state.labels);
+  return labelsFor(useDiaryState((state) => state.region));
 }

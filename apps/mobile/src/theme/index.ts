@@ -13,6 +13,8 @@ export const EASE = { duration: 200 } as const;
 export const THUMB = 44;
 export const COLUMN_WIDTH = 480;
 export const TAB_BAR_HEIGHT = 60;
+/** A toast of one line, with its margin. */
+export const TOAST_HEIGHT = 54;
 
 export const PaletteContext = createContext<Palette>(PALETTES.light);
 

@@ -13,9 +13,19 @@ export interface Region {
 export interface Labels {
   /** "Wednesday" */
   weekday(date: DiaryDate): string;
+  /** "W" */
+  weekdayInitial(date: DiaryDate): string;
+  /** "Wednesday 6" */
+  dayOfMonth(date: DiaryDate): string;
   weekdays(weekStart: WeekStart): string[];
   /** "January" */
   monthName(month: DiaryMonth): string;
+  /** "Jan" */
+  shortMonthName(month: DiaryMonth): string;
+  /** "J" */
+  monthInitial(month: DiaryMonth): string;
+  /** "Jan 2027" */
+  shortMonth(month: DiaryMonth): string;
   /** "January 2027" */
   month(month: DiaryMonth): string;
   /** "Jan 6" */
@@ -84,6 +94,11 @@ function createLabels(region: Region): Labels {
 
   return {
     weekday,
+    weekdayInitial: format({ weekday: "narrow" }),
+    dayOfMonth: (day) => `${weekday(day)} ${Number(day.slice(8))}`,
+    shortMonthName: format({ month: "short" }),
+    monthInitial: format({ month: "narrow" }),
+    shortMonth: format({ year: "numeric", month: "short" }),
     weekdays: (weekStart) =>
       Array.from({ length: 7 }, (_, day) => weekday(shiftDate(A_SUNDAY, weekStart + day))),
     monthName: format({ month: "long" }),

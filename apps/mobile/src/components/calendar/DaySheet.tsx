@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { DiaryText } from "@/components/ui/DiaryText";
-import { KeptTextBlock } from "@/components/ui/KeptTextBlock";
+import { KeptTextBlock } from "@/components/editor/KeptTextBlock";
 import { ScoreChip } from "@/components/ui/ScoreChip";
 import { Sheet } from "@/components/ui/Sheet";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
@@ -52,7 +52,7 @@ export function DaySheet({ date, onClosed }: { date: DiaryDate; onClosed: () => 
         </AppText>
       )}
       {day.kept.map((kept) => (
-        <KeptTextBlock key={kept.id} kept={kept} />
+        <KeptTextBlock key={kept.id} date={date} kept={kept} />
       ))}
       {day.tasks.length > 0 && (
         <View>

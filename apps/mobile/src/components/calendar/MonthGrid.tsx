@@ -1,4 +1,5 @@
 import { type DiaryDate, type DiaryMonth, isWritten, levelOf, monthRows, summaryOn } from "@diary/core";
+import { i18n } from "@lingui/core";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -63,7 +64,7 @@ function DayCell({ date, onOpen }: { date: DiaryDate; onOpen: OpenDay }): ReactN
   return (
     <Press
       testID={`calendar-day-${date}`}
-      aria-label={`${date === today ? "Today, " : ""}${labels.fullDate(date, today)}: ${SPOKEN_LEVELS[level]}`}
+      aria-label={`${date === today ? "Today, " : ""}${labels.fullDate(date, today)}: ${i18n._(SPOKEN_LEVELS[level])}`}
       disabled={future}
       onPress={() => onOpen(date)}
       style={styles.cell}

@@ -4,12 +4,10 @@ import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useAnimatedRef } from "react-native-reanimated";
 
-import { TextButton } from "@/components/ui/Buttons";
+import { TodayNotice } from "@/components/today/TodayNotice";
 import { Page, Scroller } from "@/components/ui/Page";
 import { useDayLoaded } from "@/hooks/useDay";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
-import { useGoTo } from "@/hooks/useGoTo";
-import { useLabels } from "@/hooks/useLabels";
 import { useLeave } from "@/hooks/useLeave";
 import { isFuture } from "@/lib/diary/store";
 import { SPACE } from "@/theme";
@@ -18,17 +16,12 @@ import { DayHeader } from "./DayHeader";
 import { DayScore } from "./DayScore";
 import { DaySentence } from "./DaySentence";
 import { DayTasks } from "./DayTasks";
-import { ExportOffer } from "./ExportOffer";
 import { LockedDay } from "./LockedDay";
 import { OnThisDay } from "./OnThisDay";
 import { StreakRow } from "./StreakRow";
-import { UnfinishedLink } from "./UnfinishedLink";
-import { YesterdayOffer } from "./YesterdayOffer";
 
 /** Give it `key={date}`: nothing typed or dragged on one date may carry over to another. */
 export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pushed" }): ReactNode {
-  const labels = useLabels();
-  const goTo = useGoTo();
   const today = useDiaryState((state) => state.today);
   const isLocked = useDiaryState((state) => isFuture(state, date));
   const isLoaded = useDayLoaded(date);
@@ -44,22 +37,15 @@ export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pu
         {!isLocked && isLoaded && (
           <View style={styles.blocks}>
             <View>
-              {isTab && date === today && <YesterdayOffer today={today} />}
-              <DaySentence date={date} />
-              {isTab && <UnfinishedLink date={date} />}
+              <DaySentence date={date} isTab={isTab} />
             </View>
-            {isTab && date !== today && (
-              <TextButton
-                look="pill"
-                label={`It's now ${labels.date(today, today)}. Turn the page`}
-                onPress={goTo.today}
-              />
-            )}
-            <StreakRow date={date} />
+            <View>
+              <StreakRow date={date} />
+              {isTab && <TodayNotice />}
+            </View>
             <DayScore date={date} />
             <DayTasks date={date} isToday={date === today} scroller={scroller} />
             <OnThisDay date={date} />
-            {isTab && <ExportOffer />}
           </View>
         )}
       </Scroller>

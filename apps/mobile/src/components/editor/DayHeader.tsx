@@ -1,4 +1,5 @@
 import { type DiaryDate, shiftDate } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -12,6 +13,7 @@ import { SPACE } from "@/theme";
 
 /** The Today tab has the gear; a pushed editor has Back and the neighbouring days. */
 export function DayHeader({ date, isTab }: { date: DiaryDate; isTab: boolean }): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
   const goTo = useGoTo();
   const today = useDiaryState((state) => state.today);
@@ -20,7 +22,7 @@ export function DayHeader({ date, isTab }: { date: DiaryDate; isTab: boolean }):
   if (isTab) {
     return (
       <PageHeader eyebrow={labels.weekday(date)} title={labels.date(date, today)} titleTestID="editor-date">
-        <GlyphButton glyph="gear" label="Settings" onPress={goTo.settings} />
+        <GlyphButton glyph="gear" label={t`Settings`} onPress={goTo.settings} />
       </PageHeader>
     );
   }
@@ -28,7 +30,7 @@ export function DayHeader({ date, isTab }: { date: DiaryDate; isTab: boolean }):
   return (
     <View style={styles.header}>
       <View style={styles.controls}>
-        <GlyphButton glyph="back" label="Back" onPress={goTo.back} />
+        <GlyphButton glyph="back" label={t`Back`} onPress={goTo.back} />
         <AppText face="eyebrow" style={styles.weekday}>
           {labels.weekday(date)}
         </AppText>
@@ -37,14 +39,14 @@ export function DayHeader({ date, isTab }: { date: DiaryDate; isTab: boolean }):
             <GlyphButton
               repeats
               glyph="previous"
-              label="Previous day"
+              label={t`Previous day`}
               testID="day-previous"
               onPress={() => step(-1)}
             />
             <GlyphButton
               repeats
               glyph="next"
-              label="Next day"
+              label={t`Next day`}
               testID="day-next"
               disabled={date === today}
               onPress={() => step(1)}

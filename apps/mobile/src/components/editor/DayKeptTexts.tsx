@@ -1,14 +1,16 @@
 import { type DiaryDate, judgeSentence, type KeptText } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { LinkButton } from "@/components/ui/Buttons";
-import { KeptTextBlock } from "@/components/ui/KeptTextBlock";
 import { Unfold } from "@/components/ui/Unfold";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { keptBesideFields } from "@/lib/editing/fields";
 import { SPACE } from "@/theme";
+
+import { KeptTextBlock } from "./KeptTextBlock";
 
 interface DayKeptTextsProps {
   date: DiaryDate;
@@ -19,6 +21,7 @@ const fitsField = ({ kind, text }: KeptText): boolean =>
   kind !== "task" && judgeSentence(text).kind !== "too-long";
 
 export function DayKeptTexts({ date, onContinue }: DayKeptTextsProps): ReactNode {
+  const { t } = useLingui();
   const diary = useDiary();
   const texts = useDiaryState(useShallow((state) => keptBesideFields(state, date)));
   // A text that has gone keeps its place, so that it can fold away, and unfold again on Undo.
@@ -32,18 +35,18 @@ export function DayKeptTexts({ date, onContinue }: DayKeptTextsProps): ReactNode
       <Unfold key={id}>
         {kept && (
           <View style={{ paddingTop: SPACE.gutter }}>
-            <KeptTextBlock kept={kept}>
+            <KeptTextBlock date={date} kept={kept}>
               {fitsField(kept) && (
                 <LinkButton
                   strong
                   testID="kept-continue"
-                  label={kept.kind === "unfinished" ? "Continue" : "Use this"}
+                  label={kept.kind === "unfinished" ? t`Continue` : t`Use this`}
                   onPress={() => onContinue(kept)}
                 />
               )}
               <LinkButton
                 testID="kept-discard"
-                label="Discard"
+                label={t`Discard`}
                 onPress={() => diary.days.discardKept(date, kept)}
               />
             </KeptTextBlock>

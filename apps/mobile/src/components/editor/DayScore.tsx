@@ -1,4 +1,5 @@
 import type { DiaryDate } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,6 +15,7 @@ import { ScoreSlider } from "./ScoreSlider";
 import { ScoreTrack } from "./ScoreTrack";
 
 export function DayScore({ date }: { date: DiaryDate }): ReactNode {
+  const { t } = useLingui();
   const { days } = useDiary();
   const { haptics } = useDevice();
   const score = useDiaryState((state) => latestDay(state, date).score);
@@ -31,14 +33,8 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
   return (
     <View>
       <SpaceBetween style={styles.heading}>
-        <AppText face="eyebrow">Day score</AppText>
-        {score === null ? (
-          <AppText face="small" tone="quiet">
-            Optional
-          </AppText>
-        ) : (
-          <LinkButton label="Clear score" onPress={() => days.setScore(date, null)} />
-        )}
+        <AppText face="eyebrow">{t`Day score`}</AppText>
+        {score !== null && <LinkButton label={t`Clear score`} onPress={() => days.setScore(date, null)} />}
       </SpaceBetween>
       <View style={styles.row}>
         <View>

@@ -7,12 +7,12 @@ import { useDiary } from "@/hooks/useDiary";
 import { DayKeptTexts } from "./DayKeptTexts";
 import { SentenceField } from "./SentenceField";
 
-export function DaySentence({ date }: { date: DiaryDate }): ReactNode {
+export function DaySentence({ date, isTab }: { date: DiaryDate; isTab: boolean }): ReactNode {
   const { sentences } = useDiary();
   const input = useRef<TextInput>(null);
   return (
     <>
-      <SentenceField date={date} input={input} />
+      <SentenceField date={date} isTab={isTab} input={input} />
       <DayKeptTexts
         date={date}
         onContinue={(kept) => {

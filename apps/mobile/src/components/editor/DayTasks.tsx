@@ -1,4 +1,5 @@
 import type { DiaryDate, DoneTask } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "expo-router";
 import { type ReactNode, useCallback, useEffect } from "react";
 import { View } from "react-native";
@@ -26,6 +27,7 @@ interface DayTasksProps {
 }
 
 export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode {
+  const { t } = useLingui();
   const diary = useDiary();
   const { haptics } = useDevice();
   const tasks = useDiaryState((state) => latestDay(state, date).tasks);
@@ -49,7 +51,7 @@ export function DayTasks({ date, isToday, scroller }: DayTasksProps): ReactNode 
     // A new row pushes the add field down, possibly under the keyboard.
     <View onLayout={() => KeyboardController.isVisible() && scroller.current?.assureFocusedInputVisible()}>
       <AppText face="eyebrow" style={{ marginBottom: SPACE.sm }}>
-        {isToday ? "Done today" : "Done that day"}
+        {isToday ? t`Done today` : t`Done that day`}
       </AppText>
       <Sortable.Grid
         data={tasks as DoneTask[]}

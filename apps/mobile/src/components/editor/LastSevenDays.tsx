@@ -1,4 +1,5 @@
 import { type DiaryDate, levelOf, shiftDate, summaryOn } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Animated from "react-native-reanimated";
@@ -26,16 +27,18 @@ export function LastSevenDays({ today, shown }: { today: DiaryDate; shown: Diary
 }
 
 function Cell({ date, isShown }: { date: DiaryDate; isShown: boolean }): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const labels = useLabels();
   const goTo = useGoTo();
   const level = useDiaryState((state) => levelOf(summaryOn(state.summaries, date)));
   const backgroundColor = usePalette().levels[level];
+  const [weekday, contents] = [labels.weekday(date), t(SPOKEN_LEVELS[level])];
   const pop = useFirstSavePop(date);
   return (
     <Press
       testID={`streak-day-${date}`}
-      aria-label={`Open ${labels.weekday(date)}: ${SPOKEN_LEVELS[level]}`}
+      aria-label={t`Open ${weekday}: ${contents}`}
       onPress={() => isShown || goTo.day(date)}
       style={styles.day}
     >
@@ -43,7 +46,7 @@ function Cell({ date, isShown }: { date: DiaryDate; isShown: boolean }): ReactNo
         <Animated.View testID="streak-cell" style={[styles.cell, { backgroundColor }, pop]} />
       </View>
       <AppText face="label" tone="quiet">
-        {labels.weekday(date).charAt(0)}
+        {labels.weekdayInitial(date)}
       </AppText>
     </Press>
   );

@@ -1,10 +1,10 @@
 import { type DiaryDate, hasContent } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { TextButton } from "@/components/ui/Buttons";
 import { DiaryText } from "@/components/ui/DiaryText";
-import { KeptTextBlock } from "@/components/ui/KeptTextBlock";
 import { Notice } from "@/components/ui/Notice";
 import { ScoreChip } from "@/components/ui/ScoreChip";
 import { TaskLine } from "@/components/ui/TaskLine";
@@ -13,8 +13,11 @@ import { useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { SPACE } from "@/theme";
 
+import { KeptTextBlock } from "./KeptTextBlock";
+
 /** A future date. It can hold an entry that was written further east, or under a wrong clock. */
 export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
+  const { t } = useLingui();
   const { days } = useDiary();
   const day = useStoredDay(date);
   return (
@@ -29,15 +32,15 @@ export function LockedDay({ date }: { date: DiaryDate }): ReactNode {
             ))}
           </View>
           {day.kept.map((kept) => (
-            <KeptTextBlock key={kept.id} kept={kept} />
+            <KeptTextBlock key={kept.id} date={date} kept={kept} />
           ))}
-          <TextButton look="pill" label="Delete this entry" onPress={() => days.remove(date)} />
+          <TextButton look="pill" label={t`Delete this entry`} onPress={() => days.remove(date)} />
         </View>
       )}
       <Notice
-        title="This day hasn't come yet"
-        detail="You can write here when it does."
-        action="Go to Today"
+        title={t`This day hasn't come yet`}
+        detail={t`You can write here when it does.`}
+        action={t`Go to Today`}
         onAction={useGoTo().today}
       />
     </>

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -14,6 +15,7 @@ const SLOP = 6;
  * so scrolling past one would overwrite the score.
  */
 export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): ReactNode {
+  const { t } = useLingui();
   const [width, setWidth] = useState(0);
   const release = ({ x }: { x: number }, lifted: boolean): void => {
     if (lifted) onRelease(scoreAt(x, width));
@@ -40,10 +42,10 @@ export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): Re
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={{ height: THUMB }}
         {...adjustable({
-          label: "Day score",
+          label: t`Day score`,
           value: shown ?? MIDDLE_SCORE,
           max: TOP_SCORE,
-          valueText: spokenScore(shown),
+          valueText: t(spokenScore(shown)),
           onChange: onRelease,
         })}
       />

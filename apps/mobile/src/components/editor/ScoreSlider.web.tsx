@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { type PointerEvent, type ReactNode, useRef } from "react";
 
 import { THUMB } from "@/theme";
@@ -11,6 +12,7 @@ function scoreUnder({ clientX, currentTarget }: PointerEvent): number {
 
 /** An unseen range input over the track, which brings keys and a spoken value. */
 export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): ReactNode {
+  const { t } = useLingui();
   const isSliding = useRef(false);
   // The input goes on changing under a finger that the browser has taken for scrolling.
   const isTouched = useRef(false);
@@ -19,8 +21,8 @@ export function ScoreSlider({ shown, onSlide, onRelease }: ScoreSliderProps): Re
     <input
       type="range"
       data-testid="score-slider"
-      aria-label="Day score"
-      aria-valuetext={spokenScore(shown)}
+      aria-label={t`Day score`}
+      aria-valuetext={t(spokenScore(shown))}
       max={TOP_SCORE}
       value={shown ?? MIDDLE_SCORE}
       onChange={(event) =>

@@ -1,21 +1,27 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { CORNER, themed } from "@/theme";
 
-import { KNOB } from "./score-scale";
+import { KNOB, MIDDLE_SCORE, TOP_SCORE } from "./score-scale";
 
-/** What a slider looks like. It has no knob until there is a score. */
+/** What a slider looks like. Without a score, a hollow knob waits in the middle. */
 export function ScoreTrack({ score }: { score: number | null }): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.frame}>
       <View style={styles.track}>
-        {score !== null && (
-          <View style={[styles.filled, { width: `${score}%` }]}>
-            <View testID="score-knob" style={styles.knob} />
-          </View>
-        )}
+        <View style={[styles.reach, score !== null && styles.filled, { width: `${score ?? MIDDLE_SCORE}%` }]}>
+          <View testID="score-knob" style={[styles.knob, score !== null && styles.filled]} />
+        </View>
+      </View>
+      <View aria-hidden style={styles.ends}>
+        {[0, TOP_SCORE].map((end) => (
+          <AppText key={end} face="label" tone="quiet">
+            {end}
+          </AppText>
+        ))}
       </View>
     </View>
   );
@@ -29,13 +35,25 @@ const useStyles = themed((palette) => ({
     borderRadius: CORNER.round,
     backgroundColor: palette.hairline,
   },
-  filled: { height: 3, justifyContent: "center", borderRadius: CORNER.round, backgroundColor: palette.ink },
+  reach: { height: 3, justifyContent: "center", borderRadius: CORNER.round },
   knob: {
     position: "absolute",
     right: -KNOB / 2,
     width: KNOB,
     height: KNOB,
     borderRadius: CORNER.round,
-    backgroundColor: palette.ink,
+    borderWidth: 2,
+    borderColor: palette.quiet,
+    backgroundColor: palette.paper,
+  },
+  filled: { borderColor: palette.ink, backgroundColor: palette.ink },
+  ends: {
+    position: "absolute",
+    top: "50%",
+    left: KNOB / 2,
+    right: KNOB / 2,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    marginTop: KNOB / 2 + 2,
   },
 }));

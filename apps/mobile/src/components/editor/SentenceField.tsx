@@ -1,4 +1,13 @@
-import { type DiaryDate, fitEdit, type TextRange } from "@diary/core";
+import {
+  type DiaryDate,
+  fitEdit,
+  isUnfinished,
+  judgeSentence,
+  type Rewrite,
+  suggestRewrite,
+  type TextRange,
+} from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, type RefObject, useRef, useState } from "react";
 import {
   Platform,
@@ -9,48 +18,78 @@ import {
   View,
 } from "react-native";
 
+import { AboveKeyboard } from "@/components/ui/AboveKeyboard";
 import { Field } from "@/components/ui/Field";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useFieldText } from "@/hooks/useFieldText";
-import { SENTENCE } from "@/lib/editing/fields";
 import { storedDay } from "@/lib/diary/store";
-import { SPACE } from "@/theme";
+import { fieldText, SENTENCE } from "@/lib/editing/fields";
+import { SPACE, TOAST_HEIGHT } from "@/theme";
 
 import { SentenceFooter } from "./SentenceFooter";
 import { SentenceHint } from "./SentenceHint";
 
-/** The only part of the editor that a keystroke re-renders. */
-export function SentenceField({
-  date,
-  input,
-}: {
+/** What Safari reports for the Return that confirms a composition. */
+const COMPOSING_KEY_CODE = 229;
+
+interface SentenceFieldProps {
   date: DiaryDate;
+  isTab: boolean;
   input: RefObject<TextInput | null>;
-}): ReactNode {
+}
+
+/** The only part of the editor that a keystroke re-renders. */
+export function SentenceField({ date, isTab, input }: SentenceFieldProps): ReactNode {
+  const { t } = useLingui();
   const { store, sentences, flush } = useDiary();
   const text = useFieldText(date, SENTENCE);
   const isToday = useDiaryState((state) => date >= state.shownDate);
-  // A missed day is opened in order to write it. Kept text would lie under the keyboard, though.
-  const [isMissed] = useState(() => !isToday && !text && storedDay(store.getState(), date).kept.length === 0);
+  const canUndo = useDiaryState((state) => state.history.length > 0);
+  // A blank day is opened in order to write it. Unsaved text would lie under the keyboard, though.
+  const [opensToType] = useState(
+    () => !isTab && !text && !storedDay(store.getState(), date).kept.some(isUnfinished),
+  );
+  const [hasFocus, setHasFocus] = useState(false);
   const selected = useRef<TextRange>(undefined);
-  // Set only after a rewrite: a controlled selection at any other time would break composition.
-  const [caret, setCaret] = useState<TextRange>();
-  // The text that stayed when an edit was refused. The message goes once the text changes, by any means.
-  const [refusedAt, setRefusedAt] = useState<string | null>(null);
+  // Set only when the app has changed the text: a controlled selection at any other time would break composition.
+  const [selection, setSelection] = useState<TextRange>();
+  const setCaret = (at: number | null): void => setSelection(at === null ? undefined : { start: at, end: at });
+  // What was refused while the field held this text. It is forgotten once the text changes, by any means.
+  const [refused, setRefused] = useState<{ text: string; edit?: boolean; returns?: number }>();
+  if (refused && refused.text !== text) setRefused(undefined);
+  const refusedReturns = refused?.returns ?? 0;
 
   function handleChange(typed: string): void {
     const edit = fitEdit(text, typed, selected.current);
-    setCaret(edit.caret === null ? undefined : { start: edit.caret, end: edit.caret });
-    setRefusedAt(edit.refused ? edit.text : null);
+    setCaret(edit.caret);
+    setRefused(edit.refused ? { text, edit: true } : undefined);
     sentences.type(date, edit.text);
   }
 
-  // A browser submits on Return, but would insert a line break for Shift+Return.
-  function handleKey(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey } = event.nativeEvent as { key: string; shiftKey?: boolean };
-    if (key !== "Enter" || !shiftKey) return;
-    event.preventDefault();
+  function handleRewrite(rewrite: Rewrite): void {
+    sentences.rewrite(date, rewrite);
+    input.current?.focus();
+    setCaret(rewrite.sentence.length);
+  }
+
+  /** The keyboard closes only on a save, since its closing is what tells a tired diarist that the day is done. */
+  function handleReturn(): void {
+    // Autocorrection changes the text with the same key, before it is drawn.
+    const typed = fieldText(store.getState(), date);
+    const rewrite = suggestRewrite(typed);
+    flush();
+    if (rewrite?.looksTheSame) sentences.rewrite(date, rewrite);
+    else if (judgeSentence(typed).kind !== "accepted")
+      return setRefused({ text: typed, returns: refusedReturns + 1 });
     input.current?.blur();
+  }
+
+  // A browser's multiline field can submit only by losing the focus, so Return is caught here.
+  function handleBrowserKey(event: TextInputKeyPressEvent): void {
+    const { key, keyCode, isComposing } = event.nativeEvent as unknown as KeyboardEvent;
+    if (key !== "Enter" || isComposing || keyCode === COMPOSING_KEY_CODE) return;
+    event.preventDefault();
+    handleReturn();
   }
 
   return (
@@ -60,30 +99,40 @@ export function SentenceField({
           ref={input}
           face="sentence"
           testID="sentence-field"
-          aria-label="Your sentence"
-          placeholder={isToday ? "How was today?" : "How was this day?"}
+          aria-label={t`Your sentence`}
+          placeholder={isToday ? t`How was today?` : t`How was this day?`}
           value={text}
-          selection={caret}
-          autoFocus={isMissed}
+          selection={selection}
+          autoFocus={opensToType}
           multiline
           scrollEnabled={false}
-          submitBehavior="blurAndSubmit"
-          blurOnSubmit={Platform.select({ web: true })}
+          submitBehavior="submit"
           onChangeText={handleChange}
           onSelectionChange={({ nativeEvent }) => {
             selected.current = nativeEvent.selection;
-            setCaret(undefined);
+            setCaret(null);
           }}
-          onKeyPress={handleKey}
-          onSubmitEditing={flush}
-          onBlur={flush}
+          onKeyPress={Platform.select({ web: handleBrowserKey })}
+          onSubmitEditing={handleReturn}
+          onFocus={() => setHasFocus(true)}
+          onBlur={() => {
+            setHasFocus(false);
+            flush();
+          }}
           style={styles.field}
         />
-        <SentenceHint
-          text={text}
-          refused={refusedAt === text}
-          onRewrite={(rewrite) => sentences.rewrite(date, rewrite)}
-        />
+        <AboveKeyboard
+          isActive={hasFocus}
+          revision={text + refusedReturns}
+          clearance={SPACE.sm + (canUndo ? TOAST_HEIGHT : 0)}
+        >
+          <SentenceHint
+            text={text}
+            wasEditRefused={refused?.edit ?? false}
+            refusedReturns={refusedReturns}
+            onRewrite={handleRewrite}
+          />
+        </AboveKeyboard>
       </Pressable>
       <SentenceFooter date={date} text={text} />
     </View>
@@ -91,6 +140,6 @@ export function SentenceField({
 }
 
 const styles = StyleSheet.create({
-  area: { minHeight: 148, paddingTop: SPACE.gutter, paddingBottom: SPACE.md },
+  area: { minHeight: 132, paddingTop: SPACE.gutter, paddingBottom: SPACE.md },
   field: { textAlignVertical: "top" },
 });

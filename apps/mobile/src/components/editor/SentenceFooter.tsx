@@ -1,4 +1,5 @@
 import { countCharacters, type DiaryDate, SENTENCE_LIMIT } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
@@ -9,32 +10,27 @@ import { LiveRegion } from "@/components/ui/LiveRegion";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useFirstSavePop } from "@/hooks/useFirstSavePop";
-import { type SaveStatus, saveStatus } from "@/lib/editing/fields";
+import { saveStatus } from "@/lib/editing/fields";
 import { SPACE } from "@/theme";
 
-const STATUS_TEXT: Record<SaveStatus, string> = {
-  blank: "",
-  saving: "Saving…",
-  saved: "Saved",
-  "not-saved": "Not saved",
-};
-
 export function SentenceFooter({ date, text }: { date: DiaryDate; text: string }): ReactNode {
+  const { t } = useLingui();
   const status = useDiaryState((state) => saveStatus(state, date));
+  const statusText = { blank: "", saving: t`Saving…`, saved: t`Saved`, "not-saved": t`Not saved` }[status];
   const pop = useFirstSavePop(date);
   const count = countCharacters(text);
   const full = count >= SENTENCE_LIMIT;
 
   return (
     <SpaceBetween>
-      <LiveRegion spoken={status === "saving" ? "" : STATUS_TEXT[status]} style={styles.status}>
+      <LiveRegion spoken={status === "saving" ? "" : statusText} style={styles.status}>
         {status === "saved" && (
           <Animated.View testID="save-check" style={pop}>
             <Glyph name="check" size={16} tone="quiet" />
           </Animated.View>
         )}
         <AppText face="small" tone="quiet" testID="save-status">
-          {STATUS_TEXT[status]}
+          {statusText}
         </AppText>
       </LiveRegion>
       <AppText

@@ -1,84 +1,88 @@
-import { type InnerMark, judgeSentence, type Rewrite, suggestRewrite } from "@diary/core";
-import type { ReactNode } from "react";
+import { type InnerMark, markToRemove, type Rewrite, suggestRewrites } from "@diary/core";
+import { Trans, useLingui } from "@lingui/react/macro";
+import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from "react-native-reanimated";
 
 import { AppText } from "@/components/ui/AppText";
-import { TextButton } from "@/components/ui/Buttons";
+import { KEEP_FOCUS } from "@/components/ui/keep-focus";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Unfold } from "@/components/ui/Unfold";
-import { SPACE, themed } from "@/theme";
+import { CORNER, SPACE, themed } from "@/theme";
+
+import { SaveAsButton } from "./SaveAsButton";
 
 interface SentenceHintProps {
   text: string;
   /** The last edit was too large to take. */
-  refused: boolean;
+  wasEditRefused: boolean;
+  /** How often Return has been pressed on this text in vain. */
+  refusedReturns: number;
   onRewrite: (rewrite: Rewrite) => void;
 }
 
-interface Hint {
-  title: string;
-  /** The middle part is highlighted. */
-  detail: string[];
-}
-
-const REFUSAL: Hint = {
-  title: "That text wasn't added",
-  detail: ["It has too many stacked accents or hidden marks."],
-};
-
-const REWRITE_LABELS: Record<Rewrite["change"], string> = {
-  dots: "Keep the dot",
-  joined: "Join into one",
-  marks: "Tidy the marks",
-};
-
-function pointAt({ mark, before, after }: InnerMark, canRewrite: boolean): Hint {
-  const advice = canRewrite ? "" : " Remove it, or move it to the end.";
-  return {
-    title: "One sentence only",
-    detail: [
-      `The ${mark === "." ? "dot" : "mark"} in “${before}`,
-      mark,
-      `${after}” reads as an ending.${advice}`,
-    ],
-  };
-}
-
-export function SentenceHint({ text, refused, onRewrite }: SentenceHintProps): ReactNode {
+/** Says why the field's text is not saved, and offers the sentences that could be. */
+export function SentenceHint({
+  text,
+  wasEditRefused,
+  refusedReturns,
+  onRewrite,
+}: SentenceHintProps): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
-  const verdict = judgeSentence(text);
-  const rewrite = verdict.kind === "inner-mark" && suggestRewrite(text);
-  const hint = refused ? REFUSAL : verdict.kind === "inner-mark" && pointAt(verdict, Boolean(rewrite));
+  const rewrites = suggestRewrites(text);
+  const stray = rewrites.length === 0 && markToRemove(text);
 
+  function hint(): { title: string; detail?: ReactNode; spoken: string } | undefined {
+    if (wasEditRefused) {
+      const [title, detail] = [
+        t`That text wasn't added`,
+        t`It has too many stacked accents or hidden marks.`,
+      ];
+      return { title, detail, spoken: `${title}\n${detail}` };
+    }
+    const title = t`One sentence only`;
+    if (!stray) return rewrites.length > 0 ? { title, spoken: title } : undefined;
+    const words = stray.before + stray.mark + stray.after;
+    const spoken = t`One sentence only. The mark in “${words}” reads as an ending. Remove it, or move it to the end.`;
+    return { title, detail: <StrayMark {...stray} />, spoken };
+  }
+
+  const shown = hint();
   return (
     <>
-      <LiveRegion spoken={hint ? `${hint.title}. ${hint.detail.join("")}` : ""}>
+      <LiveRegion spoken={shown?.spoken ?? ""} repeats={refusedReturns}>
         <Unfold>
-          {hint && (
-            <View testID="sentence-hint" style={styles.spaced}>
-              <AppText face="small" weight="strong">
-                {hint.title}
-              </AppText>
-              <AppText face="small" tone="quiet">
-                {hint.detail[0]}
-                <AppText face="small" weight="strong" tone="paper" style={styles.mark}>
-                  {hint.detail[1]}
+          {shown && (
+            <View testID="sentence-hint" style={styles.hint}>
+              {/* A new element is announced again. */}
+              <Title key={refusedReturns} title={shown.title} isUrgent={refusedReturns > 0} />
+              {shown.detail && (
+                <AppText face="small" tone="quiet">
+                  {shown.detail}
                 </AppText>
-                {hint.detail[2]}
-              </AppText>
+              )}
             </View>
           )}
         </Unfold>
       </LiveRegion>
       <Unfold>
-        {rewrite && (
-          <View style={styles.spaced}>
-            <TextButton
-              look="pill"
-              testID="sentence-suggestion"
-              label={REWRITE_LABELS[rewrite.change]}
-              onPress={() => onRewrite(rewrite)}
-            />
+        {rewrites.length > 0 && (
+          <View {...KEEP_FOCUS}>
+            {rewrites.map((rewrite, index) => (
+              <SaveAsButton
+                key={index}
+                testID={index === 0 ? "sentence-suggestion" : "sentence-alternative"}
+                rewrite={rewrite}
+                isQuiet={index > 0}
+                onPress={() => onRewrite(rewrite)}
+              />
+            ))}
           </View>
         )}
       </Unfold>
@@ -86,7 +90,39 @@ export function SentenceHint({ text, refused, onRewrite }: SentenceHintProps): R
   );
 }
 
+/** When urgent it shakes, and stays inverted, which also shows with reduce-motion on. */
+function Title({ title, isUrgent }: { title: string; isUrgent: boolean }): ReactNode {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+  useEffect(() => {
+    if (isUrgent) offset.set(withSequence(...[10, 0, 6, 0].map((to) => withTiming(to, { duration: 80 }))));
+  }, [isUrgent, offset]);
+  const shaking = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  return (
+    <Animated.View style={[styles.title, isUrgent && styles.urgent, shaking]}>
+      <AppText face="small" weight="strong" tone={isUrgent ? "paper" : "ink"}>
+        {title}
+      </AppText>
+    </Animated.View>
+  );
+}
+
+function StrayMark({ before, mark, after }: InnerMark): ReactNode {
+  const styles = useStyles();
+  return (
+    <Trans>
+      The mark in “{before}
+      <AppText face="small" weight="strong" tone="paper" style={styles.mark}>
+        {mark}
+      </AppText>
+      {after}” reads as an ending. Remove it, or move it to the end.
+    </Trans>
+  );
+}
+
 const useStyles = themed((palette) => ({
-  spaced: { paddingTop: SPACE.md },
+  hint: { paddingTop: SPACE.sm },
+  title: { alignSelf: "flex-start", maxWidth: "100%", paddingVertical: 2 },
+  urgent: { paddingHorizontal: SPACE.sm, borderRadius: CORNER.cell, backgroundColor: palette.ink },
   mark: { backgroundColor: palette.ink, letterSpacing: 1 },
 }));

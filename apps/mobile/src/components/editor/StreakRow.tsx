@@ -1,4 +1,6 @@
 import { type DiaryDate, shiftDate, summaryOn } from "@diary/core";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,24 +14,29 @@ import { LastSevenDays } from "./LastSevenDays";
 import { RollingNumber } from "./RollingNumber";
 
 export function StreakRow({ date }: { date: DiaryDate }): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const labels = useLabels();
   const today = useDiaryState((state) => state.today);
   const isWritten = useDiaryState((state) => summaryOn(state.summaries, date)?.hasSentence);
   const { current } = useStreaks();
+  const streak = labels.number(current + 1);
+  // The number rolls, so it is a view of its own. The translation says where it stands among the words.
+  const number = "\0";
+  const [before, after] = t({
+    message: plural(current, { one: `${number} day streak`, other: `${number} day streak` }),
+  }).split(number);
 
   return (
     <View style={styles.row}>
       <View accessible style={styles.words}>
         <View style={styles.count}>
+          {before ? <AppText style={styles.unit}>{before}</AppText> : null}
           <RollingNumber value={current} testID="streak-current" />
-          <AppText style={styles.unit}> day streak</AppText>
+          <AppText style={styles.unit}>{after}</AppText>
         </View>
         {date === today && current > 0 && !isWritten && (
-          <AppText
-            face="small"
-            tone="quiet"
-          >{`Write today to make it ${labels.number(current + 1)}`}</AppText>
+          <AppText face="small" tone="quiet">{t`Write today to make it ${streak}`}</AppText>
         )}
       </View>
       {date > shiftDate(today, -7) && <LastSevenDays today={today} shown={date} />}

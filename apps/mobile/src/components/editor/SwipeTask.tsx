@@ -1,4 +1,6 @@
 import type { DiaryDate, DoneTask } from "@diary/core";
+import { msg } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
@@ -14,10 +16,10 @@ import { TitleField } from "./TitleField";
 import { useTaskKeys } from "./useTaskKeys";
 
 const ACTIONS = [
-  { name: "activate", label: "Edit" },
-  { name: "delete", label: "Delete" },
-  { name: "up", label: "Move up" },
-  { name: "down", label: "Move down" },
+  { name: "activate", label: msg`Edit` },
+  { name: "delete", label: msg`Delete` },
+  { name: "up", label: msg`Move up` },
+  { name: "down", label: msg`Move down` },
 ];
 
 /** A task's row: a tap edits it and a swipe deletes it. A screen reader has an action for each gesture. */
@@ -30,6 +32,7 @@ export function SwipeTask({
   task: DoneTask;
   position: number;
 }): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const { tasks } = useDiary();
   const editing = useDiaryState((state) => isBeingEdited(state, date, task.id));
@@ -66,7 +69,7 @@ export function SwipeTask({
           accessible
           role="button"
           aria-label={task.title}
-          accessibilityActions={ACTIONS}
+          accessibilityActions={ACTIONS.map(({ name, label }) => ({ name, label: t(label) }))}
           onAccessibilityAction={({ nativeEvent }) => act(nativeEvent.actionName)}
           onAccessibilityTap={edit}
           style={styles.row}

@@ -1,4 +1,6 @@
 import { type DiaryDate, MAX_CODE_UNITS, TASKS_PER_DAY, TITLE_LIMIT } from "@diary/core";
+import { msg } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { AppState, Platform, StyleSheet, View } from "react-native";
@@ -15,9 +17,9 @@ import { SPACE } from "@/theme";
 import { TitleSuggestions } from "./TitleSuggestions";
 
 const TITLE_REFUSALS = {
-  empty: "A task needs a title.",
-  "too-long": `A task can have up to ${TITLE_LIMIT} characters.`,
-  "day-full": `A day can have up to ${TASKS_PER_DAY} tasks.`,
+  empty: msg`A task needs a title.`,
+  "too-long": msg`A task can have up to ${TITLE_LIMIT} characters.`,
+  "day-full": msg`A day can have up to ${TASKS_PER_DAY} tasks.`,
 };
 
 /** A field also loses focus when another app or window takes it. The diarist has not finished then. */
@@ -26,6 +28,7 @@ const isInFront = (): boolean =>
 
 /** The add field, or a task being edited. Return or leaving the field saves it. */
 export function TitleField({ date, id }: { date: DiaryDate; id: string }): ReactNode {
+  const { t } = useLingui();
   const { tasks } = useDiary();
   // Today can be open in two editors at once, and the covered one must not take the keyboard.
   const onScreen = useIsFocused();
@@ -36,11 +39,12 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
   // Answers what the text itself doesn't show: Return on an empty add field, or a paste that was not taken.
   const [answer, setAnswer] = useState("");
   const [hasFocus, setHasFocus] = useState(false);
-  const refusal = answer || (kind === "accepted" || (kind === "empty" && isNew) ? "" : TITLE_REFUSALS[kind]);
+  const refusal =
+    answer || (kind === "accepted" || (kind === "empty" && isNew) ? "" : t(TITLE_REFUSALS[kind]));
 
   function handleChange(typed: string): void {
     const isHuge = typed.length > MAX_CODE_UNITS;
-    setAnswer(isHuge ? `That text wasn't added. ${TITLE_REFUSALS["too-long"]}` : "");
+    setAnswer(isHuge ? t`That text wasn't added. A task can have up to ${TITLE_LIMIT} characters.` : "");
     if (!isHuge) tasks.typeTitle(date, id, typed);
   }
 
@@ -50,8 +54,8 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
         <Glyph name={isNew ? "plus" : "check"} size={16} tone="quiet" />
         <Field
           testID={isNew ? "task-add" : undefined}
-          aria-label={isNew ? "Add a task" : "Task title"}
-          placeholder={isNew ? "Add a task" : undefined}
+          aria-label={isNew ? t`Add something you did` : t`Task title`}
+          placeholder={isNew ? t`Add something you did` : undefined}
           value={text}
           autoFocus={wasTapped && onScreen}
           // The keyboard stays up, ready for the next task or for a correction.
@@ -59,7 +63,7 @@ export function TitleField({ date, id }: { date: DiaryDate; id: string }): React
           blurOnSubmit={Platform.select({ web: false })}
           onChangeText={handleChange}
           onSubmitEditing={() =>
-            kind === "empty" ? setAnswer(TITLE_REFUSALS.empty) : tasks.submitTitle(date, id)
+            kind === "empty" ? setAnswer(t(TITLE_REFUSALS.empty)) : tasks.submitTitle(date, id)
           }
           onFocus={() => setHasFocus(true)}
           onBlur={() => {

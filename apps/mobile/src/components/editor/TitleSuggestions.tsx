@@ -1,16 +1,15 @@
 import { type DiaryDate, titlesToOffer, type UsedTitles } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 
 import { DiaryText } from "@/components/ui/DiaryText";
+import { KEEP_FOCUS } from "@/components/ui/keep-focus";
 import { Press } from "@/components/ui/Press";
 import { Unfold } from "@/components/ui/Unfold";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { latestDay } from "@/lib/diary/store";
 import { CORNER, SPACE, themed } from "@/theme";
-
-// In a browser, pressing a chip would take the focus from the field before the press counted.
-const KEEP_FOCUS = Platform.select({ web: { onMouseDown: (event: Event) => event.preventDefault() } });
 
 interface TitleSuggestionsProps {
   date: DiaryDate;
@@ -20,6 +19,7 @@ interface TitleSuggestionsProps {
 
 /** Titles used before that match what is typed. They are read once, on mounting, so a key does no database work. */
 export function TitleSuggestions({ date, typed, onPick }: TitleSuggestionsProps): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const { lookups } = useDiary();
   const tasks = useDiaryState((state) => latestDay(state, date).tasks);
@@ -34,7 +34,7 @@ export function TitleSuggestions({ date, typed, onPick }: TitleSuggestionsProps)
           {titles.map((title) => (
             <Press
               key={title}
-              aria-label={`Add ${title}`}
+              aria-label={t`Add ${title}`}
               onPress={() => onPick(title)}
               style={styles.target}
             >

@@ -1,3 +1,6 @@
+import type { MessageDescriptor } from "@lingui/core";
+import { msg } from "@lingui/core/macro";
+
 export const TOP_SCORE = 100;
 
 /** Where a key or a screen reader starts on a day without a score. */
@@ -13,8 +16,8 @@ export interface ScoreSliderProps {
   onRelease: (value: number) => void;
 }
 
-export function spokenScore(score: number | null): string {
-  return score === null ? "Not scored" : `${score} out of ${TOP_SCORE}`;
+export function spokenScore(score: number | null): MessageDescriptor {
+  return score === null ? msg`Not scored` : msg`${score} out of ${TOP_SCORE}`;
 }
 
 /** The score under a finger that is `x` points into a slider. */

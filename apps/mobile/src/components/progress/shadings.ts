@@ -1,4 +1,5 @@
 import { type DaySummary, type Level, LEVEL_NAMES, levelOf, SCORE_BANDS, scoreShade } from "@diary/core";
+import { i18n } from "@lingui/core";
 
 import { SPOKEN_LEVELS } from "@/components/ui/level-names";
 
@@ -12,7 +13,7 @@ export interface Shading {
 export const BY_WRITING: Shading = {
   shadeOf: levelOf,
   legend: LEVEL_NAMES,
-  speak: (entry) => SPOKEN_LEVELS[levelOf(entry)],
+  speak: (entry) => i18n._(SPOKEN_LEVELS[levelOf(entry)]),
 };
 
 export const BY_SCORE: Shading = {

@@ -14,7 +14,7 @@ import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { useLabels } from "@/hooks/useLabels";
 import { dismissToast, toastStore } from "@/lib/diary/toasts";
-import { dateAtPath } from "@/links";
+import { coversTabs, dateAtPath } from "@/links";
 import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
 
 import { TOASTS, UNDOS } from "./toast-wording";
@@ -31,12 +31,13 @@ export function Toasts(): ReactNode {
   const { toasts } = useStore(toastStore);
   const undo = useDiaryState(({ history }) => history[history.length - 1]);
   const today = useDiaryState((state) => state.today);
+  const path = usePathname();
   const openDate = dateAtPath(
-    usePathname(),
+    path,
     useDiaryState((state) => state.shownDate),
   );
   const expireUndos = useCallback(() => diary.expireUndos(openDate), [diary, openDate]);
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  const bottom = useSafeAreaInsets().bottom + (coversTabs(path) ? 0 : TAB_BAR_HEIGHT);
 
   const messages = toasts.map((toast) => t(inWords(TOASTS, toast, labels)));
   const change = undo && t(inWords(UNDOS, undo, labels));

@@ -1,4 +1,5 @@
 import { type DaySummary, type DiaryDate, summaryOn } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
 import { Keyboard, View } from "react-native";
 
@@ -15,10 +16,12 @@ import { SPACE, themed } from "@/theme";
 
 /** A day's date, task count and score, over whichever of its words `children` show. */
 export function DayCard({ date, children }: { date: DiaryDate; children: ReactNode }): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
   const styles = useStyles();
   const goTo = useGoTo();
   const { score = null, taskCount = 0 } = useDiaryState((state) => summaryOn(state.summaries, date)) ?? {};
+  const isUnfinished = useDiaryState((state) => state.unfinishedDates.includes(date));
 
   function open(): void {
     Keyboard.dismiss();
@@ -30,6 +33,7 @@ export function DayCard({ date, children }: { date: DiaryDate; children: ReactNo
       <SpaceBetween>
         <AppText face="eyebrow">{`${labels.weekday(date)} ${Number(date.slice(8))}`}</AppText>
         <View style={styles.stats}>
+          {isUnfinished && <AppText face="small" tone="quiet">{t`Not saved yet`}</AppText>}
           {taskCount > 0 && (
             <AppText face="small" tone="quiet">
               {labels.counted(taskCount, "task")}

@@ -1,15 +1,18 @@
-import type { ReactNode, Ref } from "react";
+import { createContext, type ReactNode, type Ref, useState } from "react";
 import { View } from "react-native";
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCoveredStyle } from "@/hooks/useCoveredStyle";
-import { COLUMN_WIDTH, SPACE, themed } from "@/theme";
+import { COLUMN_WIDTH, SPACE, themed, TOAST_HEIGHT } from "@/theme";
 
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
-// Leaves room under the caret for the hint, or for a toast.
+// Leaves room under the caret for a message or a toast.
 const KEYBOARD_CLEARANCE = 112;
+
+/** Asks the nearest `Scroller` to keep this many points clear between the caret and the keyboard. */
+export const RoomUnderCaret = createContext<(points: number) => void>(() => {});
 
 /** One phone-width column, clear of the status bar. */
 export function Column({ children }: { children: ReactNode }): ReactNode {
@@ -43,14 +46,15 @@ export function Scroller({
   ref?: Ref<KeyboardAwareScrollViewRef>;
 }): ReactNode {
   const styles = useStyles();
+  const [room, setRoom] = useState(0);
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={Math.max(KEYBOARD_CLEARANCE, room + SPACE.md)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, { paddingBottom: useSafeAreaInsets().bottom + SPACE.block }]}
+      contentContainerStyle={[styles.content, { paddingBottom: useSafeAreaInsets().bottom + TOAST_HEIGHT }]}
     >
-      {children}
+      <RoomUnderCaret value={setRoom}>{children}</RoomUnderCaret>
     </KeyboardAwareScrollView>
   );
 }

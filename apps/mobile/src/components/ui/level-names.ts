@@ -1,6 +1,8 @@
+import { msg } from "@lingui/core/macro";
+
 export const SPOKEN_LEVELS = [
-  "no entry",
-  "tasks or a score",
-  "a sentence",
-  "a sentence, a score and tasks",
+  msg`no entry`,
+  msg`tasks or a score`,
+  msg`a sentence`,
+  msg`a sentence, a score and tasks`,
 ] as const;

@@ -2,6 +2,7 @@ import {
   buildBook,
   type DiaryYear,
   estimatePages,
+  labelsFor,
   type Paper,
   PAPER_MARGIN,
   PAPER_SIZES,
@@ -36,7 +37,7 @@ export function createBookMaker(
     async saveBook(year, paper) {
       editing.flush();
       if (!(await writes.settle())) return toast({ code: "book-unsaved" });
-      const { summaries, today, settings, labels } = store.getState();
+      const { summaries, today, settings, region } = store.getState();
       const entries = year ? summariesInYear(summaries, year) : summaries;
       if (entries.length === 0) return toast({ code: "book-empty" });
       if (estimatePages(entries) > MOST_PAGES) return toast({ code: "book-too-long" });
@@ -52,7 +53,7 @@ export function createBookMaker(
           paper,
           today,
           weekStart,
-          labels,
+          labels: labelsFor(region),
         });
         if (isStale) return;
         const page = { ...PAPER_SIZES[paper], margins: MARGINS };

@@ -27,6 +27,7 @@ describe("export", () => {
       reminders: disk.rows("SELECT * FROM Reminder").map((row) => ({ ...row, enabled: true })),
       settings: {
         theme: "system",
+        language: "system",
         weekStart: 0,
         onboarded: true,
         lastOpenedDate: TODAY,

@@ -12,7 +12,7 @@ import { createQueue } from "./queue";
 type Access = <Result>(work: (db: SQLiteDatabase) => Promise<Result>) => Promise<Result>;
 
 /** All access takes its turn in one queue, as overlapping transactions corrupt each other. */
-interface Connection {
+export interface Connection {
   /** Opens and migrates the file when it has to. Once there is a problem it refuses, so that no write adds to it. */
   read: Access;
   /** The same, as one transaction. */

@@ -9,6 +9,7 @@ import {
 import type { ImportedDay, Merge, ProgressCallback, StoredDays } from "@diary/core/import";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import type { Connection } from "./connection";
 import { readJson } from "./json";
 import { readMonth } from "./reads";
 import type { Source } from "./rows";
@@ -16,13 +17,25 @@ import { insertSql, packRows, TABLES, writeReminders, writeSettings } from "./wr
 
 const ROWS_PER_STATEMENT = 4000;
 
-export interface ImportRows extends Omit<Merge, "counts"> {
+interface ImportRows extends Omit<Merge, "counts"> {
   settings: Settings;
   reminders: readonly Reminder[];
 }
 
+export interface ImportQueries {
+  readOverlap(imported: readonly ImportedDay[], onProgress: ProgressCallback): Promise<StoredDays>;
+  writeImport(rows: ImportRows, onProgress: ProgressCallback): Promise<void>;
+}
+
+export function importQueries({ transact }: Connection): ImportQueries {
+  return {
+    readOverlap: (imported, onProgress) => transact((db) => readOverlap(db, imported, onProgress)),
+    writeImport: (rows, onProgress) => transact((db) => writeImport(db, rows, onProgress)),
+  };
+}
+
 /** Reads only the months that the diary shares with the file. */
-export async function readOverlap(
+async function readOverlap(
   db: SQLiteDatabase,
   imported: readonly ImportedDay[],
   onProgress: ProgressCallback,
@@ -49,7 +62,7 @@ export async function readOverlap(
   return { days, taskIds };
 }
 
-export async function writeImport(
+async function writeImport(
   db: SQLiteDatabase,
   rows: ImportRows,
   onProgress: ProgressCallback,

@@ -1,23 +1,12 @@
-import type {
-  ByDate,
-  Day,
-  DayWords,
-  DiaryDate,
-  DiaryMonth,
-  DiaryYear,
-  MonthOfDays,
-  Reminder,
-  Settings,
-} from "@diary/core";
-import type { ImportedDay, ProgressCallback, StoredDays } from "@diary/core/import";
+import type { ByDate, Day, DiaryMonth, DiaryYear, MonthOfDays, Reminder, Settings } from "@diary/core";
 import type { StoreApi } from "zustand/vanilla";
 
 import { checkFile, readCheckedMonth } from "./recovery/checks";
 import { createConnection } from "./connection";
 import { type FileProblem, UnusableFileError } from "./recovery/problems";
 import { deleteDatabases, setDatabaseAside } from "./files";
-import { type ImportRows, readOverlap, writeImport } from "./import";
-import { readSentences, readUsedTitles, readWordsBefore } from "./lookups";
+import { type ImportQueries, importQueries } from "./import";
+import { type LookupQueries, lookupQueries } from "./lookups";
 import { type Overview, readOverview, salvageOverview } from "./overview";
 import { type DayRows, readYears } from "./rows";
 import { type Salvage, salvageRows } from "./recovery/salvage";
@@ -28,19 +17,13 @@ export { createQueue, type Queue } from "./queue";
 export { type DayRows, rowsOfDays } from "./rows";
 export type { Losses } from "./recovery/salvage";
 
-/** Each call is one transaction. */
-export interface DiaryData {
+export interface DiaryData extends ImportQueries, LookupQueries {
   /** All that launch needs; of the words, only those of `month`. With a problem, it holds no days. */
   readOverview(month: DiaryMonth): Promise<Overview>;
   readMonth(month: DiaryMonth): Promise<MonthOfDays>;
-  readWordsBefore(date: DiaryDate): Promise<DayWords[]>;
-  readSentences(dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]>;
-  readUsedTitles(): Promise<string[]>;
   readYears<Converted>(
     convert: (rows: DayRows, year: DiaryYear) => Converted,
   ): Promise<Map<DiaryYear, Converted>>;
-  readOverlap(imported: readonly ImportedDay[], onProgress: ProgressCallback): Promise<StoredDays>;
-  writeImport(rows: ImportRows, onProgress: ProgressCallback): Promise<void>;
   /** Writes the named `parts` of whole days. */
   writeDays(days: ByDate<Day>, parts: readonly (keyof Day)[]): Promise<void>;
   writeReminders(reminders: readonly Reminder[]): Promise<void>;
@@ -57,20 +40,18 @@ export interface DiaryData {
 }
 
 export function openDiaryData(): DiaryData {
-  const { transact, read, readAsIs, replace, problem } = createConnection();
+  const connection = createConnection();
+  const { transact, read, readAsIs, replace, problem } = connection;
   return {
+    ...importQueries(connection),
+    ...lookupQueries(connection),
     readOverview: (month) =>
       transact((db) => readOverview(db, month)).catch((error: unknown) => {
         if (error instanceof UnusableFileError) return readAsIs(salvageOverview);
         throw error;
       }),
     readMonth: (month) => transact((db) => readCheckedMonth(db, month)),
-    readWordsBefore: (date) => transact((db) => readWordsBefore(db, date)),
-    readSentences: (dates) => transact((db) => readSentences(db, dates)),
-    readUsedTitles: () => transact(readUsedTitles),
     readYears: (convert) => read((db) => readYears(db, convert)),
-    readOverlap: (imported, onProgress) => transact((db) => readOverlap(db, imported, onProgress)),
-    writeImport: (rows, onProgress) => transact((db) => writeImport(db, rows, onProgress)),
     writeDays: (days, parts) => transact((db) => writeDays(db, days, parts)),
     writeReminders: (reminders) => transact((db) => writeReminders(db, reminders)),
     writeSettings: (settings) => transact((db) => writeSettings(db, settings)),

@@ -1,14 +1,29 @@
 import type { DayWords, DiaryDate } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import type { Connection } from "./connection";
 import { readJson } from "./json";
 
 /** Few enough that a save never waits long behind one read. */
 const DAYS_PER_READ = 366;
 const RECENT_TASKS = 5000;
 
+export interface LookupQueries {
+  readWordsBefore(date: DiaryDate): Promise<DayWords[]>;
+  readSentences(dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]>;
+  readUsedTitles(): Promise<string[]>;
+}
+
+export function lookupQueries({ transact }: Connection): LookupQueries {
+  return {
+    readWordsBefore: (date) => transact((db) => readWordsBefore(db, date)),
+    readSentences: (dates) => transact((db) => readSentences(db, dates)),
+    readUsedTitles: () => transact(readUsedTitles),
+  };
+}
+
 /** The words of the next batch of days before `date`, newest first. Empty once there are no more. */
-export function readWordsBefore(db: SQLiteDatabase, date: DiaryDate): Promise<DayWords[]> {
+function readWordsBefore(db: SQLiteDatabase, date: DiaryDate): Promise<DayWords[]> {
   const lines = (column: string, table: string): string =>
     `SELECT group_concat(${column}, char(10))
      FROM (SELECT ${column} FROM ${table} WHERE date = Day.date ORDER BY position)`;
@@ -25,10 +40,7 @@ export function readWordsBefore(db: SQLiteDatabase, date: DiaryDate): Promise<Da
 }
 
 /** The sentences that `dates` have, newest first. */
-export function readSentences(
-  db: SQLiteDatabase,
-  dates: readonly DiaryDate[],
-): Promise<[DiaryDate, string][]> {
+function readSentences(db: SQLiteDatabase, dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]> {
   return readJson(
     db,
     `SELECT json_group_array(json_array(date, sentence)) FROM (
@@ -39,7 +51,7 @@ export function readSentences(
 }
 
 /** The titles of the latest tasks: the most used first, and among equals the most recent. */
-export function readUsedTitles(db: SQLiteDatabase): Promise<string[]> {
+function readUsedTitles(db: SQLiteDatabase): Promise<string[]> {
   return readJson(
     db,
     `SELECT json_group_array(title) FROM (

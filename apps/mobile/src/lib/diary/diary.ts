@@ -1,4 +1,4 @@
-import { labelsFor, type Settings } from "@diary/core";
+import type { Settings } from "@diary/core";
 import { createNanoEvents } from "nanoevents";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
@@ -75,8 +75,9 @@ export async function openDiary(device: Device): Promise<Diary> {
 
     resume() {
       clock.turnUnlessTyping();
-      store.setState({ labels: labelsFor(device.region()) });
-      const { today, settings } = store.getState();
+      const { today, settings, region } = store.getState();
+      const current = device.region();
+      if (JSON.stringify(current) !== JSON.stringify(region)) store.setState({ region: current });
       if (settings.lastOpenedDate !== today) changeSettings(context, { lastOpenedDate: today });
       void reminders.reconcile();
     },

@@ -7,8 +7,6 @@ import {
   type DiaryMonth,
   EMPTY_DAY,
   INITIAL_SETTINGS,
-  type Labels,
-  labelsFor,
   monthOf,
   type MonthOfDays,
   type Region,
@@ -27,7 +25,7 @@ export interface DiaryState {
   shownDate: DiaryDate;
   /** Whether it is so soon after midnight that the diarist may still mean yesterday. */
   isSmallHours: boolean;
-  labels: Labels;
+  region: Region;
 
   /** Committed: every entry without its words. All stats derive from this. */
   summaries: DaySummaries;
@@ -65,7 +63,7 @@ export function blankState({ today, isSmallHours }: DeviceTime, region: Region):
     today,
     shownDate: today,
     isSmallHours,
-    labels: labelsFor(region),
+    region,
     summaries: [],
     unfinishedDates: [],
     months: { [monthOf(today)]: {} },

@@ -1,0 +1,65 @@
+import {
+  type DiaryDate,
+  holdsWords,
+  isUnfinished,
+  sentenceFromKept,
+  shiftDate,
+  startOfText,
+} from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
+import type { ReactNode } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { LinkButton } from "@/components/ui/Buttons";
+import { DiaryText } from "@/components/ui/DiaryText";
+import { NoticeLine } from "@/components/ui/NoticeLine";
+import { Press } from "@/components/ui/Press";
+import { useStoredDay } from "@/hooks/useDay";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
+import { useGoTo } from "@/hooks/useGoTo";
+import { useLabels } from "@/hooks/useLabels";
+
+/** A past day's unsaved text as one tap would save it. The words themselves open that day. */
+export function UnsavedNotice({ date }: { date: DiaryDate }): ReactNode {
+  const { t } = useLingui();
+  const labels = useLabels();
+  const goTo = useGoTo();
+  const { sentences } = useDiary();
+  const today = useDiaryState((state) => state.today);
+  const stored = useStoredDay(date);
+  const unsaved = stored?.kept.filter(isUnfinished).reverse() ?? [];
+  const kept = unsaved.find(sentenceFromKept) ?? unsaved[0];
+  if (!stored || !kept) return null;
+
+  const rewrite = sentenceFromKept(kept);
+  const { sentence } = stored;
+  const day = date > shiftDate(today, -7) ? labels.weekday(date) : labels.date(date, today);
+  const open = (): void => goTo.day(date);
+  return (
+    <NoticeLine
+      actions={
+        rewrite ? (
+          <LinkButton
+            strong
+            testID="kept-save"
+            label={t`Save`}
+            onPress={() => sentences.saveKept(date, kept, rewrite.sentence)}
+          />
+        ) : (
+          <LinkButton strong label={t`Open`} onPress={open} />
+        )
+      }
+    >
+      <Press onPress={open}>
+        <AppText face="small" tone="quiet">{t`${day} isn't saved yet`}</AppText>
+        <DiaryText
+          numberOfLines={rewrite ? undefined : 2}
+          text={rewrite?.sentence ?? startOfText(kept.text)}
+        />
+        {rewrite && sentence && !holdsWords(rewrite.sentence, sentence) && (
+          <AppText face="small" tone="quiet">{t`In place of “${sentence}”`}</AppText>
+        )}
+      </Press>
+    </NoticeLine>
+  );
+}
