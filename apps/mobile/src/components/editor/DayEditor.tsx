@@ -42,10 +42,10 @@ export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pu
             <View>
               <StreakRow date={date} />
               {isTab && <TodayNotice />}
+              <OnThisDay date={date} />
             </View>
             <DayScore date={date} />
             <DayTasks date={date} isToday={date === today} scroller={scroller} />
-            <OnThisDay date={date} />
           </View>
         )}
       </Scroller>
