@@ -31,16 +31,24 @@ export class Model {
   }
 
   get day() {
-    return (this.days[this.date] ??= { sentence: null, score: null, tasks: [], title: "" });
+    return this.dayOn(this.date);
+  }
+  dayOn(date) {
+    return (this.days[date] ??= { sentence: null, score: null, tasks: [], title: "" });
   }
 
-  note(part, value, old) {
-    const key = `${this.date} ${part}`;
+  note(part, value, old, date = this.date) {
+    const key = `${date} ${part}`;
     this.versions.set(key, [...(this.versions.get(key) ?? [{ value: old }]), { value, at: this.now }]);
   }
-  set(part, value) {
-    this.note(part, value, this.day[part]);
-    this.day[part] = value;
+  set(part, value, date = this.date) {
+    this.note(part, value, this.dayOn(date)[part], date);
+    this.dayOn(date)[part] = value;
+  }
+  /** The field no longer holds what was typed into it. */
+  forgetField(date) {
+    this.note("field", "", "", date);
+    delete this.typed[date];
   }
 
   type(text) {

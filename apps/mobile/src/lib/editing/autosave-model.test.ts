@@ -1,3 +1,4 @@
+import { holdsWords, shiftDate } from "@diary/core";
 import fc from "fast-check";
 
 import { Model, SENTENCES, TITLES } from "../../../test/autosave-model";
@@ -30,9 +31,19 @@ const steps = fc.array(
     often(2, "score", 0, 72, null),
     often(2, "open", "2026-12-28", "2026-12-29", "2026-12-30"),
     often(2, "disk", "sound", "sound", "slow", "BEGIN", "INSERT", "DELETE", "COMMIT"),
-    ...["submit", "submit", "removeTask", "background", "midnight", "kill", "kill"].map((name) =>
-      often(1, name, null),
-    ),
+    often(1, "outsideWrite", "Imported", "Repaired"),
+    ...[
+      "move",
+      "undo",
+      "undo",
+      "submit",
+      "submit",
+      "removeTask",
+      "background",
+      "midnight",
+      "kill",
+      "kill",
+    ].map((name) => often(1, name, null)),
   ),
   { maxLength: 30, size: "max" },
 );
@@ -68,6 +79,36 @@ async function start() {
   return { diary, earlier, model: new Model(today(), readDays()) };
 }
 
+function shownDays({ store }) {
+  const state = store.getState();
+  const dates = new Set([...Object.values(state.months), ...state.pending].flatMap(Object.keys));
+  return [...dates].map((date) => ({ date, ...latestDay(state, date) }));
+}
+
+const wordsIn = (diary) =>
+  shownDays(diary)
+    .flatMap(({ sentence, tasks, kept }) =>
+      [sentence ?? [], tasks.map(({ title }) => title), kept.map(({ text }) => text)].flat(),
+    )
+    .sort();
+
+/** After a move or an Undo, the model expects on disk what the screen then shows. Returns the words from before it. */
+function rearrange(run, action) {
+  const { diary, model } = run;
+  diary.flush();
+  model.leave();
+  const before = wordsIn(diary);
+  action();
+  const state = diary.store.getState();
+  for (const { date, sentence, score, tasks, kept } of shownDays(diary)) {
+    const title = kept.map(({ kind, text }) => (kind === "task" ? text : "")).find(Boolean) ?? "";
+    const parts = { sentence, score, title, tasks: tasks.map((task) => task.title) };
+    for (const [part, value] of Object.entries(parts)) model.set(part, value, date);
+    if (fieldText(state, date) !== model.typed[date]) model.forgetField(date);
+  }
+  return before;
+}
+
 const PLAY = {
   type({ diary, model }, text) {
     diary.sentences.type(model.date, text);
@@ -98,6 +139,32 @@ const PLAY = {
   score({ diary, model }, score) {
     diary.days.setScore(model.date, score);
     model.set("score", score);
+  },
+  outsideWrite({ diary, model }, sentence) {
+    diary.flush();
+    diary.apply({ [model.date]: { sentence } });
+    model.leave();
+    model.set("sentence", sentence);
+    if (SENTENCES.get(model.typed[model.date]) !== undefined) model.forgetField(model.date);
+  },
+  move(run) {
+    const { diary, model } = run;
+    PLAY.submit(run);
+    const before = rearrange(run, () => diary.days.move(model.date, shiftDate(model.date, -1)));
+    expect(wordsIn(diary)).toEqual(before);
+  },
+  undo(run) {
+    let step;
+    const before = rearrange(run, () => {
+      step = run.diary.store.getState().history.at(-1);
+      run.diary.undo();
+    });
+    // Only the words that the step itself brought may go.
+    const staying = [
+      ...wordsIn(run.diary),
+      ...Object.values(step?.change ?? {}).map((day) => day.sentence ?? null),
+    ];
+    expect(before.filter((words) => !staying.some((text) => holdsWords(text, words)))).toEqual([]);
   },
   disk({ model }, mode) {
     setDisk(mode);
@@ -173,6 +240,74 @@ const property = (file) =>
 
 it("stores or keeps whatever stood for two seconds, through random edits, faults and kills", () =>
   fc.assert(property(SEEDED), { seed: 600, numRuns: 500 }));
+
+it("leaves what was stored at first, after any run of changes is undone in order", () => {
+  const [blank, ...written] = ["2027-01-02", "2027-01-03", "2027-01-04", "2027-01-05"];
+  const elsewhere = "2027-01-01";
+  const { bytes } = withDatabase(
+    diaryFile([
+      { date: blank, score: 1, tasks: Array(28).fill("Old") },
+      ...written.map((date) => ({ date, sentence: `It was ${date}`, score: 82, tasks: [..."ABC"] })),
+    ]),
+    (db) =>
+      db.exec(
+        `INSERT INTO KeptText SELECT date, date, 0, 'unfinished', NULL, '', 'Kept. On ' || date FROM DayEntry`,
+      ),
+  );
+  const stored = () =>
+    ["date, sentence, score, taskCount FROM DayEntry", "* FROM Task", "* FROM KeptText"].map((rows) =>
+      disk.rows(`SELECT ${rows} WHERE date > '${elsewhere}' ORDER BY 1`),
+    );
+  const pick = (list, number) => list[number % list.length];
+  // Filling a blank costs nothing and so has no Undo.
+  const CHANGES = {
+    typeOver: (diary, date, day, n) =>
+      day.sentence && diary.sentences.type(date, pick(["", "Slip", "雨"], n)),
+    score: (diary, date, day, n) =>
+      day.score !== null &&
+      [n % 100, pick([null, 5], n)].forEach((score) => diary.days.setScore(date, score)),
+    removeTask: (diary, date, day, n) => diary.tasks.remove(date, pick(day.tasks, n)?.id),
+    discard: (diary, date, day, n) => day.kept[0] && diary.days.discardKept(date, pick(day.kept, n)),
+    saveKept: (diary, date, { sentence, kept: [kept] }) =>
+      sentence && kept && diary.sentences.saveKept(date, kept, kept.text.replace(".", "")),
+    move: (diary, date, _, n) =>
+      diary.days.move(
+        date,
+        pick(
+          [blank, ...written].filter((to) => to !== date),
+          n,
+        ),
+      ),
+    remove: (diary, date) => diary.days.remove(date),
+    outsideWrite: (diary, _date, _day, n) => diary.apply({ [elsewhere]: { sentence: `Import ${n}` } }),
+    disk: (_diary, _date, _day, n) => setDisk(pick(["sound", "slow", "INSERT", "COMMIT"], n)),
+  };
+  const change = fc.tuple(
+    fc.constantFrom(...Object.keys(CHANGES)),
+    fc.constantFrom(blank, ...written),
+    fc.nat(999),
+  );
+
+  return fc.assert(
+    fc.asyncProperty(fc.array(change, { maxLength: 20, size: "max" }), async (changes) => {
+      jest.clearAllTimers();
+      disk.reset(bytes);
+      const diary = await openDiary(device);
+      const first = stored();
+      for (const [name, date, number] of changes) {
+        CHANGES[name](diary, date, latestDay(diary.store.getState(), date), number);
+        diary.leaveDay();
+        await pass(number);
+      }
+      const outside = latestDay(diary.store.getState(), elsewhere).sentence;
+      while (diary.store.getState().history.length > 0) diary.undo();
+      setDisk("sound");
+      await pass(10_000);
+      expect([stored(), disk.sentences()[elsewhere] ?? null]).toEqual([first, outside]);
+    }),
+    { seed: 600, numRuns: 150 },
+  );
+});
 
 it.each(["KeptText", "Task"])("would notice if rows of %s were dropped", async (table) => {
   const { bytes } = withDatabase(SEEDED, (db) =>

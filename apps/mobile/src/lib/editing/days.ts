@@ -6,8 +6,7 @@ import { isDayLoaded, isEditable, latestDay } from "@/lib/diary/store";
 import { applyChange } from "./changes";
 import { keptInField, SENTENCE } from "./fields";
 import type { Tasks } from "./tasks";
-import { dropUndos, offerUndo } from "./undo";
-import type { Visits } from "./visits";
+import { dropUndos, offerUndo, type Visits } from "./undo";
 
 export interface Days {
   setScore(date: DiaryDate, score: number | null): void;

@@ -7,8 +7,7 @@ import { createDays, type Days } from "./days";
 import { createDrafts } from "./drafts";
 import { createSentences, type Sentences } from "./sentences";
 import { createTasks, type Tasks } from "./tasks";
-import { dropUndos, undoLast } from "./undo";
-import { createVisits } from "./visits";
+import { createVisits, dropUndos, undoLast } from "./undo";
 
 /** Everything that changes a day. */
 export interface Editing {

@@ -6,8 +6,7 @@ import { isEditable, latestDay } from "@/lib/diary/store";
 import { applyChange } from "./changes";
 import type { Drafts } from "./drafts";
 import { keptInField, SENTENCE, typedText } from "./fields";
-import { dropUndos, offerUndo } from "./undo";
-import type { Visits } from "./visits";
+import { dropUndos, offerUndo, type Visits } from "./undo";
 
 /** The ways to change a day's sentence. Each one that can cost words offers Undo. */
 export interface Sentences {
