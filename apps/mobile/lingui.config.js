@@ -1,5 +1,16 @@
+const { readdirSync } = require("node:fs");
+
+const { formatter } = require("@lingui/format-po");
+
 module.exports = {
   sourceLocale: "en",
-  locales: ["en"],
-  catalogs: [{ path: "<rootDir>/src/locale/{locale}", include: ["<rootDir>/app", "<rootDir>/src"] }],
+  locales: readdirSync(`${__dirname}/src/locale`).flatMap((file) => /^(.+)\.po$/.exec(file)?.[1] ?? []),
+  format: formatter({ lineNumbers: false, printPlaceholdersInComments: false }),
+  catalogs: [
+    {
+      path: "<rootDir>/src/locale/{locale}",
+      include: ["<rootDir>/app", "<rootDir>/src"],
+      exclude: ["**/*.test.*", "**/*.d.ts"],
+    },
+  ],
 };

@@ -5,6 +5,9 @@ const { getDefaultConfig } = require("expo/metro-config");
 const config = getDefaultConfig(__dirname);
 // SQLite for the browser build.
 config.resolver.assetExts.push("wasm");
+// Catalogues are compiled as they are bundled.
+config.resolver.sourceExts.push("po");
+config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
 
 // Expo Router brings these, and a 1 MB icon font, for its native tabs and toolbars. The app uses neither.
 const UNUSED = ["expo-symbols", "@expo/ui/jetpack-compose"];

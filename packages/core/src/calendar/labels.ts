@@ -1,23 +1,26 @@
+import { type Language, type LanguageChoice, matchLanguage } from "../languages";
 import type { ClockTime } from "../records";
 import { type DiaryDate, type DiaryMonth, shiftDate, type WeekStart } from "./dates";
+import { type DiaryYear, yearOf } from "./months";
+import { dateLocales, has24HourClock, numberLocales, type Region } from "./region";
 
-/** How the phone is set up. Null stands for what it doesn't say. */
-export interface Region {
-  languageTag: string;
-  country: string | null;
-  uses24HourClock: boolean | null;
-  weekStart: WeekStart;
-}
-
-/** English words and Latin digits, with a region's order, clock and separators. The examples are for the US. */
+/**
+ * A language's words and Latin digits, with a region's order, clock and separators. The examples are for the US.
+ * Names are written as inside a sentence, which for many languages is in lower case: see `withCapital`.
+ */
 export interface Labels {
+  language: Language;
+  /** The locales that `number` uses, for whatever else formats a number. */
+  numberLocales: string[];
   /** "Wednesday" */
   weekday(date: DiaryDate): string;
+  /** "Wed" */
+  shortWeekday(date: DiaryDate): string;
   /** "W" */
   weekdayInitial(date: DiaryDate): string;
   /** "Wednesday 6" */
   dayOfMonth(date: DiaryDate): string;
-  weekdays(weekStart: WeekStart): string[];
+  weekdays(weekStart: WeekStart, width?: "long" | "short" | "narrow"): string[];
   /** "January" */
   monthName(month: DiaryMonth): string;
   /** "Jan" */
@@ -28,11 +31,13 @@ export interface Labels {
   shortMonth(month: DiaryMonth): string;
   /** "January 2027" */
   month(month: DiaryMonth): string;
+  /** "2027" */
+  year(year: DiaryYear): string;
   /** "Jan 6" */
   shortDate(date: DiaryDate): string;
   /** "January 6, 2027", without the year when it is that of `today`. */
   date(date: DiaryDate, today?: DiaryDate): string;
-  /** The same after "Wednesday, ". */
+  /** The same with its weekday. */
   fullDate(date: DiaryDate, today?: DiaryDate): string;
   /** "9:00 PM" */
   clock(time: ClockTime): string;
@@ -42,75 +47,86 @@ export interface Labels {
   counted(count: number, one: string, many?: string): string;
 }
 
+/** For a title or a sentence that can begin with a weekday or a month: "mardi" becomes "Mardi". */
+export function withCapital(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 const A_SUNDAY = "2023-01-01";
+/** Russian's abbreviation of "year". Its dot would double the one that ends a sentence. */
+const YEAR_MARK = /\sг\.$/;
 
 /** Built on first use and kept: building a formatter costs far more than using it. */
 function dateFormat(
-  locale: string,
+  locales: string[],
   options: Intl.DateTimeFormatOptions,
 ): (instant: string | number) => string {
   let formatter: Intl.DateTimeFormat | undefined;
-  return (instant) =>
-    (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: "UTC" })).format(
-      new Date(instant),
-    );
+  return (instant) => {
+    formatter ??= new Intl.DateTimeFormat(locales, { ...options, timeZone: "UTC" });
+    return formatter.format(new Date(instant)).replace(YEAR_MARK, "");
+  };
 }
 
-/** A tag that Intl accepts, whatever the system sent: "en_US", "en-US@posix" and "C" would each throw. */
-function localeOf({ languageTag, country }: Region): string {
-  const language = /^[a-z]{2,3}(?![a-z])/i.exec(languageTag)?.[0] ?? "en";
-  return /^([a-z]{2}|\d{3})$/i.test(country ?? "") ? `${language}-${country}` : language;
+function dayFormat(locales: string[], options: Intl.DateTimeFormatOptions): Labels["date"] {
+  const withoutYear = dateFormat(locales, options);
+  const withYear = dateFormat(locales, { ...options, year: "numeric" });
+  return (date, today) => (today?.startsWith(yearOf(date)) ? withoutYear : withYear)(date);
 }
 
-function writesMonthFirst(locale: string): boolean {
-  return /^(11|\p{L})/u.test(dateFormat(locale, { month: "long", day: "numeric" })("2001-11-22"));
+function clockFormat(locales: string[], region: Region): Labels["clock"] {
+  let format: ReturnType<typeof dateFormat> | undefined;
+  return ({ hour, minute }) => {
+    format ??= has24HourClock(region)
+      ? dateFormat(["en-GB"], { hour: "2-digit", minute: "2-digit" })
+      : dateFormat(locales, { hour: "numeric", minute: "2-digit", hourCycle: "h12" });
+    // Engines differ in the space before "PM", and Hermes on Android can write midnight as 24.
+    return format(Date.UTC(2001, 0, 1, hour, minute))
+      .replace(/\s/g, " ")
+      .replace(/^24/, "00");
+  };
 }
 
-function numberFormat(locale: string, decimals: number): Intl.NumberFormat {
-  const options = { minimumFractionDigits: decimals, maximumFractionDigits: decimals };
-  const regional = new Intl.NumberFormat(locale, options);
-  return regional.format(1).startsWith("1") ? regional : new Intl.NumberFormat("en-US", options);
-}
-
-function createLabels(region: Region): Labels {
-  const locale = localeOf(region);
-  // Only these two are safe. For an English that Android lacks, as "en-JP", Hermes takes the phone's language.
-  const english = writesMonthFirst(locale) ? "en-US" : "en-GB";
-  const format = dateFormat.bind(null, english);
-  const weekday = format({ weekday: "long" });
-  const withYear = format({ year: "numeric", month: "long", day: "numeric" });
-  const withoutYear = format({ month: "long", day: "numeric" });
-  const is24Hour =
-    region.uses24HourClock ?? !new Intl.DateTimeFormat(locale, { hour: "numeric" }).resolvedOptions().hour12;
-  const clock = is24Hour
-    ? dateFormat("en-GB", { hour: "2-digit", minute: "2-digit" })
-    : dateFormat("en-US", { hour: "numeric", minute: "2-digit" });
+function createLabels(region: Region, choice: LanguageChoice): Labels {
+  const language =
+    choice === "system" ? matchLanguage([region.languageTag, ...(region.otherLanguageTags ?? [])]) : choice;
+  const isEnglish = language === "en";
+  const forDates = dateLocales(language, region);
+  const forNumbers = numberLocales(language, region);
+  const format = dateFormat.bind(null, forDates);
+  const weekdays = {
+    long: format({ weekday: "long" }),
+    short: format({ weekday: "short" }),
+    narrow: format({ weekday: "narrow" }),
+  };
   const numbers: Intl.NumberFormat[] = [];
 
-  const date: Labels["date"] = (day, today) =>
-    (today?.startsWith(day.slice(0, 4)) ? withoutYear : withYear)(day);
   const number: Labels["number"] = (value, decimals = 0) =>
-    (numbers[decimals] ??= numberFormat(locale, decimals)).format(value);
+    (numbers[decimals] ??= new Intl.NumberFormat(forNumbers, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    })).format(value);
 
   return {
-    weekday,
-    weekdayInitial: format({ weekday: "narrow" }),
-    dayOfMonth: (day) => `${weekday(day)} ${Number(day.slice(8))}`,
+    language,
+    numberLocales: forNumbers,
+    weekday: weekdays.long,
+    shortWeekday: weekdays.short,
+    weekdayInitial: weekdays.narrow,
+    // The American pattern is "6 Wednesday".
+    dayOfMonth: dateFormat(isEnglish ? ["en-GB"] : forDates, { weekday: "long", day: "numeric" }),
+    weekdays: (weekStart, width = "long") =>
+      Array.from({ length: 7 }, (_, day) => weekdays[width](shiftDate(A_SUNDAY, weekStart + day))),
+    monthName: format({ month: "long" }),
     shortMonthName: format({ month: "short" }),
     monthInitial: format({ month: "narrow" }),
     shortMonth: format({ year: "numeric", month: "short" }),
-    weekdays: (weekStart) =>
-      Array.from({ length: 7 }, (_, day) => weekday(shiftDate(A_SUNDAY, weekStart + day))),
-    monthName: format({ month: "long" }),
     month: format({ year: "numeric", month: "long" }),
+    year: format({ year: "numeric" }),
     shortDate: format({ month: "short", day: "numeric" }),
-    date,
-    fullDate: (day, today) => `${weekday(day)}, ${date(day, today)}`,
-    // Engines differ in the space before "PM", and Hermes on Android can write midnight as 24.
-    clock: ({ hour, minute }) =>
-      clock(Date.UTC(2001, 0, 1, hour, minute))
-        .replace(/\s/, " ")
-        .replace(/^24/, "00"),
+    date: dayFormat(forDates, { month: "long", day: "numeric" }),
+    fullDate: dayFormat(forDates, { weekday: "long", month: "long", day: "numeric" }),
+    clock: clockFormat(isEnglish ? ["en-US"] : forDates, region),
     number,
     counted: (count, one, many = `${one}s`) => `${number(count)} ${count === 1 ? one : many}`,
   };
@@ -118,10 +134,10 @@ function createLabels(region: Region): Labels {
 
 const known = new Map<string, Labels>();
 
-/** The same region gives the same object, so asking again redraws nothing. */
-export function labelsFor(region: Region): Labels {
-  const key = JSON.stringify(region);
-  const labels = known.get(key) ?? createLabels(region);
+/** The same region and choice give the same object, so asking again redraws nothing. */
+export function labelsFor(region: Region, choice: LanguageChoice = "system"): Labels {
+  const key = choice + JSON.stringify(region);
+  const labels = known.get(key) ?? createLabels(region, choice);
   known.set(key, labels);
   return labels;
 }

@@ -1,18 +1,18 @@
 import type { Region } from "@diary/core";
-import { getLocales } from "expo-localization";
+
+import { readLanguages } from "./languages";
 
 type WithWeekInfo = Intl.Locale & { getWeekInfo?: () => { firstDay: number } };
 
 /** In a browser expo-localization knows neither the clock nor the first weekday, so both follow the language. */
 export function region(): Region {
-  const { languageTag, regionCode } = getLocales()[0];
+  const languages = readLanguages();
   // Built from parts, as the browser's own tag need not be valid.
   const locale: WithWeekInfo = new Intl.Locale(new Intl.NumberFormat().resolvedOptions().locale, {
-    region: regionCode ?? undefined,
+    region: languages.country ?? undefined,
   });
   return {
-    languageTag,
-    country: regionCode,
+    ...languages,
     uses24HourClock: null,
     weekStart: locale.getWeekInfo?.().firstDay === 1 ? 1 : 0,
   };
