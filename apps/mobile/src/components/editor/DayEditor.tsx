@@ -1,8 +1,7 @@
 import type { DiaryDate } from "@diary/core";
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { useAnimatedRef } from "react-native-reanimated";
 
 import { TodayNotice } from "@/components/today/TodayNotice";
 import { Page, Scroller } from "@/components/ui/Page";
@@ -26,7 +25,7 @@ export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pu
   const isLocked = useDiaryState((state) => isFuture(state, date));
   const isLoaded = useDayLoaded(date);
   const isTab = place === "tab";
-  const scroller = useAnimatedRef<KeyboardAwareScrollViewRef>();
+  const scroller = useRef<KeyboardAwareScrollViewRef>(null);
   useLeave(useDiary().leaveDay);
 
   return (

@@ -10,12 +10,29 @@ const UNMEASURED = 100_000;
 
 /** Eases its child in when there is one and out when there is none, moving what lies below with it. */
 export function Unfold({ children }: { children: ReactNode }): ReactNode {
-  const isOpen = Boolean(children);
   // The last child stays until it has folded away.
   const [last, setLast] = useState(children);
-  if (isOpen && last !== children) setLast(children);
+  if (children && last !== children) setLast(children);
+  const [hasBeenEmpty, setHasBeenEmpty] = useState(!children);
+  if (!children && !hasBeenEmpty) setHasBeenEmpty(true);
 
-  const progress = useSharedValue(Number(isOpen));
+  // Most are empty, and then cost no animation.
+  return last ? (
+    <Fold isOpen={Boolean(children)} startsOpen={!hasBeenEmpty} setLast={setLast}>
+      {last}
+    </Fold>
+  ) : null;
+}
+
+interface FoldProps {
+  isOpen: boolean;
+  startsOpen: boolean;
+  setLast: (child: null) => void;
+  children: ReactNode;
+}
+
+function Fold({ isOpen, startsOpen, setLast, children }: FoldProps): ReactNode {
+  const progress = useSharedValue(Number(startsOpen));
   const height = useSharedValue(UNMEASURED);
   useEffect(() => {
     progress.set(
@@ -23,7 +40,7 @@ export function Unfold({ children }: { children: ReactNode }): ReactNode {
         if (finished && !isOpen) scheduleOnRN(setLast, null);
       }),
     );
-  }, [isOpen, progress]);
+  }, [isOpen, progress, setLast]);
 
   // A margin in place of a height leaves the open content to ordinary layout.
   const folded = useAnimatedStyle(() => ({
@@ -31,11 +48,10 @@ export function Unfold({ children }: { children: ReactNode }): ReactNode {
     marginBottom: (progress.get() - 1) * height.get(),
   }));
 
-  if (!last) return null;
   return (
     <View aria-hidden={!isOpen} style={[styles.frame, !isOpen && styles.leaving]}>
       <Animated.View style={folded} onLayout={({ nativeEvent }) => height.set(nativeEvent.layout.height)}>
-        {last}
+        {children}
       </Animated.View>
     </View>
   );

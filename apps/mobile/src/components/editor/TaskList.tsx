@@ -1,0 +1,78 @@
+import type { DiaryDate } from "@diary/core";
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
+import { Platform, type ScrollView, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useStore } from "zustand";
+
+import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
+import { latestDay } from "@/lib/diary/store";
+import { isBeingEdited } from "@/lib/editing/fields";
+
+import { MovingTasks } from "./MovingTasks";
+import { createTaskGestures } from "./task-gestures";
+import { TaskRow } from "./TaskRow";
+
+/** A day's tasks: a tap edits one, a swipe deletes it and a long press moves it. */
+export function TaskList({
+  date,
+  scroller,
+}: {
+  date: DiaryDate;
+  scroller: RefObject<ScrollView | null>;
+}): ReactNode {
+  const diary = useDiary();
+  const { haptics } = useDevice();
+  const tasks = useDiaryState((state) => latestDay(state, date).tasks);
+  const edited = useDiaryState((state) =>
+    tasks.flatMap(({ id }) => (isBeingEdited(state, date, id) ? id : [])).join(),
+  );
+  const isTyping = useDiaryState(({ editedTask }) => editedTask !== null && edited.includes(editedTask));
+  const list = useRef<View>(null);
+  const [{ grab, swipe, drag, edit }] = useState(() => {
+    const idAt = (index: number): string => latestDay(diary.store.getState(), date).tasks[index]?.id ?? "";
+    const gestures = createTaskGestures({
+      list: () => list.current,
+      scroller: () => scroller.current,
+      onLift: haptics.lifted,
+      onMove: (from, to) => diary.tasks.move(date, idAt(from), to),
+      onDelete: (index) => diary.tasks.remove(date, idAt(index)),
+    });
+    // A mouse ends a swipe or a drag with a click.
+    return { ...gestures, edit: (id: string) => void (gestures.grab.getState() ?? diary.tasks.edit(id)) };
+  });
+  const grabbed = useStore(grab);
+
+  useEffect(() => {
+    if (Platform.OS !== "web") return;
+    // A browser would scroll the page with the finger that drags a row.
+    const holdStill = (event: Event): unknown =>
+      grab.getState() && event.cancelable && event.preventDefault();
+    const element = list.current as unknown as HTMLElement;
+    element.addEventListener("touchmove", holdStill, { passive: false });
+    return () => element.removeEventListener("touchmove", holdStill);
+  }, [grab]);
+
+  return (
+    <View>
+      {/* In a field, these gestures select text. */}
+      <GestureDetector
+        touchAction="pan-y"
+        gesture={Gesture.Race(swipe().enabled(!isTyping), drag().enabled(edited === ""))}
+      >
+        <View ref={list} collapsable={false}>
+          {tasks.map((task, position) => (
+            <TaskRow
+              key={task.id}
+              date={date}
+              task={task}
+              position={position}
+              isEdited={edited.includes(task.id)}
+              onEdit={edit}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      {grabbed && <MovingTasks tasks={tasks} grab={grabbed} />}
+    </View>
+  );
+}
