@@ -14,22 +14,28 @@ const KEYBOARD_CLEARANCE = 112;
 /** Asks the nearest `Scroller` to keep this many points clear between the caret and the keyboard. */
 export const RoomUnderCaret = createContext<(points: number) => void>(() => {});
 
-/** One phone-width column, clear of the status bar. */
-export function Column({ children }: { children: ReactNode }): ReactNode {
+interface ColumnProps {
+  /** A phone's width, unless given. */
+  maxWidth?: number;
+  children: ReactNode;
+}
+
+/** One centred column, clear of the status bar. */
+export function Column({ maxWidth = COLUMN_WIDTH, children }: ColumnProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="main" style={[styles.column, { paddingTop: useSafeAreaInsets().top }]}>
+    <View role="main" style={[styles.column, { maxWidth, paddingTop: useSafeAreaInsets().top }]}>
       {children}
     </View>
   );
 }
 
 /** A screen of the navigator. */
-export function Page({ children }: { children: ReactNode }): ReactNode {
+export function Page({ maxWidth, children }: ColumnProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={[styles.page, useCoveredStyle()]}>
-      <Column>
+      <Column maxWidth={maxWidth}>
         <SaveFailureBanner />
         {children}
       </Column>
@@ -61,6 +67,6 @@ export function Scroller({
 
 const useStyles = themed((palette) => ({
   page: { flex: 1, backgroundColor: palette.paper },
-  column: { flex: 1, width: "100%", maxWidth: COLUMN_WIDTH, alignSelf: "center" },
+  column: { flex: 1, width: "100%", alignSelf: "center" },
   content: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
 }));
