@@ -44,9 +44,10 @@ export const exportFiles: ExportFiles = {
     await shareAsync(file.uri, { mimeType: "application/json", UTI: "public.json" });
   },
 
-  async shareBook(stem, html, paper) {
+  async shareBook(stem, html, paper, onPrinted) {
     // Android's web view would otherwise set the book in the phone's text size.
     const { uri } = await printToFileAsync({ html, textZoom: 100, ...paper });
+    if (onPrinted?.() === "discard") return new File(uri).delete();
     const file = nextFile(`${stem}.pdf`);
     await new File(uri).move(file);
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });

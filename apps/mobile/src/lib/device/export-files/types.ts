@@ -8,6 +8,8 @@ export interface ExportFiles {
     stem: string,
     html: string,
     paper?: Pick<FilePrintOptions, "width" | "height" | "margins">,
+    /** Called between printing and sharing. Printing can't be stopped, so a book may no longer be wanted by then. */
+    onPrinted?: () => "share" | "discard",
   ): Promise<void>;
   /** Removes the copies that exports, books and imports left in the cache. */
   clear(): void;
