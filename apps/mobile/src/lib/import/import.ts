@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import type { PickedFile } from "@/lib/device/file-picker/types";
 import { logFailure } from "@/lib/log";
 
 import type { ActionContext } from "@/lib/diary/context";
@@ -14,6 +15,8 @@ export type ImportToast =
 export interface Importer {
   /** The import of the file that was chosen last, until its page is left. */
   current: StoreApi<ImportJob | null>;
+  /** Starts reading a file that is at hand. */
+  open(file: PickedFile): void;
   /** Opens the file chooser, and starts reading. Tells whether a file was chosen. */
   choose(): Promise<boolean>;
   close(): void;
@@ -27,20 +30,23 @@ export function createImporter(context: ActionContext, editing: Editing, reminde
     current.setState(job, true);
   }
 
+  function open(file: PickedFile): void {
+    // The readers and their libraries load now, rather than at launch.
+    // eslint-disable-next-line @typescript-eslint/no-require-imports
+    const loaded = require("./import-job") as { startImport: typeof startImport };
+    replace(loaded.startImport(context, editing, reminders, file));
+  }
+
   return {
     current,
+    open,
     close: () => replace(null),
 
     async choose() {
       try {
-        const choosing = context.device.pickFile();
-        // The readers and their libraries load while the chooser opens, rather than at launch.
-        // eslint-disable-next-line @typescript-eslint/no-require-imports
-        const loaded = require("./import-job") as { startImport: typeof startImport };
-        const file = await choosing;
-        if (!file) return false;
-        replace(loaded.startImport(context, editing, reminders, file));
-        return true;
+        const file = await context.device.pickFile();
+        if (file) open(file);
+        return file !== null;
       } catch (error) {
         logFailure("Choosing a file", error);
         toast({ code: "file-not-opened" });
