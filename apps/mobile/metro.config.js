@@ -9,6 +9,11 @@ config.resolver.assetExts.push("wasm");
 config.resolver.sourceExts.push("po");
 config.transformer.babelTransformerPath = require.resolve("@lingui/metro-transformer/expo");
 
+// A module is evaluated at its first use, so launch runs only what the first screen needs.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Expo Router brings these, and a 1 MB icon font, for its native tabs and toolbars. The app uses neither.
 const UNUSED = ["expo-symbols", "@expo/ui/jetpack-compose"];
 

@@ -1,4 +1,3 @@
-import { labelsFor } from "@diary/core";
 import { I18nProvider } from "@lingui/react";
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
@@ -15,26 +14,15 @@ import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
 import { useLifecycle } from "@/hooks/useLifecycle";
 import { useLockLifecycle } from "@/hooks/useLockLifecycle";
 import { device } from "@/lib/device";
-import { type Diary, openDiary } from "@/lib/diary/diary";
-import { activateLanguage, followLanguage, i18n } from "@/locale";
+import type { Diary } from "@/lib/diary/diary";
+import { i18n } from "@/locale";
 import { FONT_FILES } from "@/theme";
 
 import { LiveReducedMotion } from "./LiveReducedMotion";
-import { runtime } from "./runtime";
+import { openOnce } from "./runtime";
 import { Theme } from "./Theme";
 
 type Opening = { diary: Diary } | { error: unknown };
-
-async function openInItsLanguage(): Promise<Diary> {
-  try {
-    const diary = await openDiary(device);
-    followLanguage(diary.store);
-    return diary;
-  } catch (error) {
-    activateLanguage(labelsFor(device.region()));
-    throw error;
-  }
-}
 
 /** Opens the diary and hands it, with the device, to the app. Draws nothing until the first screen is known. */
 export function DiaryProvider({ children }: { children: ReactNode }): ReactNode {
@@ -42,7 +30,7 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
   const [opening, setOpening] = useState<Opening>();
 
   useEffect(() => {
-    (runtime.diary ??= openInItsLanguage()).then(
+    openOnce().then(
       (diary) => setOpening({ diary }),
       (error: unknown) => setOpening({ error }),
     );

@@ -22,7 +22,7 @@ export function DayHeader({ date, isTab }: { date: DiaryDate; isTab: boolean }):
   if (isTab) {
     return (
       <PageHeader eyebrow={labels.weekday(date)} title={labels.date(date, today)} titleTestID="editor-date">
-        <GlyphButton glyph="gear" label={t`Settings`} onPress={goTo.settings} />
+        <GlyphButton glyph="gear" testID="settings" label={t`Settings`} onPress={goTo.settings} />
       </PageHeader>
     );
   }

@@ -1,0 +1,2 @@
+import "./src/providers/start-early";
+import "expo-router/entry";
