@@ -16,12 +16,10 @@ export function useLockLifecycle(): void {
   useEffect(() => {
     lock.followAppState(AppState.currentState);
     const subscription = AppState.addEventListener("change", lock.followAppState);
-    return () => {
-      subscription.remove();
-      // Android can drop the root and keep the diary.
-      lock.followAppState("background");
-    };
+    return () => subscription.remove();
   }, [lock]);
+
+  useEffect(() => lock.addRoot(), [lock]);
 
   useEffect(() => {
     screenLock?.coverAppSwitcher(isEnabled).catch((error) => logFailure("Covering the app switcher", error));

@@ -1,7 +1,7 @@
 import type { AppStateStatus } from "react-native";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { Authentication } from "@/lib/device/screen-lock/types";
+import type { Authentication, LockReason } from "@/lib/device/screen-lock/types";
 import { logFailure } from "@/lib/log";
 
 import type { ActionContext } from "@/lib/diary/context";
@@ -23,6 +23,11 @@ export interface DiaryLock {
   store: StoreApi<LockState>;
   isEnabled(state: DiaryState): boolean;
   followAppState(state: AppStateStatus): void;
+  /**
+   * Counts a mounted root until the returned function is called. Android can drop the root and keep the diary,
+   * which is like leaving, or mount a new root before it drops the old one, which is not.
+   */
+  addRoot(): () => void;
   unlock(): Promise<void>;
   setEnabled(enabled: boolean): Promise<void>;
 }
@@ -43,8 +48,9 @@ export function createLock(context: ActionContext): DiaryLock {
   // The prompt itself takes the app away and back, so only a launch or a long absence may bring one unasked.
   let isPromptDue = isEnabled();
   let isPrompting = false;
+  let roots = 0;
 
-  async function authenticate(reason: string): Promise<Authentication> {
+  async function authenticate(reason: LockReason): Promise<Authentication> {
     isPrompting = true;
     store.setState({ hasFailed: false });
     const result = await screenLock
@@ -63,27 +69,35 @@ export function createLock(context: ActionContext): DiaryLock {
   }
 
   async function unlock(): Promise<void> {
-    store.setState({ hasFailed: (await authenticate("Unlock your diary")) === "failed" });
+    store.setState({ hasFailed: (await authenticate("unlock")) === "failed" });
+  }
+
+  function followAppState(state: AppStateStatus): void {
+    if (state === "background") isGraceOver ??= startGrace();
+    if (state === "background" || state === "inactive") return store.setState({ isAway: true });
+
+    const mustAsk = isEnabled() && (isPromptDue || Boolean(isGraceOver?.()));
+    isPromptDue = false;
+    isGraceOver = null;
+    store.setState(({ isLocked }) => ({ isAway: false, isLocked: isLocked || mustAsk }));
+    if (mustAsk && !isPrompting) void unlock();
   }
 
   return {
     store,
     isEnabled,
     unlock,
+    followAppState,
 
-    followAppState(state) {
-      if (state === "background") isGraceOver ??= startGrace();
-      if (state === "background" || state === "inactive") return store.setState({ isAway: true });
-
-      const mustAsk = isEnabled() && (isPromptDue || Boolean(isGraceOver?.()));
-      isPromptDue = false;
-      isGraceOver = null;
-      store.setState(({ isLocked }) => ({ isAway: false, isLocked: isLocked || mustAsk }));
-      if (mustAsk && !isPrompting) void unlock();
+    addRoot() {
+      roots++;
+      return () => {
+        if (--roots === 0) followAppState("background");
+      };
     },
 
     async setEnabled(lock) {
-      const result = await authenticate(lock ? "Turn on the diary's lock" : "Turn off the diary's lock");
+      const result = await authenticate(lock ? "turn-on" : "turn-off");
       if (result === "passed") changeSettings(context, { lock });
       if (result === "failed") toast({ code: "not-confirmed" });
     },

@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import { authenticateAsync, cancelAuthenticate } from "expo-local-authentication";
 import {
   allowScreenCaptureAsync,
@@ -7,16 +8,22 @@ import {
 } from "expo-screen-capture";
 import { Platform } from "react-native";
 
-import type { ScreenLock } from "./types";
+import type { LockReason, ScreenLock } from "./types";
 
 const FULL_BLUR = 1;
 
+const PROMPTS: Record<LockReason, () => string> = {
+  unlock: () => t`Unlock your diary`,
+  "turn-on": () => t`Turn on the diary's lock`,
+  "turn-off": () => t`Turn off the diary's lock`,
+};
+
 export const screenLock: ScreenLock | null = {
-  async authenticate(promptMessage) {
+  async authenticate(reason) {
     const onAndroid = Platform.OS === "android";
     // A prompt that went down with its activity never answers, and would block every later one.
     if (onAndroid) await cancelAuthenticate();
-    const result = await authenticateAsync({ promptMessage, requireConfirmation: false });
+    const result = await authenticateAsync({ promptMessage: PROMPTS[reason](), requireConfirmation: false });
     if (result.success) return "passed";
     // On iOS, "not_enrolled" says only that no face or finger is known.
     if (result.error === (onAndroid ? "not_enrolled" : "passcode_not_set")) return "no-passcode";

@@ -25,7 +25,8 @@ it.each([
 ])("on %s, the error %s means %s", async (OS, error, expected) => {
   jest.replaceProperty(Platform, "OS", OS);
   authenticateAsync.mockResolvedValue({ success: !error, error });
-  expect(await screenLock.authenticate("Unlock")).toBe(expected);
+  expect(await screenLock.authenticate("unlock")).toBe(expected);
+  expect(authenticateAsync.mock.lastCall[0].promptMessage).toBe("Unlock your diary");
 });
 
 it("covers each new Android window", async () => {
