@@ -13,6 +13,11 @@ test("reminders are kept in the browser, which says that they won't ring", async
     await app.button("Set reminder").tap();
   }
   await expect(app.text("You already have a reminder at 21:00")).toBeVisible();
+  await expect(page.getByRole("dialog").getByRole("alert")).toHaveText(
+    "That time has a reminder. Pick another.",
+  );
+  await page.getByLabel("Time", { exact: true }).fill("21:30");
+  await expect(page.getByRole("dialog").getByText("That time")).toHaveCount(0);
   await page.reload();
   await expect(page.getByRole("switch", { name: "Reminder at" })).toHaveCount(2);
   await page.getByLabel("Reminder at 07:03").uncheck();

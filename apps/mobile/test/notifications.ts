@@ -15,6 +15,7 @@ class NotificationSystem {
   answer: PermissionStatus | Promise<PermissionStatus> = PermissionStatus.GRANTED;
   requests = new Map<string, Real.NotificationRequestInput>();
   channels = new Map<string, AndroidImportance>();
+  channelNames = new Map<string, string | null>();
   lastTap: Real.NotificationResponse | null = null;
   listeners = new Set<(tap: Real.NotificationResponse) => void>();
   trouble: Partial<Record<Call, "fail" | "hang">> = {};
@@ -41,7 +42,13 @@ const permissions = (): Real.NotificationPermissionsStatus => ({
 });
 
 const channel = (id: string): Real.NotificationChannel | null =>
-  system.channels.has(id) ? ({ id, importance: system.channels.get(id) } as Real.NotificationChannel) : null;
+  system.channels.has(id)
+    ? ({
+        id,
+        name: system.channelNames.get(id),
+        importance: system.channels.get(id),
+      } as Real.NotificationChannel)
+    : null;
 
 const calls = {
   getPermissionsAsync: async () => permissions(),
@@ -50,7 +57,8 @@ const calls = {
     return permissions();
   },
   getNotificationChannelAsync: async (id) => channel(id),
-  async setNotificationChannelAsync(id, { importance }) {
+  async setNotificationChannelAsync(id, { name, importance }) {
+    system.channelNames.set(id, name);
     system.channels.set(id, Math.min(importance, system.channels.get(id) ?? importance));
     return channel(id);
   },

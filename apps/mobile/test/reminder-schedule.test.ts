@@ -1,11 +1,15 @@
 // The diary's state and the production scheduler, over a stand-in for expo-notifications. It is noon.
+import * as lingui from "@lingui/core";
 import { startActivityAsync } from "expo-intent-launcher";
 import { AndroidImportance } from "expo-notifications";
+
+import { followLanguage } from "@/locale";
 
 import { launch, messages, pass } from "./diary";
 import { disk } from "./disk";
 import { system } from "./notifications";
 import { device } from "./stand-ins";
+import { translated } from "./translated";
 
 const mockDevice = device;
 jest.mock("expo-notifications", () => require("./notifications").notifications);
@@ -15,6 +19,9 @@ jest.mock("expo-intent-launcher", () => ({
   ...jest.requireActual("expo-intent-launcher"),
   startActivityAsync: jest.fn(),
 }));
+
+// The scheduler that each relaunch loads afresh shares the language of the rest.
+jest.doMock("@lingui/core", () => lingui);
 
 const SCHEDULE = "scheduleNotificationAsync";
 const CANCEL = "cancelScheduledNotificationAsync";
@@ -62,7 +69,11 @@ function plantFirstRelease() {
   system.status = "granted";
   system.channels.set("reminders", AndroidImportance.DEFAULT);
   for (const { notificationId: identifier, hour } of stored())
-    system.requests.set(identifier, { identifier, trigger: { hour, minute: 0, channelId: "reminders" } });
+    system.requests.set(identifier, {
+      identifier,
+      content: { title: "One sentence for today?" },
+      trigger: { hour, minute: 0, channelId: "reminders" },
+    });
 }
 
 beforeEach(() => system.reset());
@@ -190,6 +201,22 @@ describe.each(["ios", "android"])("on %s", (platform) => {
       expect([...system.requests.keys()]).toEqual(["daily-8-0-UTC", "daily-21-0-UTC"]);
     });
   });
+});
+
+it.each(["ios", "android"])("on %s, a chosen language rewords each reminder once", async (platform) => {
+  OS = platform;
+  const diary = await withReminders(11, 21);
+  followLanguage(diary.store);
+  diary.changeSettings({ language: "de" });
+  await pass();
+  const title = translated("de", "One sentence for today?");
+  expect([...system.requests.values()].map(({ content }) => content.title)).toEqual([title, title]);
+  expect([...system.channelNames.values()]).toEqual(OS === "ios" ? [] : [translated("de", "Reminders")]);
+  await resume(diary);
+  expect([ringing(), changes()]).toEqual([
+    [11, 21],
+    [SCHEDULE, SCHEDULE],
+  ]);
 });
 
 describe("only on Android", () => {

@@ -1,13 +1,15 @@
 import { type ClockTime, MOST_REMINDERS, type Reminder } from "@diary/core";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
-import { logFailure } from "@/lib/log";
-import { freeTime, isPermissionMissing } from "@/lib/reminders/reminders";
 import { toast } from "@/lib/diary/toasts";
+import { logFailure } from "@/lib/log";
+import { freeTime, isPermissionMissing, isTimeTaken } from "@/lib/reminders/reminders";
 
 import { Group } from "./Group";
 import { ReminderRow } from "./ReminderRow";
@@ -20,6 +22,7 @@ function complain(error: unknown): void {
 }
 
 export function ReminderGroup(): ReactNode {
+  const { t } = useLingui();
   const diary = useDiary();
   const { scheduler, openSystemSettings } = useDevice();
   const reminders = useDiaryState((state) => state.reminders);
@@ -28,19 +31,25 @@ export function ReminderGroup(): ReactNode {
   const prompt = useSheet<Reminder | "new">();
   const { subject } = prompt;
 
-  function pick(time: ClockTime): void {
-    prompt.close();
-    if (subject)
-      void (subject === "new" ? diary.reminders.add(time) : diary.reminders.retime(subject.id, time));
+  function pick(time: ClockTime): boolean {
+    const id = subject === "new" ? undefined : subject?.id;
+    const isFree = !isTimeTaken(reminders, time, id);
+    // These refuse a time that is taken, with a toast.
+    void (id ? diary.reminders.retime(id, time) : diary.reminders.add(time));
+    if (isFree) prompt.close();
+    return isFree;
   }
 
   return (
-    <Group title="Reminders" note={scheduler.canRing ? undefined : "Reminders ring only in the phone app."}>
+    <Group
+      title={t`Reminders`}
+      note={scheduler.canRing ? undefined : t`Reminders ring only in the phone app.`}
+    >
       {blocked && (
         <TextRow>
-          <AppText>Notifications are off for this app, so reminders won't ring.</AppText>
+          <AppText>{t`Notifications are off for this app, so reminders won't ring.`}</AppText>
           <TextButton
-            label="Open system settings"
+            label={t`Open system settings`}
             onPress={() => void openSystemSettings().catch(complain)}
           />
         </TextRow>
@@ -49,17 +58,25 @@ export function ReminderGroup(): ReactNode {
         <ReminderRow key={reminder.id} reminder={reminder} onRetime={() => prompt.open(reminder)} />
       ))}
       {reminders.length < MOST_REMINDERS ? (
-        <ActionRow glyph="plus" label="Add a reminder" onPress={() => prompt.open("new")} />
+        <ActionRow
+          glyph="plus"
+          testID="reminder-add"
+          label={t`Add a reminder`}
+          onPress={() => prompt.open("new")}
+        />
       ) : (
         <TextRow>
-          <AppText face="small" tone="quiet">{`You can have up to ${MOST_REMINDERS} reminders.`}</AppText>
+          <AppText
+            face="small"
+            tone="quiet"
+          >{t`You can have up to ${plural(MOST_REMINDERS, { one: "# reminder", other: "# reminders" })}.`}</AppText>
         </TextRow>
       )}
       {openAlarmSetting && reminders.some((each) => each.notificationId) && (
         <ActionRow
           glyph="clock"
-          label="Reminders arriving late?"
-          detail="Allow alarms to ring on time."
+          label={t`Reminders arriving late?`}
+          detail={t`Allow alarms to ring on time.`}
           onPress={() => void openAlarmSetting().then(diary.reminders.reconcile, complain)}
         />
       )}

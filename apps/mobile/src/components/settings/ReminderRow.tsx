@@ -1,4 +1,5 @@
 import type { Reminder } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,25 +12,26 @@ import { useLabels } from "@/hooks/useLabels";
 import { SPACE } from "@/theme";
 
 export function ReminderRow({ reminder, onRetime }: { reminder: Reminder; onRetime: () => void }): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
   const { reminders } = useDiary();
   const time = labels.clock(reminder);
   const { id, enabled } = reminder;
   return (
     <View style={styles.row}>
-      <Press aria-label={`Change the ${time} reminder`} onPress={onRetime} style={styles.time}>
+      <Press aria-label={t`Change the ${time} reminder`} onPress={onRetime} style={styles.time}>
         <AppText face="quote" tone={enabled ? "ink" : "quiet"}>
           {time}
         </AppText>
       </Press>
       <Toggle
-        label={`Reminder at ${time}`}
+        label={t`Reminder at ${time}`}
         value={enabled}
         onChange={(value) => void reminders.setEnabled(id, value)}
       />
       <GlyphButton
         glyph="trash"
-        label={`Delete the ${time} reminder`}
+        label={t`Delete the ${time} reminder`}
         onPress={() => void reminders.remove(id)}
       />
     </View>

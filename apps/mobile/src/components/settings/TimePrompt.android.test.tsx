@@ -46,6 +46,19 @@ it("opens once, on the phone's own clock, and adds and changes a reminder", asyn
   expect(device.scheduler.times()).toEqual([[23, 59]]);
 });
 
+it("opens again, at the refused time, for as long as that is taken", async () => {
+  await pick(7, 30);
+  await press("Add a reminder");
+  await pick(7, 30);
+  await pick(7, 30);
+  expect([dialog.open.mock.calls.length, dialog.open.mock.lastCall[0].value]).toEqual([
+    4,
+    Date.UTC(2001, 0, 1, 7, 30),
+  ]);
+  await pick(7, 45);
+  expect([dialog.open.mock.calls.length, device.scheduler.times().length]).toEqual([4, 2]);
+});
+
 it("adds nothing when dismissed, and opens again", async () => {
   await close({ action: "dismissedAction" });
   await press("Add a reminder");

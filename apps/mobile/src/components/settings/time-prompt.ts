@@ -2,7 +2,8 @@ import type { ClockTime } from "@diary/core";
 
 export interface TimePromptProps {
   initial: ClockTime;
-  onPick: (time: ClockTime) => void;
+  /** Returns false for a time that is refused, and the prompt then stays. */
+  onPick: (time: ClockTime) => boolean;
   onClosed: () => void;
 }
 

@@ -45,6 +45,15 @@ it("refuses a duplicate time, even when its twin is off", async () => {
   expect(messages()).toEqual(["You already have a reminder at 21:07"]);
 });
 
+it("switches a reminder on when it is given a new time", async () => {
+  const { reminders } = await withReminders(21);
+  const [{ id }] = stored();
+  await reminders.setEnabled(id, false);
+  await reminders.retime(id, { hour: 22, minute: 0 });
+  await pass();
+  expect([stored()[0].enabled, device.scheduler.times()]).toEqual([1, [[22, 0]]]);
+});
+
 it("refuses a sixth", async () => {
   await withReminders(1, 2, 3, 4, 5, 6);
   expect([stored().length, messages()]).toEqual([5, ["You can have up to 5 reminders"]]);

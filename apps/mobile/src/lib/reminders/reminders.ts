@@ -14,10 +14,11 @@ export interface Reminders {
   /** Leaves the evening reminder or none, whatever an earlier answer that was cut short left behind. */
   answerFirstLaunch(remind: boolean): Promise<void>;
   add(time: ClockTime): Promise<void>;
+  /** Also switches the reminder on. */
   retime(id: string, time: ClockTime): Promise<void>;
   setEnabled(id: string, enabled: boolean): Promise<void>;
   remove(id: string): Promise<void>;
-  /** Brings the system's schedule in line after a launch, or a change of permission or time zone. */
+  /** Brings the system's schedule in line after a launch, or a change of permission, time zone or language. */
   reconcile(): Promise<void>;
   /** Holds back changes to the reminders while `work` replaces their rows. It never waits for the system. */
   exclusively: Queue;
@@ -30,9 +31,14 @@ export function isPermissionMissing({ permission, reminders }: DiaryState): bool
   return permission === "denied" || (permission === "unasked" && reminders.some((each) => each.enabled));
 }
 
+/** Whether a reminder other than `id` is at `time`. */
+export function isTimeTaken(reminders: readonly Reminder[], time: ClockTime, id?: string): boolean {
+  return reminders.filter(isAt(time)).some((each) => each.id !== id);
+}
+
 /** The evening, or the nearest earlier hour that has no reminder. */
 export function freeTime(reminders: readonly Reminder[], time = EVENING): ClockTime {
-  return reminders.some(isAt(time)) ? freeTime(reminders, { ...time, hour: time.hour - 1 }) : time;
+  return isTimeTaken(reminders, time) ? freeTime(reminders, { ...time, hour: time.hour - 1 }) : time;
 }
 
 export function createReminders(context: ActionContext): Reminders {
@@ -52,7 +58,7 @@ export function createReminders(context: ActionContext): Reminders {
   /** Stores a reminder, or says why not. */
   function put(reminder: Reminder): boolean {
     const others = othersThan(reminder.id);
-    const refusal: Toast | false = others.some(isAt(reminder))
+    const refusal: Toast | false = isTimeTaken(others, reminder)
       ? { code: "reminder-exists", time: reminder }
       : others.length >= MOST_REMINDERS && { code: "reminders-full" };
     if (refusal) toast(refusal);
@@ -90,11 +96,15 @@ export function createReminders(context: ActionContext): Reminders {
     () => void (all().some((each) => each.enabled) ? schedule.askAndReconcile() : schedule.cancelAll()),
   );
 
+  store.subscribe(({ settings }, before) => {
+    if (settings.language !== before.settings.language) void schedule.reconcile();
+  });
+
   return {
     exclusively,
     add,
     reconcile: schedule.reconcile,
-    retime: (id, { hour, minute }) => edit(id, { hour, minute }),
+    retime: (id, { hour, minute }) => edit(id, { hour, minute, enabled: true }),
     setEnabled: (id, enabled) => edit(id, { enabled }),
 
     async answerFirstLaunch(remind) {

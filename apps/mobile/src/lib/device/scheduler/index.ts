@@ -1,3 +1,4 @@
+import { t } from "@lingui/core/macro";
 import Constants from "expo-constants";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { getCalendars } from "expo-localization";
@@ -11,6 +12,9 @@ const { AndroidImportance, PermissionStatus, SchedulableTriggerInputTypes } = No
 const CHANNEL = "daily-reminders";
 /** A reminder whose next time is further off than this fell due lately, and Android may still deliver it. */
 const JUST_DUE_MS = 22 * 3_600_000;
+
+const reminderText = (): string =>
+  t({ message: "One sentence for today?", comment: "The reminder's notification" });
 
 /** The ids scheduled since launch. */
 const armed = new Set<string>();
@@ -30,11 +34,10 @@ Notifications.setNotificationHandler({
 async function prepareChannel(): Promise<{ isMuted: boolean }> {
   if (Platform.OS !== "android") return { isMuted: false };
   const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
-  if (!channel)
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
-      name: "Reminders",
-      importance: AndroidImportance.HIGH,
-    });
+  const name = t`Reminders`;
+  // Setting a channel again renames it, and keeps what the diarist has chosen for it.
+  if (channel?.name !== name)
+    await Notifications.setNotificationChannelAsync(CHANNEL, { name, importance: AndroidImportance.HIGH });
   return { isMuted: channel?.importance === AndroidImportance.NONE };
 }
 
@@ -51,8 +54,13 @@ function idFor(hour: number, minute: number): string {
   return `daily-${hour}-${minute}-${getCalendars()[0].timeZone}`;
 }
 
-/** A forced stop clears an Android app's alarms, and leaves them in the library's list. */
-async function needsRenewal({ identifier, trigger }: Notifications.NotificationRequest): Promise<boolean> {
+async function needsRenewal({
+  identifier,
+  content,
+  trigger,
+}: Notifications.NotificationRequest): Promise<boolean> {
+  if (content.title !== reminderText()) return true;
+  // A forced stop clears an Android app's alarms, and leaves them in the library's list.
   if (Platform.OS !== "android" || armed.has(identifier)) return false;
   const next = await Notifications.getNextTriggerDateAsync(trigger as Notifications.DailyTriggerInput);
   return next !== null && next - Date.now() < JUST_DUE_MS;
@@ -85,7 +93,7 @@ export const scheduler: ReminderScheduler = {
     if ((await readPermission()) !== "granted") return null;
     const id = await Notifications.scheduleNotificationAsync({
       identifier: idFor(hour, minute),
-      content: { title: "One sentence for today?", sound: true },
+      content: { title: reminderText(), sound: true },
       trigger: { type: SchedulableTriggerInputTypes.DAILY, hour, minute, channelId: CHANNEL },
     });
     armed.add(id);

@@ -3,7 +3,7 @@ export type Permission = "granted" | "denied" | "unasked";
 
 interface ScheduledReminder {
   notificationId: string;
-  /** The system may have dropped its alarm, and scheduling it again now can lose nothing. */
+  /** It is in another language, or the system may have dropped its alarm and none is due. */
   needsRenewal: boolean;
 }
 
