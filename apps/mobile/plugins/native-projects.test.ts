@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { join } from "node:path";
 
+import { LANGUAGES } from "@diary/core";
+
 const APP = join(__dirname, "..");
 let project;
 
@@ -110,5 +112,13 @@ it("tells the iOS backup exclusion and notifications of the launch", () => {
 it("asks iOS for Face ID, and says why", () => {
   expect(read("ios/OneSentenceDiary/Info.plist")).toMatch(
     /NSFaceIDUsageDescription<\/key>\s*<string>Face ID unlocks/,
+  );
+});
+
+it.each(LANGUAGES)("offers %s to both systems, with its own reason for Face ID", (language) => {
+  expect(read("android/app/src/main/res/xml/locales_config.xml")).toContain(`android:name="${language}"`);
+  expect(read("ios/OneSentenceDiary/Info.plist")).toContain(`<string>${language}</string>`);
+  expect(read(`ios/OneSentenceDiary/Supporting/${language}.lproj/InfoPlist.strings`)).toMatch(
+    /^NSFaceIDUsageDescription = ".+";$/,
   );
 });

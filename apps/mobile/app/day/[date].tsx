@@ -1,4 +1,5 @@
 import { isDiaryDate } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
@@ -6,8 +7,9 @@ import { DayEditor } from "@/components/editor/DayEditor";
 import { NotFoundPage } from "@/components/shell/NotFoundPage";
 
 export default function DayRoute(): ReactNode {
+  const { t } = useLingui();
   const { date } = useLocalSearchParams<{ date: string }>();
   if (!isDiaryDate(date))
-    return <NotFoundPage title="There is no such day" detail="This link doesn't name a real date." />;
+    return <NotFoundPage title={t`There is no such day`} detail={t`This link doesn't name a real date.`} />;
   return <DayEditor key={date} date={date} place="pushed" />;
 }

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
@@ -8,14 +9,14 @@ import { TextRow } from "./Rows";
 
 /** States docs/privacy-policy.md in short, as the app links to nothing online. */
 export function AboutGroup(): ReactNode {
+  const { t } = useLingui();
+  const version = useDevice().appVersion;
   return (
-    <Group title="About" note={`One Sentence Diary ${useDevice().appVersion}`}>
+    <Group title={t`About`} note={t`One Sentence Diary ${version}`}>
       <TextRow>
-        <AppText>Nothing leaves this device unless you export it.</AppText>
+        <AppText>{t`Nothing leaves this device unless you export it.`}</AppText>
         <AppText face="small" tone="quiet">
-          Privacy policy: the app collects no data. It has no account, server, advertising, tracking or cloud
-          backup, so the developer can't see or recover your diary. An export or a book is not encrypted, and
-          goes only where you send it. Deleting your data or the app erases the diary.
+          {t`Privacy policy: the app collects no data. It has no account, server, advertising or tracking, so the developer can't see or recover your diary. Exports, backups and books are not encrypted, and go only where you put them. A folder that syncs takes them with it. Deleting your data or the app erases the diary, but not those files.`}
         </AppText>
       </TextRow>
     </Group>

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { Component, type ReactNode } from "react";
 
 import { logFailure } from "@/lib/log";
@@ -18,12 +19,13 @@ export class CrashGuard extends Component<{ children: ReactNode }, { crashed: bo
 
   render(): ReactNode {
     if (!this.state.crashed) return this.props.children;
-    return (
-      <ErrorPage
-        title="This screen couldn't be shown"
-        detail="Your words are kept."
-        onAction={() => this.setState({ crashed: false })}
-      />
-    );
+    return <CrashPage onRetry={() => this.setState({ crashed: false })} />;
   }
+}
+
+function CrashPage({ onRetry }: { onRetry: () => void }): ReactNode {
+  const { t } = useLingui();
+  return (
+    <ErrorPage title={t`This screen couldn't be shown`} detail={t`Your words are kept.`} onAction={onRetry} />
+  );
 }

@@ -1,24 +1,23 @@
+import { msg } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { type BottomTabBarProps, Tabs } from "expo-router/js-tabs";
 import { type ReactNode, useEffect } from "react";
 import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Glyph, type GlyphName } from "@/components/ui/Glyph";
+import { Glyph } from "@/components/ui/Glyph";
 import { Press } from "@/components/ui/Press";
 import { useCoveredStyle } from "@/hooks/useCoveredStyle";
 import { useDevice, useDiary } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { COLUMN_WIDTH, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
 
-const TABS: { route: string; label: string; glyph: GlyphName }[] = [
-  { route: "index", label: "Today", glyph: "pen" },
-  { route: "calendar", label: "Calendar", glyph: "calendar" },
-  { route: "timeline", label: "Timeline", glyph: "list" },
-  { route: "progress", label: "Progress", glyph: "grid" },
-];
-
-// iOS has no trait for the tab role.
-const TAB_HINT = Platform.select({ ios: "Tab" });
+const TABS = [
+  { route: "index", testID: "tab-today", glyph: "pen", label: msg`Today` },
+  { route: "calendar", testID: "tab-calendar", glyph: "calendar", label: msg`Calendar` },
+  { route: "timeline", testID: "tab-timeline", glyph: "list", label: msg`Timeline` },
+  { route: "progress", testID: "tab-progress", glyph: "grid", label: msg`Progress` },
+] as const;
 
 export function DiaryTabs(): ReactNode {
   const { scheduler } = useDevice();
@@ -40,9 +39,14 @@ export function DiaryTabs(): ReactNode {
 }
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const { turnToToday } = useDiary();
   const current = state.routes[state.index];
+  // iOS has no trait for the tab role.
+  const hint = Platform.select({
+    ios: t({ message: "Tab", comment: "VoiceOver's word for an item of the tab bar" }),
+  });
 
   function pressAgain(): void {
     turnToToday();
@@ -53,22 +57,22 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View role="navigation" style={[styles.bar, useCoveredStyle(), { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {TABS.map(({ route, label, glyph }) => {
+        {TABS.map(({ route, testID, glyph, label }) => {
           const selected = current?.name === route;
           const tone = selected ? "ink" : "quiet";
           return (
             <Press
               key={route}
               role="tab"
-              accessibilityHint={TAB_HINT}
+              accessibilityHint={hint}
               aria-selected={selected}
-              testID={`tab-${label.toLowerCase()}`}
+              testID={testID}
               onPress={() => (selected ? pressAgain() : navigation.navigate(route))}
               style={styles.tab}
             >
               <Glyph name={glyph} tone={tone} />
               <AppText face="label" tone={tone} weight={selected ? "strong" : "regular"}>
-                {label}
+                {t(label)}
               </AppText>
             </Press>
           );

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ComponentProps, ReactNode } from "react";
 import { ScrollView } from "react-native";
 
@@ -6,10 +7,11 @@ import { Column } from "@/components/ui/Page";
 import { SPACE } from "@/theme";
 
 export function ErrorPage(props: Omit<ComponentProps<typeof Notice>, "action">): ReactNode {
+  const { t } = useLingui();
   return (
     <Column>
       <ScrollView contentContainerStyle={{ flexGrow: 1, padding: SPACE.gutter }}>
-        <Notice action="Retry" {...props} />
+        <Notice action={t`Retry`} {...props} />
       </ScrollView>
     </Column>
   );

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -11,7 +12,8 @@ import { EVENING } from "@/lib/reminders/reminders";
 import { SPACE } from "@/theme";
 
 export function FirstLaunch(): ReactNode {
-  const labels = useLabels();
+  const { t } = useLingui();
+  const time = useLabels().clock(EVENING);
   const diary = useDiary();
   const [answered, setAnswered] = useState(false);
 
@@ -24,27 +26,22 @@ export function FirstLaunch(): ReactNode {
     <Page>
       <Scroller>
         <View style={styles.pitch}>
-          <AppText face="eyebrow">One Sentence Diary</AppText>
+          <AppText face="eyebrow">{t`One Sentence Diary`}</AppText>
           <AppText face="display" role="heading">
-            One sentence a day.
+            {t`One sentence a day.`}
           </AppText>
           <AppText face="quote" style={styles.example}>
-            “Rain all day, but the soup was good.”
+            {t`“Rain all day, but the soup was good.”`}
           </AppText>
           <AppText tone="quiet">
-            That is the whole diary. Write one line about your day and it saves itself. It never leaves this
-            device.
+            {t`That is the whole diary. Write one line about your day and it saves itself. It never leaves this device.`}
           </AppText>
-          <AppText tone="quiet">An ending mark (. ! ?) goes only at the end.</AppText>
+          <AppText tone="quiet">{t`An ending mark (. ! ?) goes only at the end.`}</AppText>
         </View>
         <View style={styles.choices}>
+          <TextButton label={t`Remind me at ${time}`} disabled={answered} onPress={() => answer(true)} />
           <TextButton
-            label={`Remind me at ${labels.clock(EVENING)}`}
-            disabled={answered}
-            onPress={() => answer(true)}
-          />
-          <TextButton
-            label="Not now"
+            label={t`Not now`}
             look="bare"
             testID="onboarding-skip"
             disabled={answered}

@@ -1,3 +1,4 @@
+import { withCapital } from "@diary/core";
 import { useLingui } from "@lingui/react/macro";
 import { usePathname } from "expo-router";
 import { type ReactNode, useCallback, useEffect } from "react";
@@ -42,7 +43,7 @@ export function Toasts(): ReactNode {
   const messages = toasts.map((toast) => t(inWords(TOASTS, toast, labels)));
   const change = undo && t(inWords(UNDOS, undo, labels));
   const day = undo?.date && undo.date !== openDate && labels.fullDate(undo.date, today);
-  const undoMessage = day && change ? t`${day}: ${change}` : change;
+  const undoMessage = day && change ? withCapital(t`${day}: ${change}`) : change;
 
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={[styles.layer, { bottom }]}>

@@ -19,7 +19,8 @@ export const TOASTS: Wording<Toast> = {
   "no-passcode": () => msg`The lock is off, because this phone has no passcode`,
   "not-confirmed": () => msg`Couldn't confirm that it's you`,
   "system-settings-failed": () => msg`Couldn't open the system settings`,
-  "reminders-full": () => msg`You can have up to ${MOST_REMINDERS} reminders`,
+  "reminders-full": () =>
+    msg`You can have up to ${plural(MOST_REMINDERS, { one: "# reminder", other: "# reminders" })}`,
   "reminders-not-cancelled": () => msg`Couldn't cancel your reminders. Reopen the app to stop them.`,
   "reminder-exists": ({ time }, labels) =>
     msg`You already have a reminder at ${ph({ time: labels.clock(time) })}`,

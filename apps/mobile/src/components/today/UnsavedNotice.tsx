@@ -5,7 +5,9 @@ import {
   sentenceFromKept,
   shiftDate,
   startOfText,
+  withCapital,
 } from "@diary/core";
+import { ph } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
@@ -33,7 +35,10 @@ export function UnsavedNotice({ date }: { date: DiaryDate }): ReactNode {
 
   const rewrite = sentenceFromKept(kept);
   const { sentence } = stored;
-  const day = date > shiftDate(today, -7) ? labels.weekday(date) : labels.date(date, today);
+  const title =
+    date > shiftDate(today, -7)
+      ? t`${ph({ weekday: labels.weekday(date) })} isn't saved yet`
+      : t`${ph({ date: labels.date(date, today) })} isn't saved yet`;
   const open = (): void => goTo.day(date);
   return (
     <NoticeLine
@@ -51,7 +56,9 @@ export function UnsavedNotice({ date }: { date: DiaryDate }): ReactNode {
       }
     >
       <Press onPress={open}>
-        <AppText face="small" tone="quiet">{t`${day} isn't saved yet`}</AppText>
+        <AppText face="small" tone="quiet">
+          {withCapital(title)}
+        </AppText>
         <DiaryText
           numberOfLines={rewrite ? undefined : 2}
           text={rewrite?.sentence ?? startOfText(kept.text)}

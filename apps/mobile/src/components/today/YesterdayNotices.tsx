@@ -6,7 +6,9 @@ import {
   isUnfinished,
   shiftDate,
   summaryOn,
+  withCapital,
 } from "@diary/core";
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
@@ -41,8 +43,7 @@ export function StillYesterday({ today }: { today: DiaryDate }): ReactNode {
   const { days } = useDiary();
   const yesterday = shiftDate(today, -1);
   const weekday = labels.weekday(yesterday);
-  const length = useStat(streakUpToYesterday);
-  const streak = labels.number(length);
+  const streak = useStat(streakUpToYesterday);
   const isLoaded = useDayLoaded(yesterday);
   const canMove = useDiaryState(hasAnythingToMove) && isLoaded;
 
@@ -57,8 +58,18 @@ export function StillYesterday({ today }: { today: DiaryDate }): ReactNode {
         />
       }
     >
-      <AppText>{t`Still ${weekday}?`}</AppText>
-      {length > 1 && <AppText face="small" tone="quiet">{t`It would make ${streak} in a row.`}</AppText>}
+      <AppText>
+        {t({
+          message: `Still ${weekday}?`,
+          comment: "Just after midnight: does it still feel like yesterday?",
+        })}
+      </AppText>
+      {streak > 1 && (
+        <AppText
+          face="small"
+          tone="quiet"
+        >{t`It would make ${plural(streak, { other: "#" })} in a row.`}</AppText>
+      )}
     </NoticeLine>
   );
 }
@@ -71,12 +82,16 @@ export function BlankYesterday({ today }: { today: DiaryDate }): ReactNode {
   const yesterday = shiftDate(today, -1);
   const weekday = labels.weekday(yesterday);
   const isTodayWritten = useDiaryState((state) => summaryOn(state.summaries, today)?.hasSentence);
-  const streak = labels.number(useStat(streakUpToYesterday) + (isTodayWritten ? 1 : 0));
+  const streak = useStat(streakUpToYesterday) + (isTodayWritten ? 1 : 0);
+  const offer = t({
+    message: `${weekday} is blank. Write it to make ${plural(streak, { other: "#" })}`,
+    comment: "Yesterday has no sentence. With one, the streak would be this many days",
+  });
 
   return (
     <NoticeLine>
       <Press testID="write-yesterday" onPress={() => goTo.day(yesterday)} style={styles.row}>
-        <AppText style={styles.words}>{t`${weekday} is blank. Write it to make ${streak}`}</AppText>
+        <AppText style={styles.words}>{withCapital(offer)}</AppText>
         <Glyph name="next" size={18} tone="quiet" />
       </Press>
     </NoticeLine>

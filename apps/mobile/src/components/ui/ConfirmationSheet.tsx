@@ -1,4 +1,5 @@
 import { useBottomSheet } from "@gorhom/bottom-sheet";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
@@ -48,6 +49,7 @@ export function ConfirmationSheet({
 }
 
 function Cancel(): ReactNode {
+  const { t } = useLingui();
   const { close } = useBottomSheet();
-  return <TextButton look="bare" label="Cancel" onPress={() => close()} />;
+  return <TextButton look="bare" label={t`Cancel`} onPress={() => close()} />;
 }

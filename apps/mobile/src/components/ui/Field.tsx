@@ -1,9 +1,11 @@
 import { MAX_CODE_UNITS } from "@diary/core";
+import { useLingui } from "@lingui/react";
 import type { ReactNode, Ref } from "react";
 import { Platform, StyleSheet, TextInput, type TextInputProps } from "react-native";
 
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { FACES, usePalette } from "@/theme";
+import { scriptStyle } from "@/theme/faces";
 
 import { directionOf } from "./direction";
 
@@ -17,6 +19,7 @@ interface FieldProps extends TextInputProps {
 export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode {
   const palette = usePalette();
   const isLocked = useIsLocked();
+  const script = scriptStyle(useLingui().i18n.locale, FACES[face].weight);
   return (
     <TextInput
       maxFontSizeMultiplier={FACES[face].maxScale}
@@ -32,7 +35,14 @@ export function Field({ face = "body", style, ...rest }: FieldProps): ReactNode 
       // eslint-disable-next-line no-restricted-syntax -- Far past any limit: it only keeps a huge paste from being laid out.
       maxLength={MAX_CODE_UNITS * 2}
       returnKeyType="done"
-      style={[FACES[face].style, styles.bare, { color: palette.ink }, directionOf(rest.value ?? ""), style]}
+      style={[
+        FACES[face].style,
+        script,
+        styles.bare,
+        { color: palette.ink },
+        directionOf(rest.value ?? ""),
+        style,
+      ]}
       {...rest}
       // The lock takes the focus away, which is not the diarist leaving the field.
       {...(isLocked && { editable: false, onBlur: undefined })}

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
@@ -14,11 +15,12 @@ import { Notice } from "./Notice";
  * so unlocking returns to the same place, or to where a link or a reminder has led since.
  */
 export function LockCover({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const { lock } = useDiary();
   const { isLocked, isAway, hasFailed } = useStore(lock.store);
   const isCovered = (useDiaryState(lock.isEnabled) && isAway) || isLocked;
-  const failure = hasFailed ? "Couldn't confirm that it's you. Try again." : undefined;
+  const failure = hasFailed ? t`Couldn't confirm that it's you. Try again.` : undefined;
 
   return (
     <>
@@ -32,9 +34,9 @@ export function LockCover({ children }: { children: ReactNode }): ReactNode {
             <LockedContext value={false}>
               <LiveRegion spoken={failure ?? ""}>
                 <Notice
-                  title="Your diary is locked"
+                  title={t`Your diary is locked`}
                   detail={failure}
-                  action="Unlock"
+                  action={t`Unlock`}
                   onAction={() => void lock.unlock()}
                 />
               </LiveRegion>

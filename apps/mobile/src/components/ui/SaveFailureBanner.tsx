@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
 import { useDiaryState } from "@/hooks/useDiary";
@@ -8,12 +9,13 @@ import { Unfold } from "./Unfold";
 
 /** Stands on every screen for as long as a write fails, since the toast fades. */
 export function SaveFailureBanner(): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   return (
     <Unfold>
       {useDiaryState((state) => state.isSaveFailing) && (
         <AppText testID="save-failure" face="small" tone="paper" weight="medium" style={styles.banner}>
-          Changes aren't saved yet. Still trying; is storage full?
+          {t`Changes aren't saved yet. Still trying; is storage full?`}
         </AppText>
       )}
     </Unfold>
