@@ -1,4 +1,5 @@
 import js from "@eslint/js";
+import lingui from "eslint-plugin-lingui";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";
 import tseslint from "typescript-eslint";
@@ -85,6 +86,28 @@ const PHONE_ACCESS = [
   },
 ];
 
+// Codes, ids and style values have no space and start with no capital. Words on screen nearly always do.
+const NOT_WORDS = {
+  ignore: ["^[^\\sA-Z]\\S*$", "^[A-Z\\d_]+$"],
+  ignoreNames: ["style", "d", "viewBox", "transform"],
+  ignoreFunctions: ["logFailure", "Error", "themed", "StyleSheet.create"],
+  useTsTypes: true,
+};
+
+// These are words even as one in lower case, which the rule above lets through.
+const WORDED_PROP = prop(
+  "/^(label|title|detail|note|action|eyebrow|placeholder|spoken|aria-label|accessibility(Label|Hint))$/",
+);
+const SHOWN = `:matches(JSXElement, ${WORDED_PROP}) > JSXExpressionContainer`;
+const BARE_WORDS = {
+  selector: [
+    "JSXText[value=/[a-z]/i]",
+    `:matches(${WORDED_PROP}, ${SHOWN}, ${SHOWN} > :matches(ConditionalExpression, LogicalExpression)) > Literal[raw=/^.[a-z].*["']$/]`,
+    `${SHOWN} > TemplateLiteral > TemplateElement[value.cooked=/[a-z]/]`,
+  ].join(),
+  message: "Put words through Lingui's t``.",
+};
+
 export default defineConfig(
   globalIgnores(["**/dist", "**/.expo", "**/test-results", `${APP}/{android,ios}`]),
   js.configs.recommended,
@@ -107,6 +130,12 @@ export default defineConfig(
   },
   { files: [`${APP}/{app,src}/**`], ignores: TESTS, ...reactHooks.configs.flat.recommended },
   ...LAYERS.map(layerRules),
+  {
+    files: [`${APP}/{app,src/{components,hooks,providers}}/**`],
+    ignores: TESTS,
+    plugins: { lingui },
+    rules: { "lingui/no-unlocalized-strings": ["error", NOT_WORDS], "lingui/t-call-in-function": "error" },
+  },
   {
     files: ["packages/core/src/**"],
     ignores: TESTS,
@@ -162,6 +191,7 @@ export default defineConfig(
           message: "This follows the phone's language, digits and calendar. Use the core's labels.",
         },
         ...PHONE_ACCESS,
+        BARE_WORDS,
       ],
     },
   },
