@@ -38,8 +38,10 @@ export async function launch(days) {
 /** Ends the app as the system would: timers stop, and only what has committed is left. */
 export async function kill() {
   await pass();
+  const now = Date.now();
   jest.clearAllTimers();
-  disk.reset(disk.bytes());
+  jest.setSystemTime(now);
+  disk.reset(null, disk.snapshot());
   toastStore.setState({ toasts: [] });
 }
 
@@ -57,4 +59,10 @@ export async function undo(message) {
 export async function write(diary, text, date = TODAY) {
   diary.sentences.type(date, text);
   await pass(600);
+}
+
+/** An `interfere` that lets `count` steps pass and holds the next for ever, as if the app had ended there. */
+export function stopAfter(count) {
+  const interfere = () => (interfere.hasStopped = count-- <= 0) && new Promise(() => {});
+  return interfere;
 }

@@ -1,7 +1,15 @@
 // Takes the place of expo-sqlite's native module, so that its own JavaScript and real SQLite run on a real file.
-import { mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import {
+  existsSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
-import { join } from "node:path";
+import { basename, join } from "node:path";
 
 import { Database } from "node-sqlite3-wasm";
 
@@ -9,13 +17,14 @@ import { Database } from "node-sqlite3-wasm";
 jest.mock("@/lib/data/files", () => require("./disk").disk.fileModule);
 
 const NAME = "diary.db";
+const SUCCESSOR = "repaired.db";
 
 let folder;
 let connections = [];
 const path = (name = NAME) => join(folder, name);
 
-function connect() {
-  const db = new Database(path());
+function connect(name = NAME) {
+  const db = Object.assign(new Database(path(name)), { name });
   connections.push(db);
   return db;
 }
@@ -26,10 +35,12 @@ export const disk = {
   /** Awaited before each statement; it may throw or stall. */
   interfere: null,
 
-  reset(bytes) {
+  /** Starts afresh with this diary, and `others` by name. */
+  reset(bytes, others = {}) {
     disk.remove();
     folder = mkdtempSync(join(tmpdir(), "diary-"));
     if (bytes) writeFileSync(path(), bytes);
+    for (const [name, content] of Object.entries(others)) writeFileSync(path(name), content);
     disk.log = [];
     disk.interfere = null;
   },
@@ -45,28 +56,42 @@ export const disk = {
       if (matches(sql, params)) throw new Error("database or disk is full");
     };
   },
-  rows: (sql) => (connections.at(-1) ?? connect()).all(sql),
+  rows: (sql) => (connections.findLast(({ name }) => name === NAME) ?? connect()).all(sql),
   sentences: () =>
     Object.fromEntries(disk.rows("SELECT * FROM DayEntry").map((row) => [row.date, row.sentence])),
   bytes: (name) => readFileSync(path(name)),
-  files: () => readdirSync(folder),
+  // This SQLite locks a file by making a folder beside it.
+  files: () => readdirSync(folder).filter((name) => !name.endsWith(".lock")),
+  /** Every file as a kill would leave it, for `reset`. */
+  snapshot: () => Object.fromEntries(disk.files().map((name) => [name, disk.bytes(name)])),
   transactions: () => disk.log.filter((sql) => sql === "BEGIN").length,
 
   fileModule: {
-    databaseName: () => NAME,
+    SPARE_NAME: "spare.db",
+    successorName: () => SUCCESSOR,
+    databaseName() {
+      if (!existsSync(path()) && existsSync(path(SUCCESSOR))) renameSync(path(SUCCESSOR), path());
+      return NAME;
+    },
+    deleteDatabase: async (name) =>
+      [name, `${name}-journal`].forEach((each) => rmSync(path(each), { force: true })),
     setDatabaseAside: async () => renameSync(path(), path("damaged.db")),
     deleteDatabases: async () => disk.files().forEach((name) => rmSync(path(name))),
   },
 };
 
 async function send(sql, params) {
-  disk.log.push(sql);
+  // A pragma takes no parameters, so the revision is logged as if it were one.
+  disk.log.push(sql.replace(/(?<=application_id = )\d+/, "?"));
   await disk.interfere?.(sql, params);
 }
 
 class NativeDatabase {
+  constructor(databasePath) {
+    this.databasePath = databasePath;
+  }
   async initAsync() {
-    this.db = connect();
+    this.db = connect(basename(this.databasePath));
     // This build turns foreign keys on by default; a phone's does not.
     this.db.exec("PRAGMA foreign_keys = OFF");
   }
@@ -104,6 +129,12 @@ class NativeStatement {
 export const nativeModule = {
   NativeDatabase,
   NativeStatement,
-  defaultDatabaseDirectory: "/",
+  defaultDatabaseDirectory: "/mock/document/Folder of SQLite",
+  // This SQLite lacks the backup API, so the copy is of the file. The browser tests run the real one.
+  async backupDatabaseAsync(target, _schema, source) {
+    await send("BACKUP", []);
+    target.db.exec("SELECT * FROM sqlite_schema");
+    writeFileSync(path(target.db.name), disk.bytes(source.db.name));
+  },
   ensureDatabasePathExistsAsync: async () => {},
 };

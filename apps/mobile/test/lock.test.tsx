@@ -202,7 +202,7 @@ describe("while locked", () => {
 describe("a damaged diary whose settings are lost", () => {
   beforeEach(() => disk.reset(Buffer.from("not a database ".repeat(500))));
 
-  it("offers its rescue only once unlocked", async () => {
+  it("offers Repair only once unlocked", async () => {
     device.screenLock.answer = "cancelled";
     await start();
     expect(screen.getByRole("button")).toHaveTextContent("Unlock");
@@ -210,7 +210,7 @@ describe("a damaged diary whose settings are lost", () => {
     expect(screen.getByRole("heading", { name: /damaged/ })).toBeOnTheScreen();
   });
 
-  it("can be rescued on a phone with no passcode", async () => {
+  it("can be repaired on a phone with no passcode", async () => {
     device.screenLock.answer = "no-passcode";
     await start();
     expect(screen.getByRole("heading", { name: /damaged/ })).toBeOnTheScreen();

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Device } from "@/lib/device/types";
 
+import { MemoryFolders } from "./memory-folders";
 import { createScheduler, type MemoryScheduler } from "./memory-scheduler";
 import { MemoryScreenLock } from "./memory-screen-lock";
 
@@ -9,6 +10,7 @@ interface TestDevice extends Device {
   zone: string;
   scheduler: MemoryScheduler;
   screenLock: MemoryScreenLock;
+  folders: MemoryFolders;
 }
 
 export const device = {} as TestDevice;
@@ -29,6 +31,13 @@ export function resetDevice() {
     scheduler: createScheduler(),
     screenLock: new MemoryScreenLock(),
     pickFile: jest.fn(async () => null),
-    exportFiles: { share: jest.fn(async () => {}), shareBook: jest.fn(async () => {}), clear: jest.fn() },
+    exportFiles: {
+      share: jest.fn(async () => {}),
+      shareBook: jest.fn(async () => {}),
+      clear: jest.fn(),
+      clearPicked: jest.fn(),
+      closeShareSheet: jest.fn(),
+    },
+    folders: new MemoryFolders(),
   } satisfies TestDevice);
 }

@@ -6,31 +6,40 @@ import { CrashGuard } from "@/components/shell/CrashGuard";
 import { DeviceContext } from "@/hooks/useDiary";
 import { logFailure } from "@/lib/log";
 
-import { damagedAround } from "../tools/database-file";
+import { damagedAround, withDatabase } from "../tools/database-file";
 import { diaryFile, inventDays } from "../tools/seed";
 import { TODAY } from "./diary";
 import { disk } from "./disk";
 import { lastExport } from "./exports";
-import { field, press, start, wait } from "./screen";
+import { field, press, setAppState, start, wait } from "./screen";
 import { device } from "./stand-ins";
 
 const DAYS = inventDays(400, TODAY, false).map((day) => ({ ...day, sentence: `The day of ${day.date}` }));
 const FILE = diaryFile(DAYS);
 
 describe("a damaged diary", () => {
-  it("is found soon after launch, and what was being typed goes into the export", async () => {
-    disk.reset(damagedAround(FILE, "The day of 2026-03-15"));
+  it("is found soon after launch, and Repair brings back every day, the typed text and Today", async () => {
+    disk.reset(damagedAround(FILE, "The day of 2026-03-15"), { "spare.db": FILE });
     await start();
     fireEvent.changeText(field(), "Saw Dr. Lee");
-    await wait(1000);
-    await wait();
+    await press("Settings");
+    await wait(6000);
     expect(screen.getByRole("heading", { name: "Your diary is damaged" })).toBeOnTheScreen();
 
     await press("Export what can be read");
-    const { dayEntries, keptTexts } = lastExport();
-    const rescued = dayEntries.filter(({ sentence }) => sentence).length;
-    expect(screen.getByText(`${400 - rescued} days could not be read.`)).toBeOnTheScreen();
-    expect(keptTexts).toMatchObject([{ date: TODAY, text: "Saw Dr. Lee" }]);
+    expect(lastExport().keptTexts).toMatchObject([{ date: TODAY, text: "Saw Dr. Lee" }]);
+    await press("Repair");
+    await wait();
+    expect(screen.getByText(/^Repaired. 400 days are back/)).toBeOnTheScreen();
+    expect(screen).toHavePathname("/");
+    expect(screen.getByTestId("kept-text")).toHaveTextContent(/Saw Dr. Lee/);
+  });
+
+  it("names the dates that it could not recover", async () => {
+    disk.reset(damagedAround(FILE, `The day of ${TODAY}`));
+    await start();
+    await press("Repair");
+    expect(screen.getByText(/^\w+ \d+, 202\d – January 6, 2027$/)).toBeOnTheScreen();
   });
 
   it("stays behind the lock when nothing says that it was off, and is never reset unasked", async () => {
@@ -42,13 +51,57 @@ describe("a damaged diary", () => {
 
     device.screenLock.answer = "passed";
     await press("Unlock");
-    expect(screen.getByText("No day can be read")).toBeOnTheScreen();
-    await press("Start again");
-    expect(screen.getByText("Start again without an export?")).toBeOnTheScreen();
     expect(disk.bytes()).toEqual(garbage);
-    await press("Start a new diary");
-    expect(screen.getByTestId("onboarding-skip")).toBeOnTheScreen();
+    await press("Repair");
+    for (const words of [
+      /^0 days are back/,
+      /^More may be missing/,
+      /reminders may be lost/,
+      /settings were lost/,
+    ])
+      expect(screen.getByText(words)).toBeOnTheScreen();
   });
+});
+
+it("tries again when a sound database fails to open once", async () => {
+  disk.reset(FILE);
+  disk.interfere = jest.fn().mockRejectedValueOnce(new Error("database is locked"));
+  await start();
+  expect(field()).toHaveDisplayValue(`The day of ${TODAY}`);
+});
+
+it("clears the picker's copies at launch, and closes the share sheet on locking", async () => {
+  disk.reset(withDatabase(FILE, (db) => db.exec("UPDATE Settings SET lock = 1")).bytes);
+  await start();
+  expect(device.exportFiles.clearPicked).toHaveBeenCalled();
+  device.exportFiles.closeShareSheet.mockClear();
+  for (const away of [1000, 60_000]) {
+    expect(device.exportFiles.closeShareSheet).not.toHaveBeenCalled();
+    await setAppState("background");
+    await wait(away);
+    await setAppState("active");
+  }
+  expect(device.exportFiles.closeShareSheet).toHaveBeenCalled();
+});
+
+it("a folder that is gone shows in Settings at once, on Today after three days, and one tap mends it", async () => {
+  await start([{ date: TODAY, sentence: "Rain" }], "/settings");
+  await press(/^Automatic backups/);
+  expect(screen.getByText(/^A folder that syncs takes your diary with it/)).toBeOnTheScreen();
+  await press("Choose a folder");
+  device.folders.refusal = "gone";
+  await setAppState("background");
+  await setAppState("active");
+  expect(screen.getByTestId("backup-status")).toHaveTextContent(/is gone.*Last backed up on January 6/);
+  await press("Delete all data");
+  expect(screen.getByText(/The files in the folder “Backups” stay/)).toBeOnTheScreen();
+
+  jest.setSystemTime(Date.parse("2027-01-09T12:00:00Z"));
+  await start();
+  expect(screen.getByTestId("today-notice")).toHaveTextContent(/The backup folder is gone/);
+  await press("Choose a folder");
+  await wait(1000);
+  expect([screen.queryByTestId("today-notice"), device.folders.names().length]).toEqual([null, 2]);
 });
 
 it("names the cause when the database won't open, and offers Retry", async () => {

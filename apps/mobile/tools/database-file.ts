@@ -49,3 +49,12 @@ export function damagedAround(file: Buffer, text: string): Buffer {
   const start = at - (at % PAGE_BYTES);
   return Buffer.from(file).fill(0xff, start, start + PAGE_BYTES);
 }
+
+/** A copy with the first page of a table or an index zeroed. */
+export function damagedRoot(file: Buffer, name: string): Buffer {
+  const { result } = withDatabase(file, (db) =>
+    db.get("SELECT rootpage FROM sqlite_schema WHERE name = ?", name),
+  );
+  const end = Number(result?.rootpage) * PAGE_BYTES;
+  return Buffer.from(file).fill(0, end - PAGE_BYTES, end);
+}

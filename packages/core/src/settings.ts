@@ -22,6 +22,33 @@ function checked<Value>(initial: Value, isValid: (found: unknown) => boolean): S
   return { initial, read: (found) => (isValid(found) ? (found as Value) : undefined) };
 }
 
+/** Null, or an object with text under each of `keys`. */
+function record<Value>(...keys: (keyof Value)[]): Setting<Value | null> {
+  return checked<Value | null>(null, (found) => hasText(found, keys));
+}
+
+function hasText(found: unknown, keys: PropertyKey[]): boolean {
+  return keys.every((key) => typeof (Object(found) as Record<PropertyKey, unknown>)[key] === "string");
+}
+
+export interface BackupFolder {
+  /** What the device needs to open the folder again. */
+  key: string;
+  name: string;
+}
+
+export interface BackupFile {
+  id: string;
+  date: DiaryDate;
+  /** It has been read back as it was written. */
+  isWhole: boolean;
+}
+
+export interface BackupFailure {
+  reason: "gone" | "full" | "denied" | "failed";
+  since: DiaryDate;
+}
+
 /** These travel with an export. To add a setting, add a line to this list or the next. */
 const EXPORTED = {
   theme: oneOf("system", "light", "dark"),
@@ -43,8 +70,21 @@ const SETTINGS = {
   /** Set from the confirmation of an import until its commit, so that the next launch knows of one cut short. */
   isImporting: toggle(false),
   lastExportAt: checked<string | null>(null, (found) => typeof found === "string"),
-  /** How many entries there were at the last export, or when the offer of one was dismissed. */
+  /** How many entries there were at the last export. */
   exportOfferBase: checked<number>(0, Number.isInteger),
+  /** After "Not now", how many entries it takes for an export to be offered again. */
+  exportOfferFrom: checked<number>(0, Number.isInteger),
+  /** As of the last visit. It lets a repair count the days of which nothing else is left. */
+  entryCount: checked<number>(0, Number.isInteger),
+  backupFolder: record<BackupFolder>("key", "name"),
+  /** The backups that this install wrote, oldest first. No other file is ever removed. */
+  backupFiles: checked<readonly BackupFile[]>(
+    [],
+    (found) => Array.isArray(found) && found.every((file) => hasText(file, ["id", "date"])),
+  ),
+  /** `contents` tells whether the diary has changed since. */
+  lastBackup: record<{ at: string; contents: string }>("at", "contents"),
+  backupFailure: record<BackupFailure>("reason", "since"),
 };
 
 export type Settings = { [Name in keyof typeof SETTINGS]: (typeof SETTINGS)[Name]["initial"] };

@@ -1,19 +1,23 @@
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
-import { useDiary } from "./useDiary";
+import { useDevice, useDiary } from "./useDiary";
 
 const MINUTE_MS = 60_000;
 
-/** Saves on leaving the app, catches up on returning, and watches for midnight. */
+/** Saves and backs up on leaving the app, catches up on returning, and watches for midnight. */
 export function useLifecycle(): void {
   const diary = useDiary();
+  const { exportFiles } = useDevice();
+
+  useEffect(() => exportFiles.clearPicked(), [exportFiles]);
 
   useEffect(() => {
     diary.resume();
     let wasAway = AppState.currentState === "background";
     const subscription = AppState.addEventListener("change", (state) => {
-      if (state !== "active") diary.flush();
+      if (state === "background") diary.suspend();
+      else if (state !== "active") diary.flush();
       else if (wasAway) diary.resume();
       // iOS is only "inactive" under Control Centre or Face ID. The diarist has not left, so the date must not turn.
       if (state !== "inactive") wasAway = state === "background";

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 
 import { AppText } from "@/components/ui/AppText";
@@ -5,31 +6,45 @@ import { TextButton } from "@/components/ui/Buttons";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { Field } from "@/components/ui/Field";
 import { useBusy } from "@/hooks/useBusy";
-import { useDiary } from "@/hooks/useDiary";
+import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { CORNER, SPACE, themed } from "@/theme";
 
-const CONFIRMATION = "delete";
+const IN_ANY_LANGUAGE = "delete";
 /** As much of the field as could matter. */
 const OPENING = /^.{0,24}/su;
 
+/** Without spaces, capitals and accents, or the full width of a Japanese or Chinese keyboard's letters. */
+const plain = (text: string): string =>
+  text
+    .normalize("NFKD")
+    .replace(/[\s\u0300-\u036f]/g, "")
+    .toLowerCase();
+
 export function DeleteAllSheet({ onClosed }: { onClosed: () => void }): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const diary = useDiary();
+  const folder = useDiaryState((state) => state.settings.backupFolder?.name);
   const [typed, setTyped] = useState("");
   // The sheet would cover the toast of a failure.
   const [busy, deleteAll] = useBusy(() => diary.deleteAll().then(onClosed));
-  // NFKC accepts the full-width letters of a Japanese or Chinese keyboard.
-  const isConfirmed = typed.normalize("NFKC").replace(/\s/g, "").toLowerCase() === CONFIRMATION;
+  const word = t({
+    message: "delete",
+    context: "the word to type",
+    comment: "One common word, easy to type",
+  });
+  const isConfirmed = [plain(word), IN_ANY_LANGUAGE].includes(plain(typed));
 
   return (
     <ConfirmationSheet
-      title="Delete all data?"
+      title={t`Delete all data?`}
       onClosed={onClosed}
       controls={
         <>
-          <AppText face="small" weight="medium">{`Type “${CONFIRMATION}” to confirm`}</AppText>
+          <AppText face="small" weight="medium">{t`Type “${word}” to confirm`}</AppText>
           <Field
-            aria-label={`Type ${CONFIRMATION} to confirm`}
+            aria-label={t`Type ${word} to confirm`}
+            testID="delete-all-word"
             value={typed}
             onChangeText={(text) => setTyped(OPENING.exec(text)?.[0] ?? "")}
             readOnly={busy}
@@ -38,7 +53,8 @@ export function DeleteAllSheet({ onClosed }: { onClosed: () => void }): ReactNod
             style={styles.field}
           />
           <TextButton
-            label={busy ? "Deleting…" : "Delete everything"}
+            label={busy ? t`Deleting…` : t`Delete everything`}
+            testID="delete-all-confirm"
             disabled={busy || !isConfirmed}
             onPress={deleteAll}
           />
@@ -46,8 +62,11 @@ export function DeleteAllSheet({ onClosed }: { onClosed: () => void }): ReactNod
       }
     >
       <AppText tone="quiet">
-        This erases every entry, task, reminder and setting, and can't be undone.
+        {t`This erases every entry, task, reminder and setting, and can't be undone.`}
       </AppText>
+      {folder !== undefined && (
+        <AppText tone="quiet">{t`Backups stop. The files in the folder “${folder}” stay there.`}</AppText>
+      )}
     </ConfirmationSheet>
   );
 }

@@ -1,27 +1,20 @@
-import { dateInZone } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
+import { useLastExport } from "@/components/backup/status";
 import { useBusy } from "@/hooks/useBusy";
-import { useDevice, useDiary, useDiaryState } from "@/hooks/useDiary";
-import { useLabels } from "@/hooks/useLabels";
+import { useDiary } from "@/hooks/useDiary";
 
 import { ActionRow } from "./Rows";
 
 export function ExportRow(): ReactNode {
-  const device = useDevice();
-  const labels = useLabels();
+  const { t } = useLingui();
   const [busy, exportJson] = useBusy(useDiary().exportJson);
-  const today = useDiaryState((state) => state.today);
-  const lastAt = useDiaryState((state) => state.settings.lastExportAt);
-  const last = lastAt
-    ? `Last made on ${labels.date(dateInZone(Date.parse(lastAt), device.timeZone()), today)}.`
-    : "None made yet.";
-
   return (
     <ActionRow
       glyph="export"
-      label="Export JSON"
-      detail={`An export is your only backup. ${last}`}
+      label={t`Export JSON`}
+      detail={useLastExport()}
       testID="export-json"
       busy={busy}
       onPress={exportJson}

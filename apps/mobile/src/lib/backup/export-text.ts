@@ -1,8 +1,9 @@
 import { type DiaryDate, type DiaryYear, EXPORT_FORMAT, exportedSettings, yearOf } from "@diary/core";
 
-import { type DayRows, type DiaryData, rowsOfDays, UnusableFileError } from "@/lib/data";
+import type { DayRows, DiaryData } from "@/lib/data";
+import type { DiaryState } from "@/lib/diary/store";
 
-import { type DiaryState, isEntryPending, latestDay } from "@/lib/diary/store";
+import { pendingDates, withPending } from "./pending-rows";
 
 const TABLES = ["dayEntries", "tasks", "keptTexts"] as const;
 const noRows = (): DayRows => ({ dayEntries: [], tasks: [], keptTexts: [] });
@@ -12,36 +13,25 @@ const noRows = (): DayRows => ({ dayEntries: [], tasks: [], keptTexts: [] });
  * A row takes one line and no indentation, which keeps a long diary within the size that can be imported.
  */
 export async function composeExport(
-  data: DiaryData,
+  readYears: DiaryData["readYears"],
   state: DiaryState,
   exportedAt: string,
 ): Promise<string[]> {
-  const pending = state.pending.flatMap(Object.keys);
+  const pending = pendingDates(state);
 
   /** One text per table. */
   function toLines(stored: DayRows, year: DiaryYear): string[] {
     const dates = pending.filter((date) => yearOf(date) === year);
-    const unsaved = rowsOfDays(
-      Object.fromEntries(dates.map((date) => [date, latestDay(state, date)])),
-      exportedAt,
-    );
-    unsaved.dayEntries = unsaved.dayEntries.map((entry) => {
-      const old = stored.dayEntries.find(({ date }) => date === entry.date) ?? entry;
-      return isEntryPending(state, entry.date) ? { ...entry, createdAt: old.createdAt } : old;
-    });
+    const rows = withPending(stored, state, dates, exportedAt);
     return TABLES.map((table) =>
-      [...stored[table].filter(({ date }) => !dates.includes(date)), ...unsaved[table]]
+      rows[table]
         .sort(inOrder)
         .map((row) => JSON.stringify(row))
         .join(",\n"),
     );
   }
 
-  const years = await data.readYears(toLines).catch(async (error: unknown) => {
-    if (!(error instanceof UnusableFileError)) throw error;
-    const { rows } = await data.salvage();
-    return new Map([...byYear(rows)].map(([year, ofYear]) => [year, toLines(ofYear, year)]));
-  });
+  const years = await readYears(toLines);
   for (const year of pending.map(yearOf)) {
     if (!years.has(year)) years.set(year, toLines(noRows(), year));
   }
@@ -70,7 +60,8 @@ function inOrder(a: Placed, b: Placed): number {
   return a.date < b.date ? -1 : 1;
 }
 
-function byYear(rows: DayRows): Map<DiaryYear, DayRows> {
+/** Hands out rows that are already in memory as the database would. */
+export function yearsOf(rows: DayRows): DiaryData["readYears"] {
   const years = new Map<DiaryYear, DayRows>();
   for (const table of TABLES) {
     for (const row of rows[table]) {
@@ -79,5 +70,5 @@ function byYear(rows: DayRows): Map<DiaryYear, DayRows> {
       years.set(yearOf(row.date), ofYear);
     }
   }
-  return years;
+  return async (convert) => new Map([...years].map(([year, ofYear]) => [year, convert(ofYear, year)]));
 }

@@ -1,3 +1,5 @@
+import { shiftDate } from "@diary/core";
+
 import { launch, messages, pass, TODAY } from "../../../test/diary";
 import { disk } from "../../../test/disk";
 import { exportOf } from "../../../test/exports";
@@ -70,6 +72,15 @@ describe("export", () => {
     expect(await exportOf(await launch())).toEqual(failing);
   });
 
+  it("reads one state of the diary, whatever is saved meanwhile", async () => {
+    const diary = await launch(inventDays(800, TODAY, false));
+    disk.interfere = (sql) => sql.includes("BETWEEN") && diary.apply({ [TODAY]: { sentence: "Meanwhile" } });
+    expect(JSON.stringify(await exportOf(diary))).not.toContain("Meanwhile");
+    const transaction = disk.log.slice(disk.log.indexOf("BEGIN"), disk.log.indexOf("ROLLBACK"));
+    const reads = (log) => log.filter((sql) => sql.includes("BETWEEN")).length;
+    expect([reads(transaction), reads(disk.log)]).toEqual([12, 12]);
+  });
+
   it("gives each row one line", async () => {
     const diary = await launch(inventDays(800, TODAY, true));
     const { dayEntries, tasks } = await exportOf(diary);
@@ -101,22 +112,44 @@ describe("the offer of an export", () => {
   const isDue = (diary) => isExportDue(diary.store.getState());
 
   it.each([
-    [29, TODAY, false],
-    [30, TODAY, true],
+    [13, TODAY, false],
+    [14, TODAY, true],
     [100, "2027-01-05", false],
   ])("with %i entries up to %s is due: %s", async (count, last, expected) => {
     expect(isDue(await launch(inventDays(count, last, false)))).toBe(expected);
   });
 
-  it.each(["exportJson", "dismissExportOffer"])("waits for 30 more entries after %s", async (action) => {
+  it.each([
+    [59, false],
+    [60, true],
+  ])("with few entries and %i days of changes is due: %s", async (days, expected) => {
+    const first = shiftDate(TODAY, -days);
+    const diary = await launch([first, TODAY].map((date) => ({ date, sentence: "A day" })));
+    expect(isDue(diary)).toBe(expected);
+    diary.changeSettings({ lastExportAt: `${first}T12:00:00.000Z` });
+    expect(isDue(diary)).toBe(expected);
+    await diary.exportJson();
+    expect(isDue(diary)).toBe(false);
+  });
+
+  it("is never due while there is a backup folder", async () => {
+    const diary = await launch(inventDays(45, TODAY, false));
+    await diary.backups.chooseFolder();
+    expect(isDue(diary)).toBe(false);
+  });
+
+  it.each([
+    [14, "exportJson"],
+    [30, "dismissExportOffer"],
+  ])("waits for %i more entries after %s", async (count, action) => {
     await (await launch(inventDays(45, TODAY, false)))[action]();
     await pass();
     const diary = await launch();
     diary.months.hold("2020-01-01");
     await pass();
-    for (let day = 1; day <= 30; day++) {
+    for (let day = 0; day < count; day++) {
       expect(isDue(diary)).toBe(false);
-      diary.apply({ [`2020-01-${String(day).padStart(2, "0")}`]: { score: 50 } });
+      diary.apply({ [shiftDate("2020-01-01", day)]: { score: 50 } });
       await pass();
     }
     expect(isDue(diary)).toBe(true);

@@ -3,7 +3,7 @@ import { EMPTY_DAY } from "@diary/core";
 import { disk } from "../../../test/disk";
 import { damagedAround } from "../../../tools/database-file";
 import { diaryFile, inventDays } from "../../../tools/seed";
-import { NewerDiaryError, openDiaryData } from ".";
+import { openDiaryData } from ".";
 import { MIGRATIONS } from "./migrations";
 
 const open = () => openDiaryData().readOverview("2027-01");
@@ -14,7 +14,9 @@ const task = (id, title = id) => ({ id, title, createdAt: "2027-01-06T12:00:00.0
 it("refuses a newer database and leaves it untouched", async () => {
   disk.rows(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
   const before = disk.bytes();
-  await expect(open()).rejects.toBeInstanceOf(NewerDiaryError);
+  const data = openDiaryData();
+  await data.readOverview("2027-01");
+  await expect(writeDay(data, "2027-01-06", { score: 1 })).rejects.toThrow("newer");
   expect(disk.bytes()).toEqual(before);
 });
 

@@ -26,7 +26,7 @@ it.each(VERSIONS)("opens the %s diary whole, and still exports each of its field
     ...EXPORT_FORMAT,
     exportedAt: expect.any(String),
   });
-  expect(diary.rescue.problem.getState()).toBeNull();
+  expect(diary.repair.store.getState().problem).toBeNull();
 });
 
 describe("a version 1 diary", () => {
@@ -36,7 +36,12 @@ describe("a version 1 diary", () => {
     if (bytes) disk.reset(bytes);
     const diary = await launch();
     const { summaries, settings } = diary.store.getState();
-    return { summaries, settings, exported: await exportOf(diary), problem: diary.rescue.problem.getState() };
+    return {
+      summaries,
+      settings,
+      exported: await exportOf(diary),
+      problem: diary.repair.store.getState().problem,
+    };
   }
 
   it("becomes the diary that this version would have stored", async () => {

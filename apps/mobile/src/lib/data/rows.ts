@@ -33,7 +33,7 @@ export function rowsOfDays(days: ByDate<Day>, now: string): DayRows {
   };
 }
 
-export function readRows<Row>(
+function readRows<Row>(
   db: SQLiteDatabase,
   { from, columns }: Source,
   clauses: string,
@@ -47,11 +47,15 @@ export function readRows<Row>(
   );
 }
 
-/** Reads every row. Each year is converted before the next is read, so a long diary is never in memory as objects. */
+/**
+ * Reads every row, in one transaction of its own. Each year is converted before the next is read,
+ * so a long diary is never in memory as objects.
+ */
 export async function readYears<Converted>(
   db: SQLiteDatabase,
   convert: (rows: DayRows, year: DiaryYear) => Converted,
 ): Promise<Map<DiaryYear, Converted>> {
+  await db.execAsync("BEGIN");
   // An export must not lack rows unnoticed. Tasks are too many to check that way, so they are counted.
   await checkIntegrity(db, "DayEntry");
   await checkIntegrity(db, "KeptText");
@@ -74,5 +78,6 @@ export async function readYears<Converted>(
     assertUndamaged(rows.tasks.length >= taskCount);
     years.set(year, convert(rows, year));
   }
+  await db.execAsync("ROLLBACK");
   return years;
 }

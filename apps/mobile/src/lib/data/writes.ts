@@ -1,6 +1,7 @@
 import type { ByDate, Day, DiaryDate, Reminder, Settings } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import { markChanged } from "./revision";
 import { rowsOfDays, type Source, SOURCES } from "./rows";
 
 /** The entry's row also counts its tasks, which an export leaves out. */
@@ -39,6 +40,7 @@ export async function writeDays(
     if (added.length > 0) await db.runAsync(insertSql(table, upsert), packRows(table, added));
   }
 
+  await markChanged(db);
   if (parts.includes("kept")) {
     await clear(TABLES.keptTexts, dates);
     await insert(TABLES.keptTexts, rows.keptTexts);
@@ -63,6 +65,7 @@ export async function writeDays(
 }
 
 export async function writeReminders(db: SQLiteDatabase, reminders: readonly Reminder[]): Promise<void> {
+  await markChanged(db);
   await db.execAsync("DELETE FROM Reminder");
   for (const { id, hour, minute, enabled, notificationId } of reminders) {
     await db.runAsync(

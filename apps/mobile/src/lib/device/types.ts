@@ -2,6 +2,7 @@ import type { Region } from "@diary/core";
 
 import type { ExportFiles } from "./export-files/types";
 import type { FilePicker } from "./file-picker/types";
+import type { Folders } from "./folders/types";
 import type { ReminderScheduler } from "./scheduler/types";
 import type { ScreenLock } from "./screen-lock/types";
 
@@ -30,4 +31,6 @@ export interface Device {
   screenLock: ScreenLock | null;
   exportFiles: ExportFiles;
   pickFile: FilePicker;
+  /** Null in a browser that has no folder picker. */
+  folders: Folders | null;
 }

@@ -12,7 +12,8 @@ it("removes every file, schedule, cached export and Undo, and the words in memor
     diary.flush();
     await pass();
   }
-  expect(disk.bytes().includes("the soup was good")).toBe(true);
+  await pass(10_000);
+  expect(disk.bytes("spare.db").includes("the soup was good")).toBe(true);
 
   await diary.deleteAll();
   await pass(10_000);

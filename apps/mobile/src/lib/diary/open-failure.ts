@@ -1,15 +1,14 @@
-import { NewerDiaryError } from "@/lib/data";
+import { isStorageFull } from "@/lib/data";
 
-export type OpenFailure = "newer" | "in-use" | "full" | "unreadable";
+export type OpenFailure = "no-storage" | "in-use" | "full" | "unreadable";
+
+/** An insecure page, an old browser, blocked site data, and the private windows of Firefox and Safari. */
+const NO_STORAGE = /navigator\.storage|createSyncAccessHandle is not|SecurityError|UnknownError/;
+/** The browser gives the database file to one tab at a time. */
+const IN_USE = /NoModificationAllowedError|Access Handle/;
 
 export function openFailureOf(error: unknown): OpenFailure {
-  if (error instanceof NewerDiaryError) return "newer";
   if (isStorageFull(error)) return "full";
-  // The browser gives the database file to one tab at a time.
-  return /NoModificationAllowedError|Access Handle/.test(String(error)) ? "in-use" : "unreadable";
-}
-
-/** In the words of SQLite, a browser, Android and iOS. */
-export function isStorageFull(error: unknown): boolean {
-  return /disk is full|QuotaExceeded|No space left|enough space/.test(String(error));
+  if (IN_USE.test(String(error))) return "in-use";
+  return NO_STORAGE.test(String(error)) ? "no-storage" : "unreadable";
 }

@@ -9,9 +9,12 @@ import { readMonth } from "@/lib/data/reads";
 /** About 8 MB: decades of an ordinary diary. */
 const MOST_PAGES_TO_CHECK_WHOLE = 2000;
 
-/** Checks the pages, values and index sizes of one table, or else of the whole file up to its first problem. */
-export async function checkIntegrity(db: SQLiteDatabase, table?: string): Promise<void> {
-  const row = await db.getFirstAsync<{ quick_check: string }>(`PRAGMA quick_check(${table ?? 1})`);
+/** Checks the pages, values and index sizes of `tables`, or else of the whole file up to its first problem. */
+export async function checkIntegrity(db: SQLiteDatabase, ...tables: string[]): Promise<void> {
+  const checks = tables.map((table) => `SELECT * FROM pragma_quick_check('${table}')`).join(" UNION ");
+  const row = await db.getFirstAsync<{ quick_check: string }>(
+    checks ? `SELECT group_concat(quick_check) AS quick_check FROM (${checks})` : "PRAGMA quick_check(1)",
+  );
   assertUndamaged(row?.quick_check === "ok");
 }
 

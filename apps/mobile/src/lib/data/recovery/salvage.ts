@@ -1,118 +1,104 @@
-import { dateInZone, type DiaryDate, shiftDate } from "@diary/core";
+import { dateInZone, shiftDate } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import { readJson } from "@/lib/data/json";
+import { type DayRows, type Source, SOURCES } from "@/lib/data/rows";
+import { TABLES } from "@/lib/data/writes";
+
 import { checkIntegrity } from "./checks";
-import { readVersion } from "@/lib/data/connection";
-import { type DayRows, readRows, type Source, SOURCES } from "@/lib/data/rows";
-import { type KeySpan, scan } from "./scan";
+import { badFields, type Dated, hasDate } from "./fields";
+import { type KeySpan, scan, tryRows, unreadable } from "./scan";
 
-export interface Losses {
-  readableDays: number;
-  lostDays: number;
-  lostTasks: number;
-  /** Something could not be read, and no record of it is left to count. */
-  mayBeMore: boolean;
+/** Version 1 did not count a day's tasks. */
+export type Entry = DayRows["dayEntries"][number] & { taskCount?: number | null };
+
+export interface Table<Row> {
+  rows: Row[];
+  /** Some of it could not be read. */
+  hasGaps: boolean;
+  /** It has passed every check, and so have its indexes. Otherwise rows may be missing without a gap. */
+  isSound: boolean;
 }
 
-export interface Salvage {
-  /** In no order. */
-  rows: DayRows;
-  losses: Losses;
+/** What one file still holds, in no order. */
+export interface Readable {
+  entries: Table<Entry>;
+  tasks: Table<DayRows["tasks"][number]>;
+  kept: Table<DayRows["keptTexts"][number]>;
+  /** The two indexes are a second record of each entry: its score and task count, and that it has no sentence. */
+  listed: Table<Pick<Entry, "date" | "score" | "taskCount">>;
+  unwritten: Table<Dated>;
 }
 
-type Row<Table extends keyof DayRows> = DayRows[Table][number];
-
-interface Listed {
-  date: DiaryDate;
-  score: number | null;
-  taskCount: number;
-}
-
-const SUMMARY_INDEX: Source = {
-  from: "DayEntry INDEXED BY DaySummary",
-  columns: ["date", "score", "taskCount"],
+const LISTED: Source = { from: "DayEntry INDEXED BY DaySummary", columns: ["date", "score", "taskCount"] };
+const UNWRITTEN: Source = {
+  from: "(SELECT date FROM DayEntry INDEXED BY WithoutSentence WHERE sentence IS NULL)",
+  columns: ["date"],
 };
 const ROW_IDS: KeySpan = { column: "rowid", first: 0, last: 2 ** 24, valueAt: String };
+const EMPTY: Table<never> = { rows: [], hasGaps: false, isSound: true };
+const UNKNOWN: Table<never> = { rows: [], hasGaps: true, isSound: false };
 
-/** Every row that SQLite can still reach. Each table is read by its own key, so a damaged index hides nothing. */
-export async function salvageRows(db: SQLiteDatabase): Promise<Salvage> {
+export async function isTableSound(db: SQLiteDatabase, table: string): Promise<boolean> {
+  return (await checkIntegrity(db, table).catch(unreadable)) !== null;
+}
+
+/**
+ * Every row that SQLite can still reach. Each table is read by its own key, so a damaged index hides nothing.
+ * The tables that are sound in `known` are left out, to save memory.
+ */
+export async function salvageRows(db: SQLiteDatabase, known?: Readable): Promise<Readable> {
   const today = dateInZone(Date.now(), "UTC");
-  const dates = {
+  const dates: KeySpan = {
     column: "date",
     first: -(2 ** 16),
     last: 2 ** 8,
-    valueAt: (days: number) => shiftDate(today, days),
+    valueAt: (days) => shiftDate(today, days),
   };
-  const entries = await scan<Row<"dayEntries">>(db, SOURCES.dayEntries, dates);
-  const index = await scan<Listed>(db, SUMMARY_INDEX, dates);
-  const tasks = await scan<Row<"tasks">>(db, SOURCES.tasks, ROW_IDS);
-  const kept = await scan<Row<"keptTexts">>(db, SOURCES.keptTexts, ROW_IDS);
 
-  const found = byDate(entries.rows);
-  const listed = byDate(index.rows);
-  const withTasks = byDate(tasks.rows);
-  let lostDays = 0;
-  for (const date of new Set([...listed.keys(), ...withTasks.keys()])) {
-    if (found.has(date)) continue;
-    // A scan can pass over a row that is still found by its date.
-    const [entry] = await readRows<Row<"dayEntries">>(db, SOURCES.dayEntries, "WHERE date = ?", date).catch(
-      () => [],
-    );
-    if (entry) found.set(date, entry);
-    else lostDays++;
+  async function read<Row extends Dated>(
+    source: Source,
+    keys: KeySpan,
+    table = source.from,
+  ): Promise<Table<Row>> {
+    const found = await scan<Row>(db, source, keys);
+    const rows = found.rows.filter(hasDate);
+    const hasGaps = found.hasGaps || rows.length < found.rows.length;
+    const looksWhole = !hasGaps && rows.every((row) => badFields(row).length === 0);
+    return { rows, hasGaps, isSound: looksWhole && (await isTableSound(db, table)) };
   }
 
-  // Tasks need an entry to belong to, so a day that lost its own gets one without a sentence.
-  const rebuilt = [...withTasks.values()]
-    .filter(({ date }) => !found.has(date))
-    .map(({ date, createdAt }) => {
-      return {
-        date,
-        sentence: null,
-        score: listed.get(date)?.score ?? null,
-        createdAt,
-        updatedAt: createdAt,
-      };
-    });
-  const rows = {
-    dayEntries: [...found.values(), ...rebuilt].map(mended),
-    tasks: tasks.rows.filter(hasDate).map(mended),
-    keptTexts: kept.rows.filter(hasDate).map(mended),
-  };
-
-  const listedTasks = [...listed.values()].reduce((sum, { taskCount }) => sum + taskCount, 0);
-  // Version 1 has no kept text, and no index to count against.
-  const mayBeMore =
-    (await readVersion(db).catch(() => null)) === 1
-      ? await checkIntegrity(db).then(
-          () => false,
-          () => true,
-        )
-      : kept.hasGaps || (index.hasGaps && (entries.hasGaps || tasks.hasGaps));
-  const losses = {
-    readableDays: found.size,
-    lostDays,
-    lostTasks: Math.max(0, listedTasks - rows.tasks.length),
-    mayBeMore,
-  };
-  return { rows, losses };
-}
-
-/** Zeroed bytes read as a row of nulls. */
-function hasDate({ date }: { date: unknown }): boolean {
-  return typeof date === "string";
-}
-
-/** The row at the end of a cut file runs out into zeros. An import would refuse it, and its words with it. */
-function mended<Dated extends { date: DiaryDate }>(row: Dated): Dated {
-  for (const [column, value] of Object.entries(row)) {
-    if (typeof value !== "string" || !value.includes("\0")) continue;
-    const whole = column.endsWith("At") ? `${row.date}T12:00:00.000Z` : value.replaceAll("\0", "");
-    row = { ...row, [column]: whole };
+  const tasks: Readable["tasks"] = known?.tasks.isSound ? EMPTY : await read(SOURCES.tasks, ROW_IDS);
+  if (await isVersion1(db)) {
+    const entries = await read<Entry>(SOURCES.dayEntries, dates);
+    entries.hasGaps = !entries.isSound;
+    return { entries, tasks, kept: EMPTY, listed: UNKNOWN, unwritten: UNKNOWN };
   }
-  return row;
+
+  const kept: Readable["kept"] = known?.kept.isSound ? EMPTY : await read(SOURCES.keptTexts, ROW_IDS);
+  const entries = known?.entries.isSound ? EMPTY : await read<Entry>(TABLES.dayEntries, dates);
+  if (entries.isSound) return { entries, tasks, kept, listed: EMPTY, unwritten: EMPTY };
+
+  const listed: Readable["listed"] = await read(LISTED, dates, "DayEntry");
+  const missed = new Set([...listed.rows, ...tasks.rows].map(({ date }) => date));
+  for (const { date } of entries.rows) missed.delete(date);
+  // A scan can pass over a row that is still found by its date.
+  const rows: Entry[] = [...entries.rows];
+  for (const date of missed)
+    rows.push(...((await tryRows<Entry>(db, TABLES.dayEntries, "date = ?", date)) ?? []));
+  return {
+    entries: { ...entries, rows },
+    tasks,
+    kept,
+    listed,
+    unwritten: await read(UNWRITTEN, dates, "DayEntry"),
+  };
 }
 
-function byDate<Dated extends { date: DiaryDate }>(rows: Dated[]): Map<DiaryDate, Dated> {
-  return new Map(rows.filter(hasDate).map((row) => [row.date, row]));
+/** Told by the schema, since the version's number can itself be damaged. */
+async function isVersion1(db: SQLiteDatabase): Promise<boolean> {
+  const columns = await readJson(db, "SELECT count(*) || '' FROM pragma_table_info('DayEntry')").catch(
+    unreadable,
+  );
+  return columns === SOURCES.dayEntries.columns.length;
 }

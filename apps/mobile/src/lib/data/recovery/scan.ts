@@ -1,6 +1,9 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 
-import { readRows, type Source } from "@/lib/data/rows";
+import { readJson } from "@/lib/data/json";
+import type { Source } from "@/lib/data/rows";
+
+import { isStorageFull } from "./problems";
 
 /** The key that a table is stored by, as a span of whole numbers. Rows lie thickest around 0. */
 export interface KeySpan {
@@ -20,18 +23,35 @@ const MOST_ROWS_AT_ONCE = 20_000;
 /** How narrow a range with both ends unreadable must be to be given up: less than a page near 0, and more far out. */
 const grainAt = (index: number): number => 8 + Math.abs(index) / 32;
 
+/** For a read that damage may fail in any way. Full storage is no damage, and must not pass for lost rows. */
+export function unreadable(error: unknown): null {
+  if (isStorageFull(error)) throw error;
+  return null;
+}
+
+export function tryRows<Row>(
+  db: SQLiteDatabase,
+  { from, columns }: Source,
+  condition: string,
+  ...params: string[]
+): Promise<Row[] | null> {
+  // One bit turns text into a blob of the same bytes.
+  const fields = columns.map((name) => `'${name}', iif(typeof(${name}) = 'blob', ${name} || '', ${name})`);
+  return readJson<Row[]>(
+    db,
+    `SELECT json_group_array(json_object(${fields.join()}))
+     FROM (SELECT ${columns.join()} FROM ${from} WHERE ${condition} LIMIT ${MOST_ROWS_AT_ONCE})`,
+    ...params,
+  ).catch(unreadable);
+}
+
 /** Reads a table around its damage, by halving each range of keys that fails. */
 export async function scan<Row>(db: SQLiteDatabase, source: Source, keys: KeySpan): Promise<Scan<Row>> {
   const found: Row[][] = [];
   let hasGaps = false;
 
   const attempt = (condition: string, ...indexes: number[]): Promise<Row[] | null> =>
-    readRows<Row>(
-      db,
-      source,
-      `WHERE ${condition} LIMIT ${MOST_ROWS_AT_ONCE}`,
-      ...indexes.map(keys.valueAt),
-    ).catch(() => null);
+    tryRows(db, source, condition, ...indexes.map(keys.valueAt));
   // A range reads one row past its end, which may lie on the damaged page. Equality doesn't.
   const readOne = (index: number): Promise<Row[] | null> => attempt(`${keys.column} = ?`, index);
 

@@ -48,3 +48,13 @@ it("clears the last export, half-made books and picked files", async () => {
   exportFiles.clear();
   expect(files.map((file) => file.exists)).toEqual([false, false, false]);
 });
+
+it.each(["clear", "clearPicked"])(
+  "%s empties the inbox of the iOS picker, and no other temporary folder",
+  (call) => {
+    const files = ["app.diary-Inbox", "other"].map((name) => cached(`../tmp/${name}`, "diary.json", "Rain"));
+    exportFiles[call]();
+    expect(files.map((file) => file.exists)).toEqual([false, true]);
+    files[1].delete();
+  },
+);

@@ -1,6 +1,10 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import { Platform } from "react-native";
+
+import { diarySystem } from "@/lib/device/diary-system";
+import { logFailure } from "@/lib/log";
 
 import type { ExportFiles } from "./types";
 
@@ -11,6 +15,16 @@ const LIBRARY_FOLDERS = ["Print", "DocumentPicker"];
 function removeCached(name: string): void {
   const folder = new Directory(Paths.cache, name);
   if (folder.exists) folder.delete();
+}
+
+/** iOS copies a picked file to tmp/BUNDLE_ID-Inbox, beside Documents. */
+function emptyInbox(): void {
+  if (Platform.OS !== "ios") return;
+  const temporary = new Directory(Paths.document.parentDirectory, "tmp");
+  for (const inbox of temporary.exists ? temporary.list() : []) {
+    if (inbox instanceof Directory && inbox.name.endsWith("-Inbox"))
+      inbox.list().forEach((file) => file.delete());
+  }
 }
 
 /** The last file is removed only now, since the app that received it may read it after the sheet closes. */
@@ -53,5 +67,20 @@ export const exportFiles: ExportFiles = {
     await shareAsync(file.uri, { mimeType: "application/pdf", UTI: "com.adobe.pdf" });
   },
 
-  clear: () => [EXPORTS, ...LIBRARY_FOLDERS].forEach(removeCached),
+  clear() {
+    [EXPORTS, ...LIBRARY_FOLDERS].forEach(removeCached);
+    emptyInbox();
+  },
+
+  clearPicked() {
+    try {
+      emptyInbox();
+    } catch (error) {
+      logFailure("Clearing picked files", error);
+    }
+  },
+
+  closeShareSheet() {
+    if (Platform.OS === "ios") void diarySystem().closeShareSheet();
+  },
 };

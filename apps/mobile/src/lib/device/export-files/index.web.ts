@@ -13,4 +13,6 @@ export const exportFiles: ExportFiles = {
   share: (name, json) => download(name, json, "application/json"),
   shareBook: (stem, html) => download(`${stem}.html`, [html], "text/html"),
   clear: () => URL.revokeObjectURL(lastUrl),
+  clearPicked() {},
+  closeShareSheet() {},
 };

@@ -11,6 +11,10 @@ export interface ExportFiles {
     /** Called between printing and sharing. Printing can't be stopped, so a book may no longer be wanted by then. */
     onPrinted?: () => "share" | "discard",
   ): Promise<void>;
-  /** Removes the copies that exports, books and imports left in the cache. */
+  /** Removes the copies that exports, books and imports left behind. */
   clear(): void;
+  /** Removes only the copy that iOS makes of a picked file, which outlasts a kill. It never throws. */
+  clearPicked(): void;
+  /** On iOS the sheet lies above the lock, and would hand the diary to anyone. */
+  closeShareSheet(): void;
 }

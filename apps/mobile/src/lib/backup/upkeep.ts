@@ -1,0 +1,65 @@
+import type { ActionContext } from "@/lib/diary/context";
+import { changeSettings } from "@/lib/diary/settings";
+import type { Editing } from "@/lib/editing/editing";
+import { logFailure } from "@/lib/log";
+import type { Reminders } from "@/lib/reminders/reminders";
+
+import type { Backups } from "./backups";
+
+/** A save waits for a copy that is under way, so none starts this soon after arriving or after a key. */
+const QUIET_MS = 3000;
+
+/** Decides when the spare copy and the backups are made. */
+export interface Upkeep {
+  /** Called on launch and on each return to the foreground. */
+  arrive(): void;
+  /** Called when the app goes to the background. */
+  leave(): void;
+}
+
+export function createUpkeep(
+  context: ActionContext,
+  editing: Editing,
+  { exclusively }: Reminders,
+  backups: Backups | null,
+): Upkeep {
+  const { store, data, events, writes } = context;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const hasDiary = (): boolean => store.getState().settings.onboarded && !data.problem.getState();
+
+  async function countEntries(): Promise<void> {
+    await writes.settle();
+    const { summaries, settings } = store.getState();
+    if (hasDiary() && settings.entryCount !== summaries.length)
+      changeSettings(context, { entryCount: summaries.length });
+  }
+
+  async function makeCopies(): Promise<void> {
+    if (!hasDiary()) return;
+    await data.refreshSpare().catch((error: unknown) => logFailure("Checking the diary", error));
+    await backups?.update();
+  }
+
+  function arrive(): void {
+    const { lastKeyAt } = store.getState();
+    clearTimeout(timer);
+    timer = setTimeout(
+      () => (store.getState().lastKeyAt === lastKeyAt ? void makeCopies() : arrive()),
+      QUIET_MS,
+    );
+  }
+
+  events.on("reload", arrive);
+
+  return {
+    arrive,
+
+    // Nothing here may wait for a timer, as Android stops them in the background.
+    leave() {
+      editing.flush();
+      void exclusively(countEntries);
+      void backups?.update();
+    },
+  };
+}
