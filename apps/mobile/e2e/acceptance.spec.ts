@@ -1,5 +1,6 @@
 // The specification's checks. 9 and 10 need the notification stand-in, so they are in test/reminders.test.tsx.
 import { expect, test, TODAY, written } from "./app";
+import { cellsByShade } from "./grid";
 
 test("1. First sentence", async ({ app, page }) => {
   await app.install();
@@ -102,14 +103,13 @@ test("11. Grid and streak", async ({ app }) => {
   await app.open(written(4, 5, 6));
   await app.tab("progress");
   await expect(app.id("streak-current")).toHaveText("3");
-  const shaded = await app.id("contribution-grid").evaluate((grid) => {
-    const shapes = [...grid.querySelectorAll("path")].slice(1, 4);
-    const cells = Array.from({ length: 371 }, (_, cell) => [Math.floor(cell / 7), cell % 7]);
-    return cells.filter(([x, y]) =>
-      shapes.some((shape) => shape.isPointInFill({ x: x * 24 + 12, y: y * 24 + 12 })),
-    );
-  });
-  expect(shaded.join(" ")).toBe("52,1 52,2 52,3");
+  const shaded = (await cellsByShade(app)).slice(1).flat();
+  expect(shaded).toHaveLength(3);
+  for (const [index, cell] of shaded.entries()) {
+    await app.openSheet(app.id("contribution-grid"), cell);
+    await expect(app.id("day-sheet")).toContainText(`January ${4 + index}`);
+    await app.closeSheet();
+  }
 });
 
 test("12. Dark mode", async ({ app, page }) => {

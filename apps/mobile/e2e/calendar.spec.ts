@@ -92,3 +92,41 @@ test("the day sheet keeps Edit in view under 30 tasks, and wraps unbroken words"
   const bottom = async () => (({ y, height }) => y + height)(await app.text(tasks[29]).boundingBox());
   await expect.poll(bottom).toBeLessThanOrEqual(footer);
 });
+
+test("cells are square, the arrows are level with the title, and the month's scores lie beneath", async ({
+  app,
+}) => {
+  const days = written(4, 5, 6, 7).map((day, index) => ({ ...day, score: [80, 80, 51, 100][index] }));
+  await app.open(days, "/calendar");
+  const cell = await app.box(app.id(`calendar-day-${TODAY}`));
+  expect(cell.height).toBeCloseTo(cell.width, 0);
+  expect((await app.box(app.button("Previous month"))).y).toBe((await app.box(title(app))).y);
+  await expect(app.id("month-average")).toHaveText("70.3");
+  await expect(app.id("month-best")).toHaveText("Best dayTuesday, January 580Day 5");
+  await app.button("Previous month").tap();
+  await expect(app.id("month-average")).toHaveCount(0);
+});
+
+test("arrow keys move through the days and months, and Enter opens one with no ring in its sheet", async ({
+  app,
+  page,
+}) => {
+  await app.open([], "/calendar");
+  await app.id(`calendar-day-${TODAY}`).focus();
+  for (const [key, date] of [
+    ["ArrowRight", TODAY],
+    ["ArrowLeft", "2027-01-05"],
+    ["ArrowUp", "2026-12-29"],
+    ["ArrowRight", "2026-12-30"],
+    ["ArrowDown", TODAY],
+  ]) {
+    await page.keyboard.press(key);
+    await expect(app.id(`calendar-day-${date}`)).toBeFocused();
+  }
+  await page.keyboard.press("Enter");
+  await expect(app.id("day-sheet")).toBeFocused();
+  await expect(app.id("day-sheet")).toHaveCSS("outline-style", "none");
+  await app.box(app.button("Close"));
+  await app.closeSheet();
+  await expect(app.id(`calendar-day-${TODAY}`)).toBeFocused();
+});

@@ -27,6 +27,27 @@ test("search marks its matches as you type, and counts the days", async ({ app, 
   await expect.poll(() => topDate(page)).toBe(TODAY);
 });
 
+test("a search compares its scores with the usual, and jumps only to its own months", async ({
+  app,
+  page,
+}) => {
+  const art = [1, 2, 3, 4, 5].map((day) => ({
+    date: `2025-03-0${day}`,
+    sentence: "Art class",
+    score: 79 + day,
+  }));
+  const parties = ["2025-04-01", "2026-01-01"].map((date) => ({ date, sentence: "A party", score: 10 }));
+  await app.open([...art, ...parties], "/timeline");
+  await app.id("search-field").fill("party");
+  await expect(app.id("search-summary")).toHaveText("2 days");
+  await app.id("search-field").fill("“art”");
+  await expect(app.id("search-summary")).toHaveText("5 days · average 82.0, usually 61.4");
+  await app.openSheet(app.button("Jump to month"));
+  await expect(page.getByRole("radio")).toHaveText(["2025"]);
+  await expect(app.button("March 2025")).toBeEnabled();
+  await expect(app.button("April 2025")).toBeDisabled();
+});
+
 test("opening a result and coming back keeps the query and the place", async ({ app, page }) => {
   const days = inventDays(3650, TODAY, false);
   const count = days.filter(({ sentence }) => sentence.includes("soup")).length;
@@ -90,17 +111,31 @@ test("a line of On this day opens its day and follows an edit, and the switch hi
 }) => {
   await app.open(EARLIER_YEARS);
   await expect(app.id("on-this-day")).toBeInViewport({ ratio: 1 });
+  await app.button("2 more years").tap();
   await app.text("Signed for the flat.").tap();
   await expect(app.id("editor-date")).toHaveText("January 6, 2025");
   await app.write("Got the keys.");
   await app.button("Back").tap();
-  await expect(app.id("on-this-day")).toContainText("2025Got the keys.");
+  await expect(app.id("on-this-day")).toContainText("2 years agoGot the keys.");
 
   await app.button("Settings").tap();
   await page.getByRole("switch", { name: "On this day" }).tap();
   await app.button("Back").tap();
   await expect(app.field).toHaveValue("Rain all day.");
   await expect(app.id("on-this-day")).toHaveCount(0);
+});
+
+test("Back from another year returns to the day that it was opened from", async ({ app }) => {
+  await app.open(EARLIER_YEARS, "/timeline");
+  await app.id("timeline-card-2024-01-06").tap();
+  await app.id("on-this-day").getByText("Signed for the flat.").tap();
+  await expect(app.id("editor-date")).toHaveText("January 6, 2025");
+  await app.id("day-next").tap();
+  await expect(app.id("editor-date")).toHaveText("January 7, 2025");
+  await app.button("Back").tap();
+  await expect(app.id("editor-date")).toHaveText("January 6, 2024");
+  await app.button("Back").tap();
+  await expect(app.id("search-field")).toBeVisible();
 });
 
 test("a suggested title is added in place of the letters typed, by finger or mouse", async ({ app }) => {

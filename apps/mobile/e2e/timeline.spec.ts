@@ -98,3 +98,25 @@ test("writing today shows at the top, and leaves a reader further down in place"
     }
   }
 });
+
+for (const [how, query, sentence] of [
+  ["emptied", "", ""],
+  ["edited out of the results", "rain", "Sun"],
+]) {
+  test(`the month above the list follows when its only card is ${how}`, async ({ app, page }) => {
+    const month = (last) => inventDays(20, last, false).map(({ date }) => date);
+    const dates = [...month("2022-03-31"), "2022-04-10", ...month("2022-05-31")];
+    await app.open(
+      dates.map((date) => ({ date, sentence: "Rain" })),
+      "/timeline",
+    );
+    await app.id("search-field").fill(query);
+    await jumpTo(app, "April 2022");
+    await expect(app.id("running-head")).toHaveText("April 2022");
+    await app.id("timeline-card-2022-04-10").tap();
+    await app.write(sentence);
+    await app.button("Back").tap();
+    const headAndCard = async () => `${await app.id("running-head").textContent()} ${await topDate(page)}`;
+    await expect.poll(headAndCard).toMatch(/^(March 2022 2022-03|May 2022 2022-05)/);
+  });
+}

@@ -18,8 +18,9 @@ it("lets a screen reader step through the grid and open a day", async () => {
 it("reads an earlier year by score, and opens the day being read on VoiceOver's double tap", async () => {
   await start([{ date: "2024-02-29", sentence: "Leapt", score: 0 }], "/progress");
   await press("Earlier year");
-  expect(announced()).toEqual(expect.arrayContaining(["2024", "1 day written · average score 0.0"]));
+  expect(announced()).toEqual(expect.arrayContaining(["2024", "1 day written"]));
   await press("Score", "radio");
+  expect(announced().at(-1)).toBe("Average score 0.0");
   const grid = () => screen.getByLabelText("2024: 1 day with a sentence");
   await screenReader(grid(), "increment");
   expect(grid()).toHaveAccessibilityValue({ text: "Friday, March 1, 2024: no score" });
@@ -44,5 +45,7 @@ it("shows a day's kept text in its sheet, which still says Write", async () => {
   disk.reset(withDatabase(diaryFile([]), (db) => db.exec(keep)).bytes);
   await start(undefined, "/calendar");
   await press("Monday, January 4: no entry");
-  expect(screen.getByTestId("day-sheet")).toHaveTextContent(/No sentence yet\.UnfinishedSaw Dr\. LeeWrite$/);
+  expect(screen.getByTestId("day-sheet")).toHaveTextContent(
+    /No sentence yet\.Not saved yetSaw Dr\. LeeSave as writtenWrite$/,
+  );
 });

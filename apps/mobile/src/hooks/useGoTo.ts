@@ -9,6 +9,8 @@ import { useDiary } from "./useDiary";
 interface Destinations {
   today: () => void;
   day: (date: DiaryDate) => void;
+  /** Opens a day over the one on screen, to which Back returns. */
+  dayOnTop: (date: DiaryDate) => void;
   settings: () => void;
   back: () => void;
 }
@@ -29,6 +31,7 @@ export function useGoTo(): Destinations {
         diary.tasks.submitTitles(openDay);
         router.setParams({ date });
       },
+      dayOnTop: (date) => router.push(LINKS.day(date)),
       settings: () => router.navigate(LINKS.settings),
       back: () => (router.canGoBack() ? router.back() : router.replace(LINKS.today)),
     }),

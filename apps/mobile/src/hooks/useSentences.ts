@@ -1,12 +1,12 @@
-import type { DiaryDate } from "@diary/core";
+import type { ByDate, DiaryDate } from "@diary/core";
 import { useEffect, useState } from "react";
 
 import { useDiary } from "./useDiary";
 
-/** The stored sentences of dates that lie far apart, newest first, without loading their months. */
-export function useSentences(dates: readonly DiaryDate[]): [DiaryDate, string][] {
+/** The stored sentences of dates that lie far apart, without loading their months. */
+export function useSentences(dates: readonly DiaryDate[]): ByDate<string> {
   const { events, lookups } = useDiary();
-  const [sentences, setSentences] = useState<[DiaryDate, string][]>([]);
+  const [sentences, setSentences] = useState<ByDate<string>>({});
   // As text, so that an equal list reads nothing.
   const wanted = dates.join();
 
@@ -22,5 +22,5 @@ export function useSentences(dates: readonly DiaryDate[]): [DiaryDate, string][]
     return () => listeners.forEach((stop) => stop());
   }, [events, lookups, wanted]);
 
-  return sentences.filter(([date]) => dates.includes(date));
+  return sentences;
 }

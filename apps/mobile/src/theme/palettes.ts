@@ -8,6 +8,8 @@ export interface Palette {
   quiet: string;
   hairline: string;
   levels: readonly [string, string, string, string];
+  /** No score, then the five shades of the grid by score. */
+  scores: readonly string[];
   /** The counter at its limit: the app's only hue. */
   limit: string;
 }
@@ -21,6 +23,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     quiet: "#71717A",
     hairline: "#E4E4E7",
     levels: ["#E4E4E7", "#B4B4BB", "#71717A", "#18181B"],
+    scores: ["#E4E4E7", "#C2C2C8", "#9B9BA4", "#71717A", "#47474F", "#18181B"],
     limit: "#DC2626",
   },
   dark: {
@@ -31,6 +34,7 @@ export const PALETTES: Record<Scheme, Palette> = {
     quiet: "#A1A1AA",
     hairline: "#27272A",
     levels: ["#27272A", "#52525B", "#A1A1AA", "#FAFAFA"],
+    scores: ["#27272A", "#47474F", "#6E6E77", "#9B9BA4", "#C9C9CF", "#FAFAFA"],
     limit: "#F87171",
   },
 };

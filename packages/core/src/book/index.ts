@@ -1,2 +1,3 @@
 export * from "./book";
 export * from "./paper";
+export type { BookWords } from "./words";

@@ -1,3 +1,5 @@
+import type { MonthOfDays } from "../records";
+import { longerOriginals } from "../rereading/originals";
 import type { DaySummaries } from "../stats/summaries";
 
 /** In points, as is the margin. */
@@ -14,9 +16,16 @@ export function usualPaper(country: string | null): Paper {
 
 const ENTRIES_PER_PAGE = 15;
 const TASKS_PER_PAGE = 250;
+const CHARACTERS_PER_PAGE = 4000;
 
 /** Roughly how long a book of `entries` is, before any of their words are read. */
 export function estimatePages(entries: DaySummaries): number {
   const tasks = entries.reduce((total, entry) => total + entry.taskCount, 0);
   return Math.ceil(entries.length / ENTRIES_PER_PAGE + tasks / TASKS_PER_PAGE);
+}
+
+/** What a month's imported notes add to that. */
+export function pagesOfOriginals(days: MonthOfDays): number {
+  const originals = Object.values(days).flatMap(longerOriginals);
+  return originals.reduce((total, text) => total + text.length, 0) / CHARACTERS_PER_PAGE;
 }

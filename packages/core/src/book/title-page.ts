@@ -1,35 +1,38 @@
-import type { Labels } from "../calendar/labels";
+import { escapeUTF8 } from "entities/escape";
+
 import type { DiaryYear } from "../calendar/months";
-import { LEVEL_NAMES, type YearGrid } from "../stats/grid";
-import { cellPath, GRID_HEIGHT, GRID_PITCH, gridPaths } from "../stats/grid-paths";
+import type { YearGrid } from "../stats/grid";
+import { bandHeight, cellShape, gridPaths, monthsInBand } from "../stats/grid-layout";
 import { levelOf } from "../stats/summaries";
-import { describeYear } from "../stats/years";
+import type { BookWords } from "./words";
 
-export const BOOK_NAME = "One Sentence Diary";
-
-const MONTH_ROW = 32;
+const PITCH = 24;
+const HEADROOM = 32;
 
 const shape = (path: string, level: number): string => `<path class="level-${level}" d="${path}"/>`;
 
-/** A year's first page: its stats, its grid and the legend. */
-export function titlePage(year: DiaryYear, grid: YearGrid, labels: Labels): string {
-  const box = [0, -MONTH_ROW, grid.columns * GRID_PITCH, MONTH_ROW + GRID_HEIGHT].join(" ");
+/** A year's number and figures. */
+export function yearHeading(year: DiaryYear, grid: YearGrid, words: BookWords): string {
+  return `<h1>${year}</h1><p>${escapeUTF8(words.figures(grid))}</p>`;
+}
+
+/** A page to itself: the heading, the grid and its legend. */
+export function titlePage(year: DiaryYear, grid: YearGrid, words: BookWords): string {
+  const layout = { bands: 1, bandColumns: grid.columns, pitch: PITCH, headroom: HEADROOM };
+  const box = `0 0 ${grid.columns * PITCH} ${bandHeight(layout)}`;
+  const swatch = (level: number): string =>
+    `<svg viewBox="0 ${HEADROOM} ${PITCH} ${PITCH}">${shape(cellShape(layout)(0), level)}</svg>`;
   return [
-    `<header><p class="name">${BOOK_NAME}</p><h1>${year}</h1><p>${describeYear(grid, labels)}</p>`,
-    `<svg class="grid" viewBox="${box}" role="img" aria-label="The days of ${year}">`,
-    ...grid.months.map(
+    `<header class="cover"><p class="name">${escapeUTF8(words.name)}</p>${yearHeading(year, grid, words)}`,
+    `<svg class="grid" viewBox="${box}" role="img" aria-label="${escapeUTF8(words.gridLabel(year))}">`,
+    ...monthsInBand(grid, layout, 0).map(
       ({ month, column }) =>
-        `<text x="${column * GRID_PITCH + 2}" y="-10">${labels.monthName(month).slice(0, 3)}</text>`,
+        `<text x="${column * PITCH + 2}" y="22">${words.labels.shortMonthName(month)}</text>`,
     ),
-    ...gridPaths(grid, levelOf).map(shape),
+    ...gridPaths(grid, layout, levelOf).map(shape),
     "</svg>",
-    ...LEVEL_NAMES.map(
-      (name, level) =>
-        `<span class="key"><svg viewBox="0 0 ${GRID_PITCH} ${GRID_PITCH}">${shape(cellPath(0), level)}</svg>${name}</span>`,
-    ),
-    grid.averageScore === null
-      ? ""
-      : `<br><span class="key">The number beside a day is its score out of 100.</span>`,
+    ...words.levels.map((name, level) => `<span class="key">${swatch(level)}${escapeUTF8(name)}</span>`),
+    grid.averageScore === null ? "" : `<br><span class="key">${escapeUTF8(words.scoreNote)}</span>`,
     "</header>",
   ].join("");
 }

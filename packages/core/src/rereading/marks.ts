@@ -1,6 +1,7 @@
 import { collectGraphemes } from "unicode-segmenter/grapheme";
 
 import { foldForSearch } from "./fold";
+import type { SearchTerm } from "./terms";
 
 const CHARACTERS_BEFORE = 30;
 const CHARACTERS_AFTER = 60;
@@ -11,12 +12,16 @@ export interface TextRun {
 }
 
 /** Splits a short text into runs that do and don't match. A match takes in the whole of each character it touches. */
-export function markMatches(text: string, terms: readonly string[]): TextRun[] {
+export function markMatches(text: string, terms: readonly SearchTerm[]): TextRun[] {
   const folded = foldForSearch(text);
   const matched = new Uint8Array(folded.length);
-  for (const term of terms) {
-    for (let at = folded.indexOf(term); at >= 0; at = folded.indexOf(term, at + 1)) {
-      matched.fill(1, at, at + term.length);
+  for (const { pattern } of terms) {
+    const everywhere = new RegExp(pattern, "gu");
+    for (let match; (match = everywhere.exec(folded));) {
+      matched.fill(1, match.index, everywhere.lastIndex);
+      // Matches can overlap, so the next is sought from this one's second character.
+      const [first = ""] = match[0];
+      everywhere.lastIndex = match.index + first.length;
     }
   }
   if (!matched.includes(1)) return [{ text, isMatch: false }];
@@ -36,10 +41,10 @@ export function markMatches(text: string, terms: readonly string[]): TextRun[] {
 }
 
 /** The lines that hold a term. The first of each term leads, so that a few are enough to show them all. */
-export function linesWithTerms(text: string, terms: readonly string[]): string[] {
+export function linesWithTerms(text: string, terms: readonly SearchTerm[]): string[] {
   const lines = text.split("\n");
   const folded = foldForSearch(text).split("\n");
-  const byTerm = terms.map((term) => lines.filter((_, index) => folded[index]?.includes(term)));
+  const byTerm = terms.map(({ pattern }) => lines.filter((_, index) => pattern.test(folded[index] ?? "")));
   return [...new Set([...byTerm.flatMap((found) => found.slice(0, 1)), ...byTerm.flat()])];
 }
 
@@ -67,11 +72,12 @@ function surroundings(text: string, at: number, length: number): [from: number, 
 }
 
 /** The passages around each term's first match, on one line, with "…" for the rest. Empty if none matches. */
-export function excerptWithTerms(text: string, terms: readonly string[]): string {
+export function excerptWithTerms(text: string, terms: readonly SearchTerm[]): string {
   const folded = foldForSearch(text);
   const passages = terms
-    .filter((term) => folded.includes(term))
-    .map((term) => surroundings(text, unfoldedOffset(text, folded.indexOf(term)), term.length))
+    .map(({ pattern }) => pattern.exec(folded))
+    .filter((match) => match !== null)
+    .map((match) => surroundings(text, unfoldedOffset(text, match.index), match[0].length))
     .sort(([a], [b]) => a - b);
 
   let excerpt = "";

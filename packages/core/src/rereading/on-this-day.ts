@@ -1,26 +1,33 @@
 import { type DiaryDate, isDiaryDate, shiftDate } from "../calendar/dates";
-import { monthOf, shiftMonth } from "../calendar/months";
+import { monthOf, shiftMonth, yearOf } from "../calendar/months";
 import { type DaySummaries, summaryOn } from "../stats/summaries";
+import { yearsWithEntries } from "../stats/years";
 
-export interface EarlierDays {
+export interface RecalledDays {
   apart: "years" | "month" | "week";
-  /** Newest first. */
+  /** The nearest, which of two is the earlier. Then the rest, newest first. */
   dates: DiaryDate[];
 }
 
-/** The written days to recall on `date`: its own in earlier years, or else a month before, or else a week. */
-export function earlierDays(summaries: DaySummaries, date: DiaryDate): EarlierDays {
-  const isWritten = (day: DiaryDate): boolean => summaryOn(summaries, day)?.hasSentence ?? false;
-  const thisYear = Number(date.slice(0, 4));
-  const firstYear = Number((summaries[0]?.date ?? date).slice(0, 4));
+export function yearsApart(one: DiaryDate, other: DiaryDate): number {
+  return Math.abs(Number(yearOf(one)) - Number(yearOf(other)));
+}
 
-  const standsInForLeapDay = date.endsWith("02-28") && !isDiaryDate(`${thisYear}-02-29`);
+/** The written days to recall on `date`: its own in other years, or else a month before, or else a week. */
+export function daysToRecall(summaries: DaySummaries, date: DiaryDate): RecalledDays {
+  const isWritten = (day: DiaryDate): boolean => summaryOn(summaries, day)?.hasSentence ?? false;
+
+  const standsInForLeapDay = date.endsWith("02-28") && !isDiaryDate(`${yearOf(date)}-02-29`);
   const days = standsInForLeapDay ? ["02-29", "02-28"] : [date.slice(5)];
-  const dates: DiaryDate[] = [];
-  for (let year = thisYear - 1; year >= firstYear; year--) {
-    dates.push(...days.map((day) => `${year}-${day}`).filter(isWritten));
+  const dates = yearsWithEntries(summaries)
+    .flatMap((year) => days.map((day) => `${year}-${day}`))
+    .filter((day) => day !== date && isWritten(day));
+  if (dates.length > 0) {
+    const nearest = dates.reduce((best, day) =>
+      yearsApart(day, date) <= yearsApart(best, date) ? day : best,
+    );
+    return { apart: "years", dates: [...new Set([nearest, ...dates])] };
   }
-  if (dates.length > 0) return { apart: "years", dates };
 
   const sameDay = shiftMonth(monthOf(date), -1) + date.slice(7);
   const monthBefore = isDiaryDate(sameDay) ? sameDay : shiftDate(`${monthOf(date)}-01`, -1);

@@ -1,44 +1,38 @@
 import type { DiaryDate } from "../calendar/dates";
 import type { Day } from "../records";
-import { foldForSearch } from "./fold";
+import type { KeptWords } from "./originals";
+import { matchableText } from "./spellings";
+import type { SearchTerm } from "./terms";
 
-/** All the words of a day. Titles and kept texts are joined by line breaks; a missing part is empty. */
+/** A day as search reads it. Titles are joined by line breaks, and a missing text is empty. */
 export interface DayWords {
   date: DiaryDate;
   sentence: string;
+  score: number | null;
   tasks: string;
-  kept: string;
+  kept: readonly KeptWords[];
 }
 
 export interface SearchableDay extends DayWords {
-  folded: string;
+  /** All its words, as a term's pattern needs them. */
+  matchable: string;
 }
 
-export function wordsOf(date: DiaryDate, day: Day): DayWords {
-  return {
-    date,
-    sentence: day.sentence ?? "",
-    tasks: day.tasks.map((task) => task.title).join("\n"),
-    kept: day.kept.map((kept) => kept.text).join("\n"),
-  };
+export function wordsOf(date: DiaryDate, { sentence, score, tasks, kept }: Day): DayWords {
+  return { date, sentence: sentence ?? "", score, tasks: tasks.map((task) => task.title).join("\n"), kept };
 }
 
-export function toSearchable({ date, sentence, tasks, kept }: DayWords): SearchableDay {
-  return { date, sentence, tasks, kept, folded: foldForSearch(`${sentence}\n${tasks}\n${kept}`) };
+export function keptLines(kept: readonly KeptWords[]): string {
+  return kept.map(({ text }) => text).join("\n");
 }
 
-/** The folded words of a query. No character has a special meaning. */
-export function searchTerms(query: string): string[] {
-  return [...new Set(foldForSearch(query).split(/\s+/))].filter(Boolean);
+export function toSearchable({ date, sentence, score, tasks, kept }: DayWords): SearchableDay {
+  const matchable = matchableText(`${sentence}\n${tasks}\n${keptLines(kept)}`);
+  return { date, sentence, score, tasks, kept, matchable };
 }
 
 /** The days that hold every term, in the order given. */
-export function daysWithTerms(days: readonly SearchableDay[], terms: readonly string[]): SearchableDay[] {
+export function daysWithTerms(days: readonly SearchableDay[], terms: readonly SearchTerm[]): SearchableDay[] {
   if (terms.length === 0) return [];
-  return days.filter(({ folded }) => terms.every((term) => folded.includes(term)));
-}
-
-/** Whether every day that `terms` find is among those that `earlier` found, as after one more key. */
-export function narrowsSearch(terms: readonly string[], earlier: readonly string[]): boolean {
-  return earlier.length > 0 && earlier.every((old, index) => terms[index]?.includes(old));
+  return days.filter(({ matchable }) => terms.every(({ pattern }) => pattern.test(matchable)));
 }

@@ -1,11 +1,10 @@
 import type { DoneTask } from "../records";
 import { TASKS_PER_DAY } from "../text/title";
-import { foldForSearch } from "./fold";
+import { foldForSearch, UNSPACED_LETTER } from "./fold";
 
 const MOST_OFFERED = 3;
 
-// Thai, Lao, Burmese, Khmer, Japanese and Chinese put no space before a word.
-const UNSPACED = /^[\u0e00-\u0eff\u1000-\u109f\u1780-\u17ff\u3041-\u30ff\u3400-\u9fff]/;
+const UNSPACED = new RegExp(`^${UNSPACED_LETTER}`);
 
 /** Titles, best first, by their folded words. */
 export type UsedTitles = ReadonlyMap<string, string>;

@@ -1,11 +1,13 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
+import { naiveAverage } from "../../test/averages";
 import { forRandomDiaries, step, summary, TODAY, weekday } from "../../test/diaries";
 import {
   countStreaks,
   dateInZone,
   levelOf,
+  monthlyStats,
   summariesInMonth,
   yearsWithEntries,
   weeklyStats,
@@ -122,20 +124,36 @@ describe("weekly stats", () => {
     expect(lastAverages(scored(null, 70, 70, 70, 71), 0)).toEqual([null, null, 70.3]);
   });
 
+  it("leaves out tomorrow, as the grid does", () => {
+    expect(lastAverages(scored(null, null, null, null, 40, 100), 0)).toEqual([null, null, 40]);
+  });
+
   it("agrees with a day-by-day count", () => {
     forRandomDiaries(({ today, weekStart, summaries, byDate }) => {
       const weeks = weeklyStats(summaries, today, weekStart);
       expect(weeks).toHaveLength(12);
       weeks.forEach((week, index) => {
         const dates = Array.from({ length: 7 }, (_, day) => step(week.start, day));
-        const days = dates.flatMap((date) => byDate.get(date) ?? []);
-        const scores = days.map((day) => day.score).filter((score) => score !== null);
-        const mean = scores.reduce((a, b) => a + b, 0) / scores.length;
+        const days = dates.filter((date) => date <= today).flatMap((date) => byDate.get(date) ?? []);
         expect(weekday(week.start)).toBe(weekStart);
         expect(dates).toContain(step(today, (index - 11) * 7));
         expect(week.tasks).toBe(days.reduce((total, day) => total + day.taskCount, 0));
-        expect(week.averageScore).toBe(scores.length ? Number(mean.toFixed(1)) : null);
+        expect(week.averageScore).toBe(naiveAverage(days));
       });
     });
+  });
+});
+
+it("counts a year's months as a day-by-day count does", () => {
+  forRandomDiaries(({ today, summaries }) => {
+    for (const year of [today.slice(0, 4), String(today.slice(0, 4) - 1)]) {
+      const naive = Array.from({ length: 12 }, (_, index) => {
+        const month = `${year}-${String(index + 1).padStart(2, "0")}`;
+        const days = summaries.filter(({ date }) => date.startsWith(month) && date <= today);
+        const tasks = days.reduce((total, day) => total + day.taskCount, 0);
+        return { start: `${month}-01`, averageScore: naiveAverage(days), tasks };
+      });
+      expect(monthlyStats(summaries, today, year)).toEqual(naive);
+    }
   });
 });

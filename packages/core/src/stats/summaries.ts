@@ -1,4 +1,4 @@
-import { type DiaryDate, type DiaryMonth } from "../calendar/dates";
+import { type DiaryDate, type DiaryMonth, shiftDate } from "../calendar/dates";
 import { shiftMonth } from "../calendar/months";
 
 /** An entry without its words: all that the stats need. */
@@ -11,6 +11,8 @@ export interface DaySummary {
 
 /** One summary per entry, oldest first. */
 export type DaySummaries = readonly DaySummary[];
+
+export type Dated = Pick<DaySummary, "date">;
 
 export type Level = 0 | 1 | 2 | 3;
 
@@ -27,7 +29,7 @@ export function isWritten(level: Level): boolean {
 }
 
 /** How many entries are dated before `date`. */
-export function countBefore(summaries: DaySummaries, date: DiaryDate): number {
+export function countBefore(summaries: readonly Dated[], date: DiaryDate): number {
   let low = 0;
   let high = summaries.length;
   while (low < high) {
@@ -44,11 +46,23 @@ export function summaryOn(summaries: DaySummaries, date: DiaryDate): DaySummary 
 }
 
 /** The entries from `from` up to, but not including, `until`. */
-export function summariesBetween(summaries: DaySummaries, from: DiaryDate, until: DiaryDate): DaySummaries {
+export function summariesBetween<Entry extends Dated>(
+  summaries: readonly Entry[],
+  from: DiaryDate,
+  until: DiaryDate,
+): Entry[] {
   return summaries.slice(countBefore(summaries, from), countBefore(summaries, until));
 }
 
-export function summariesInMonth(summaries: DaySummaries, month: DiaryMonth): DaySummaries {
+/** Without the entries dated after today, which a flight west or a wrong clock leaves behind. */
+export function summariesUpTo(summaries: DaySummaries, today: DiaryDate): DaySummaries {
+  return summariesBetween(summaries, "", shiftDate(today, 1));
+}
+
+export function summariesInMonth<Entry extends Dated>(
+  summaries: readonly Entry[],
+  month: DiaryMonth,
+): Entry[] {
   return summariesBetween(summaries, month, shiftMonth(month, 1));
 }
 

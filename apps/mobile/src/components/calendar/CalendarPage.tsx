@@ -1,20 +1,24 @@
 import { type DiaryDate, type DiaryMonth, monthOf, shiftMonth, summariesInMonth } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { DaySheet } from "./DaySheet";
-import { MonthPicker } from "./MonthPicker";
 import { TextButton } from "@/components/ui/Buttons";
 import { Page } from "@/components/ui/Page";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
-import { SPACE, THUMB } from "@/theme";
+import { SPACE } from "@/theme";
 
+import { DaySheet } from "./DaySheet";
 import { MonthGrid } from "./MonthGrid";
 import { MonthHeader } from "./MonthHeader";
+import { MonthPicker } from "./MonthPicker";
+import { MonthScores } from "./MonthScores";
 import { MonthSlider } from "./MonthSlider";
+import { useArrowKeys } from "./useArrowKeys";
 
 export function CalendarPage(): ReactNode {
+  const { t } = useLingui();
   const sheet = useSheet<DiaryDate>();
   const picker = useSheet<true>();
   const thisMonth = useDiaryState((state) => monthOf(state.today));
@@ -30,6 +34,7 @@ export function CalendarPage(): ReactNode {
     setChosen(next === thisMonth ? null : next);
   }
   const step = (months: number): void => show(shiftMonth(month, months));
+  const arrowKeys = useArrowKeys(show);
 
   return (
     <Page>
@@ -42,20 +47,26 @@ export function CalendarPage(): ReactNode {
           onChoose={() => picker.open(true)}
         />
         <MonthSlider month={month} hasLater={hasLater} onStep={step}>
-          <MonthGrid month={month} onOpen={sheet.open} />
+          <View {...arrowKeys}>
+            <MonthGrid month={month} onOpen={sheet.open} />
+          </View>
         </MonthSlider>
+        <MonthScores month={month} onOpen={sheet.open} />
       </ScrollView>
-      <View style={styles.foot}>
-        {month !== thisMonth && <TextButton look="pill" label="This month" onPress={() => show(thisMonth)} />}
-      </View>
+      {month !== thisMonth && (
+        <View style={styles.foot}>
+          <TextButton look="pill" label={t`This month`} onPress={() => show(thisMonth)} />
+        </View>
+      )}
       {sheet.subject && <DaySheet date={sheet.subject} onClosed={sheet.close} />}
-      {picker.subject && <MonthPicker month={month} offersEmpty onPick={show} onClosed={picker.close} />}
+      {picker.subject && (
+        <MonthPicker month={month} days={summaries} offersEmpty onPick={show} onClosed={picker.close} />
+      )}
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
-  // Keeps its room while empty, so that the days don't move when the button comes.
-  foot: { minHeight: THUMB, marginTop: SPACE.xs, marginBottom: SPACE.md, alignSelf: "center" },
+  content: { paddingHorizontal: SPACE.gutter },
+  foot: { marginTop: SPACE.xs, marginBottom: SPACE.md, alignSelf: "center" },
 });

@@ -1,7 +1,7 @@
 import { type DiaryDate, type DiaryMonth, isWritten, levelOf, monthRows, summaryOn } from "@diary/core";
-import { i18n } from "@lingui/core";
+import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { SPOKEN_LEVELS } from "@/components/ui/level-names";
@@ -10,10 +10,10 @@ import { useDiaryState } from "@/hooks/useDiary";
 import { useLabels } from "@/hooks/useLabels";
 import { CORNER, SPACE, themed, THUMB } from "@/theme";
 
-/** Every month has room for this many, so that its rows lie where the last month's did. */
+import { dayCellId } from "./useArrowKeys";
+
+/** Every month has room for this many, so that what lies under it stays in place. */
 const MOST_ROWS = 6;
-/** The least; rows grow to fill the screen. */
-const ROW_HEIGHT = 48;
 
 type OpenDay = (date: DiaryDate) => void;
 
@@ -28,52 +28,56 @@ export const MonthGrid = memo(function MonthGrid({
   const styles = useStyles();
   const weekStart = useDiaryState((state) => state.settings.weekStart);
   const rows = monthRows(month, weekStart);
+  // A month's second row is always a whole week.
+  const week = rows[1]?.filter((date) => date !== null) ?? [];
   return (
-    <View style={styles.grid}>
-      <View aria-hidden style={styles.weekdays}>
-        {labels.weekdays(weekStart).map((name) => (
-          <AppText key={name} face="label" tone="quiet" style={styles.weekday}>
-            {name[0]}
+    <View>
+      <View aria-hidden style={styles.row}>
+        {week.map((date, column) => (
+          <AppText key={column} face="label" tone="quiet" style={styles.weekday}>
+            {labels.weekdayInitial(date)}
           </AppText>
         ))}
       </View>
-      {rows.map((dates, row) => (
-        <View key={row} style={styles.row}>
-          {dates.map((date, column) =>
-            date ? (
-              <DayCell key={column} date={date} onOpen={onOpen} />
-            ) : (
-              <View key={column} style={styles.cell} />
-            ),
-          )}
-        </View>
-      ))}
-      <View
-        style={{ flexGrow: MOST_ROWS - rows.length, flexBasis: (MOST_ROWS - rows.length) * ROW_HEIGHT }}
-      />
+      <View style={styles.weeks}>
+        {rows.map((dates, row) => (
+          <View key={row} style={[styles.row, styles.week]}>
+            {dates.map((date, column) =>
+              date ? (
+                <DayCell key={column} date={date} onOpen={onOpen} />
+              ) : (
+                <View key={column} style={styles.cell} />
+              ),
+            )}
+          </View>
+        ))}
+      </View>
     </View>
   );
 });
 
-function DayCell({ date, onOpen }: { date: DiaryDate; onOpen: OpenDay }): ReactNode {
+function DayCell({ date: day, onOpen }: { date: DiaryDate; onOpen: OpenDay }): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
   const styles = useStyles();
   const today = useDiaryState((state) => state.today);
-  const level = useDiaryState((state) => levelOf(summaryOn(state.summaries, date)));
-  const future = date > today;
+  const level = useDiaryState((state) => levelOf(summaryOn(state.summaries, day)));
+  const future = day > today;
+  const date = labels.fullDate(day, today);
+  const contents = t(SPOKEN_LEVELS[level]);
   return (
     <Press
-      testID={`calendar-day-${date}`}
-      aria-label={`${date === today ? "Today, " : ""}${labels.fullDate(date, today)}: ${i18n._(SPOKEN_LEVELS[level])}`}
+      id={dayCellId(day)}
+      testID={dayCellId(day)}
+      aria-label={day === today ? t`Today, ${date}: ${contents}` : t`${date}: ${contents}`}
       disabled={future}
-      onPress={() => onOpen(date)}
+      onPress={() => onOpen(day)}
       style={styles.cell}
     >
-      <View style={[styles.day, date === today && styles.ring]}>
+      <View style={[styles.day, day === today && styles.ring]}>
         <AppText face="numeral" style={future && styles.future}>
-          {Number(date.slice(8))}
+          {Number(day.slice(8))}
         </AppText>
-
         {level > 0 && (
           <View
             testID={isWritten(level) ? "dot-filled" : "dot-outlined"}
@@ -86,17 +90,13 @@ function DayCell({ date, onOpen }: { date: DiaryDate; onOpen: OpenDay }): ReactN
 }
 
 const useStyles = themed((palette) => ({
-  grid: { flexGrow: 1 },
-  weekdays: { flexDirection: "row" },
+  row: { flexDirection: "row" },
   weekday: { flex: 1, textAlign: "center", paddingBottom: SPACE.sm },
-  row: {
-    flexDirection: "row",
-    flexGrow: 1,
-    flexBasis: ROW_HEIGHT,
-    borderTopWidth: StyleSheet.hairlineWidth,
-    borderColor: palette.hairline,
-  },
-  cell: { flex: 1, alignItems: "center" },
+  // These make each cell a square.
+  weeks: { aspectRatio: 7 / MOST_ROWS },
+  week: { height: `${100 / MOST_ROWS}%` },
+  // The slider would clip a focus ring that lay outside the last row.
+  cell: { flex: 1, alignItems: "center", borderRadius: CORNER.control, outlineOffset: -2 },
   day: { width: THUMB, height: THUMB, alignItems: "center", justifyContent: "center" },
   ring: { borderWidth: 1.5, borderRadius: CORNER.round, borderColor: palette.ink },
   future: { opacity: 0.35 },

@@ -1,4 +1,6 @@
-import type { DiaryMonth } from "@diary/core";
+import { type DiaryMonth, withCapital } from "@diary/core";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -7,8 +9,9 @@ import { GlyphButton } from "@/components/ui/Buttons";
 import { Glyph } from "@/components/ui/Glyph";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Press } from "@/components/ui/Press";
+import { useIsNarrow } from "@/hooks/useIsNarrow";
 import { useLabels } from "@/hooks/useLabels";
-import { SPACE, THUMB } from "@/theme";
+import { SPACE } from "@/theme";
 
 interface MonthHeaderProps {
   month: DiaryMonth;
@@ -18,51 +21,56 @@ interface MonthHeaderProps {
   onChoose: () => void;
 }
 
-/** The title has a line to itself and the arrows a fixed corner, so no month's name can move them. */
-export function MonthHeader({ month, entries, hasLater, onStep, onChoose }: MonthHeaderProps): ReactNode {
-  const labels = useLabels();
-  const title = labels.month(month);
-  const count = labels.counted(entries, "day with an entry", "days with entries");
+/** The arrows keep to the title's first line, so that no month's name can move them. */
+export function MonthHeader({
+  month: shown,
+  entries,
+  hasLater,
+  onStep,
+  onChoose,
+}: MonthHeaderProps): ReactNode {
+  const { t } = useLingui();
+  const month = useLabels().month(shown);
+  const count = t`${plural(entries, { one: "# day with an entry", other: "# days with entries" })}`;
   return (
-    <View style={styles.header}>
-      <LiveRegion spoken={`${title}, ${count}`}>
-        <AppText face="eyebrow" style={styles.count}>
-          {count}
-        </AppText>
+    <LiveRegion spoken={`${month}\n${count}`} style={styles.header}>
+      <AppText face="eyebrow">{count}</AppText>
+      <View style={styles.line}>
         <Press
           testID="calendar-title"
-          aria-label={`${title}, jump to month`}
+          aria-label={t`${month}, jump to month`}
           onPress={onChoose}
           style={styles.title}
         >
-          <AppText face="title" role="heading" style={styles.name}>
-            {title}
+          <AppText
+            face={useIsNarrow() ? "quote" : "title"}
+            weight="strong"
+            role="heading"
+            style={styles.name}
+          >
+            {withCapital(month)}
           </AppText>
           <View>
             <Glyph name="down" size={18} tone="quiet" />
           </View>
         </Press>
-      </LiveRegion>
-      <View style={styles.arrows}>
-        <GlyphButton glyph="previous" label="Previous month" repeats onPress={() => onStep(-1)} />
-        <GlyphButton glyph="next" label="Next month" repeats disabled={!hasLater} onPress={() => onStep(1)} />
+        <GlyphButton glyph="previous" label={t`Previous month`} repeats onPress={() => onStep(-1)} />
+        <GlyphButton
+          glyph="next"
+          label={t`Next month`}
+          repeats
+          disabled={!hasLater}
+          onPress={() => onStep(1)}
+        />
       </View>
-    </View>
+    </LiveRegion>
   );
 }
 
 const styles = StyleSheet.create({
   header: { paddingTop: 24, paddingBottom: SPACE.lg },
-  count: { marginRight: 2 * THUMB - SPACE.md },
-  // The margin puts the title where other screens have theirs, though its touch target is taller.
-  title: {
-    flexDirection: "row",
-    alignItems: "center",
-    alignSelf: "flex-start",
-    gap: SPACE.xs,
-    maxWidth: "100%",
-    marginTop: -SPACE.xs,
-  },
-  name: { flexShrink: 1 },
-  arrows: { position: "absolute", top: 14, right: -SPACE.md, flexDirection: "row" },
+  // The top margin puts the title where other screens have theirs, though its touch target is taller.
+  line: { flexDirection: "row", alignItems: "flex-start", marginTop: -SPACE.xs, marginRight: -SPACE.md },
+  title: { flexDirection: "row", flexShrink: 1, alignItems: "center", gap: SPACE.xs, marginRight: "auto" },
+  name: { flexShrink: 1, minWidth: 0 },
 });

@@ -1,19 +1,21 @@
 import {
+  type Dated,
   type DiaryMonth,
   type DiaryYear,
   monthOf,
   shiftMonth,
   summariesInMonth,
+  withCapital,
   yearOf,
   yearsWithEntries,
 } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Sheet } from "@/components/ui/Sheet";
 import { useDiaryState } from "@/hooks/useDiary";
-import { useStat } from "@/hooks/useStats";
 import { useLabels } from "@/hooks/useLabels";
 import { themed } from "@/theme";
 
@@ -26,38 +28,46 @@ const FEWEST_YEARS = 10;
 interface MonthPickerProps {
   /** The month being read, which the picker opens on. */
   month: DiaryMonth;
-  /** Also offers the past months that have no entry. */
+  /** Oldest first. Their months can be chosen. */
+  days: readonly Dated[];
+  /** Also offers the past months that have none of them. */
   offersEmpty?: boolean;
   onPick: (month: DiaryMonth) => void;
   onClosed: () => void;
 }
 
 /** A year, then a month: for the Calendar and the Timeline. */
-export function MonthPicker({ month: read, offersEmpty, onPick, onClosed }: MonthPickerProps): ReactNode {
+export function MonthPicker({
+  month: read,
+  days,
+  offersEmpty,
+  onPick,
+  onClosed,
+}: MonthPickerProps): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
   const styles = useStyles();
-  const summaries = useDiaryState((state) => state.summaries);
   const thisMonth = useDiaryState((state) => monthOf(state.today));
-  const written = useStat(yearsWithEntries);
+  const written = yearsWithEntries(days);
   const years = offersEmpty ? withPastYears([...written, yearOf(read)], yearOf(thisMonth)) : written;
   const [year, setYear] = useState(yearOf(read));
 
   return (
-    <Sheet label="Jump to month" dragByHandleOnly onClosed={onClosed}>
+    <Sheet label={t`Jump to month`} dragByHandleOnly onClosed={onClosed}>
       <AppText face="eyebrow" role="heading">
-        Jump to month
+        {t`Jump to month`}
       </AppText>
       <YearChoices years={years} written={written} value={year} onChange={setYear} />
       <View style={styles.rule} />
       <View style={styles.months}>
         {Array.from({ length: 12 }, (_, index) => {
           const month = shiftMonth(`${year}-01`, index);
-          const isEmpty = summariesInMonth(summaries, month).length === 0;
+          const isEmpty = summariesInMonth(days, month).length === 0;
           return (
             <Choice
               key={index}
               aria-label={labels.month(month)}
-              text={labels.monthName(month)}
+              text={withCapital(labels.monthName(month))}
               columns={3}
               chosen={month === read}
               faint={isEmpty}

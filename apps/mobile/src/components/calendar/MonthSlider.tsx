@@ -62,7 +62,7 @@ export function MonthSlider({ month, hasLater, onStep, children }: MonthSliderPr
 }
 
 const styles = StyleSheet.create({
-  window: { flexGrow: 1, marginHorizontal: -SPACE.gutter, overflow: "hidden" },
+  window: { marginHorizontal: -SPACE.gutter, overflow: "hidden" },
   // Less than the gutter, which keeps seven columns at 44 points on a 320-point screen.
-  month: { flexGrow: 1, paddingHorizontal: 6 },
+  month: { paddingHorizontal: 6 },
 });

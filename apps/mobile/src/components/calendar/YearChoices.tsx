@@ -1,4 +1,5 @@
-import { memo, type ReactNode, useRef } from "react";
+import { useLingui } from "@lingui/react/macro";
+import { memo, type ReactNode, useDeferredValue, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { THUMB } from "@/theme";
@@ -19,18 +20,23 @@ interface YearChoicesProps {
 
 /** However many years there are, they scroll within a few rows, and open on the chosen one. */
 export function YearChoices({ years, written = years, value, onChange }: YearChoicesProps): ReactNode {
+  const { t } = useLingui();
   const scroller = useRef<ScrollView>(null);
-  const top = Math.max(0, Math.floor(years.indexOf(value) / COLUMNS) - 1) * THUMB;
+  const topRow = Math.max(0, Math.floor(years.indexOf(value) / COLUMNS) - 1);
+  // The rows in view come first, so that a hundred years open as quickly as a few.
+  const isWhole = useDeferredValue(true, false);
+  const [from, to] = isWhole ? [0, Infinity] : [topRow, topRow + Math.ceil(ROWS_IN_VIEW)];
+  const room = { paddingTop: from * THUMB, minHeight: Math.ceil(years.length / COLUMNS) * THUMB };
   return (
     <ScrollView
       ref={scroller}
       nestedScrollEnabled
       alwaysBounceVertical={false}
-      onContentSizeChange={() => scroller.current?.scrollTo({ y: top, animated: false })}
+      onContentSizeChange={() => scroller.current?.scrollTo({ y: topRow * THUMB, animated: false })}
       style={styles.window}
     >
-      <View role="radiogroup" aria-label="Year" style={styles.years}>
-        {years.map((year) => (
+      <View role="radiogroup" aria-label={t`Year`} style={[styles.years, room]}>
+        {years.slice(from * COLUMNS, to * COLUMNS).map((year) => (
           <Year
             key={year}
             year={year}
@@ -71,5 +77,5 @@ const Year = memo(function Year({
 
 const styles = StyleSheet.create({
   window: { flexGrow: 0, maxHeight: ROWS_IN_VIEW * THUMB },
-  years: { flexDirection: "row", flexWrap: "wrap" },
+  years: { flexDirection: "row", flexWrap: "wrap", alignContent: "flex-start" },
 });

@@ -1,56 +1,53 @@
-import { TREND_WEEKS, type WeekStats } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
 
-import { AppText } from "@/components/ui/AppText";
 import { useLabels } from "@/hooks/useLabels";
 import { usePalette } from "@/theme";
 
-import { PLOT_HEIGHT, WeekChart } from "./WeekChart";
+import { PLOT_HEIGHT, TrendChart } from "./TrendChart";
+import type { Period } from "./usePeriod";
 
-/** The named week's dot, which overhangs the plot at 0 and 100. */
+/** The named point's dot. */
 const DOT_RADIUS = 5;
+/** The plot spans the scores that it has, but at least this many points, so that a steady year looks steady. */
+const LEAST_SPAN = 25;
 
-const down = (score: number): number => DOT_RADIUS + (1 - score / 100) * PLOT_HEIGHT;
-const across = (index: number): string => `${((index + 0.5) / TREND_WEEKS) * 100}%`;
-
-export function ScoreTrend({ weeks }: { weeks: WeekStats[] }): ReactNode {
+export function ScoreTrend({ period }: { period: Period }): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
+  const { year, points } = period;
   return (
-    <WeekChart
-      title="Average score"
+    <TrendChart
       testID="score-chart"
-      weeks={weeks}
+      period={period}
+      words={{
+        title: t`Average score`,
+        plot: year ? t`Average score by month` : t`Average score by week`,
+        empty: year ? t`No scores in ${year}.` : t`Score a day to start the line.`,
+        firstWeek: t`Your first week. The line starts with the next.`,
+      }}
+      isDrawn={({ averageScore }) => averageScore !== null}
       valueTextOf={({ averageScore }) => (averageScore === null ? null : labels.number(averageScore, 1))}
-      plot={(named) => <ScoreLine scores={weeks.map((week) => week.averageScore)} named={named} />}
+      plot={(named) => <ScoreLine scores={points.map(({ averageScore }) => averageScore)} named={named} />}
     />
   );
 }
 
 function ScoreLine({ scores, named }: { scores: (number | null)[]; named: number }): ReactNode {
-  const { ink, quiet, hairline } = usePalette();
-  if (scores.every((score) => score === null)) {
-    return (
-      <AppText face="small" tone="quiet" style={styles.note}>
-        Score a day to start the line.
-      </AppText>
-    );
-  }
+  const { ink, hairline } = usePalette();
+  const known = scores.filter((score) => score !== null);
+  const [lowest, highest] = [Math.min(...known), Math.max(...known)];
+  const scale = (PLOT_HEIGHT - 4 * DOT_RADIUS) / Math.max(LEAST_SPAN, highest - lowest);
+  const down = (score: number): number => PLOT_HEIGHT / 2 - (score - (lowest + highest) / 2) * scale;
+  const across = (index: number): string => `${((index + 0.5) / scores.length) * 100}%`;
+
   return (
     <View aria-hidden style={styles.drawing}>
-      <Svg width="100%" height={PLOT_HEIGHT + 2 * DOT_RADIUS}>
-        {[0, 50, 100].map((score) => (
-          <Line key={score} x1={0} x2="100%" y1={down(score)} y2={down(score)} stroke={hairline} />
-        ))}
-        <Line
-          x1={across(named)}
-          x2={across(named)}
-          y1={down(100)}
-          y2={down(0)}
-          stroke={quiet}
-          strokeDasharray="2 3"
-        />
+      <Svg width="100%" height={PLOT_HEIGHT}>
+        <Line x1={across(named)} x2={across(named)} y1={0} y2={PLOT_HEIGHT} stroke={hairline} />
+        <Line x1={0} x2="100%" y1={PLOT_HEIGHT - 0.5} y2={PLOT_HEIGHT - 0.5} stroke={hairline} />
         {scores.map((to, index) => {
           const from = scores[index - 1] ?? null;
           if (from === null || to === null) return null;
@@ -74,7 +71,4 @@ function ScoreLine({ scores, named }: { scores: (number | null)[]; named: number
   );
 }
 
-const styles = StyleSheet.create({
-  drawing: { flex: 1, marginVertical: -DOT_RADIUS, pointerEvents: "none" },
-  note: { flex: 1, alignSelf: "center", textAlign: "center" },
-});
+const styles = StyleSheet.create({ drawing: { pointerEvents: "none" } });

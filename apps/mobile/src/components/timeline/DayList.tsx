@@ -1,4 +1,4 @@
-import type { DiaryMonth } from "@diary/core";
+import type { DiaryMonth, SearchTerm } from "@diary/core";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
@@ -18,7 +18,7 @@ const KEYBOARD_DISMISS = Platform.select({ native: "on-drag" } as const);
 interface DayListProps {
   /** Newest first. */
   days: readonly ListedDay[];
-  terms: readonly string[];
+  terms: readonly SearchTerm[];
   /** A month among `days` to open on, in place of the top. It is read once, so a jump needs a new `key`. */
   openAt: DiaryMonth | null;
   header: ReactElement;
@@ -48,7 +48,7 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
   const renderRow = useCallback(
     ({ item }: { item: MonthOrDay }) => {
       if (typeof item === "string") return <MonthHeading month={item} />;
-      return "folded" in item ? <ResultCard day={item} terms={terms} /> : <EntryCard summary={item} />;
+      return "matchable" in item ? <ResultCard day={item} terms={terms} /> : <EntryCard summary={item} />;
     },
     [terms],
   );
@@ -57,10 +57,10 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
   // those it lands on, each measurement would change thousands of guesses and move the target away.
   const typeOf = (row: MonthOrDay, index: number): string => (index < (firstRow ?? 0) ? "above" : typeof row);
 
-  function reportMonth(offset: number): void {
+  function reportMonth(): void {
     if (!list.current) return;
     // The middle of the running head.
-    const line = offset - list.current.getFirstItemOffset() + THUMB / 2;
+    const line = list.current.getAbsoluteLastScrollOffset() - list.current.getFirstItemOffset() + THUMB / 2;
     const index = list.current.getFirstVisibleIndex();
     const row = rows[(list.current.getLayout(index + 1)?.y ?? Infinity) <= line ? index + 1 : index];
     onRead(row && line >= 0 ? monthOfRow(row) : null);
@@ -79,7 +79,9 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
       ListEmptyComponent={empty}
       onEndReached={() => count < days.length && setReach({ terms, count: count + DAYS_PER_STEP })}
       onEndReachedThreshold={3}
-      onScroll={({ nativeEvent }) => reportMonth(nativeEvent.contentOffset.y)}
+      onScroll={reportMonth}
+      // A card that comes or goes moves the others without a scroll.
+      onCommitLayoutEffect={reportMonth}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS}
       contentContainerStyle={styles.content}

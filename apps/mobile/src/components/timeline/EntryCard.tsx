@@ -1,27 +1,37 @@
-import { type DaySummary, type DiaryDate, summaryOn } from "@diary/core";
+import { type DaySummary, type DiaryDate, type KeptWords, longerOriginals, summaryOn } from "@diary/core";
+import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
-import { DiaryText } from "@/components/ui/DiaryText";
-import { Press } from "@/components/ui/Press";
-import { ScoreChip } from "@/components/ui/ScoreChip";
-import { SpaceBetween } from "@/components/ui/SpaceBetween";
+import { DayRow, SentenceLine } from "@/components/ui/DayRow";
 import { useStoredDay } from "@/hooks/useDay";
 import { useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
-import { SPACE, themed } from "@/theme";
+import { SPACE } from "@/theme";
 
-/** A day's date, task count and score, over whichever of its words `children` show. */
-export function DayCard({ date, children }: { date: DiaryDate; children: ReactNode }): ReactNode {
+interface DayCardProps {
+  date: DiaryDate;
+  /** Undefined until they have been read. */
+  words: { sentence: string | null; kept: readonly KeptWords[] } | undefined;
+  children: ReactNode;
+}
+
+/** A day of the Timeline or of a search. It says what the day holds besides the words that `children` show. */
+export function DayCard({ date, words, children }: DayCardProps): ReactNode {
   const { t } = useLingui();
   const labels = useLabels();
-  const styles = useStyles();
   const goTo = useGoTo();
-  const { score = null, taskCount = 0 } = useDiaryState((state) => summaryOn(state.summaries, date)) ?? {};
+  const { score = null, taskCount: tasks = 0 } =
+    useDiaryState((state) => summaryOn(state.summaries, date)) ?? {};
   const isUnfinished = useDiaryState((state) => state.unfinishedDates.includes(date));
+  const hasMore = words !== undefined && longerOriginals(words).length > 0;
+  const notes = [
+    isUnfinished && t`Not saved yet`,
+    hasMore && t({ message: "More", comment: "On a day's card: it has more text than the card shows" }),
+    tasks > 0 && t`${plural(tasks, { one: "# task", other: "# tasks" })}`,
+  ].filter((note) => note !== false);
 
   function open(): void {
     Keyboard.dismiss();
@@ -29,42 +39,26 @@ export function DayCard({ date, children }: { date: DiaryDate; children: ReactNo
   }
 
   return (
-    <Press testID={`timeline-card-${date}`} onPress={open} style={styles.card}>
-      <SpaceBetween>
-        <AppText face="eyebrow">{`${labels.weekday(date)} ${Number(date.slice(8))}`}</AppText>
-        <View style={styles.stats}>
-          {isUnfinished && <AppText face="small" tone="quiet">{t`Not saved yet`}</AppText>}
-          {taskCount > 0 && (
-            <AppText face="small" tone="quiet">
-              {labels.counted(taskCount, "task")}
-            </AppText>
-          )}
-          {score !== null && <ScoreChip score={score} />}
-        </View>
-      </SpaceBetween>
+    <DayRow
+      testID={`timeline-card-${date}`}
+      label={labels.dayOfMonth(date)}
+      notes={notes}
+      score={score}
+      onPress={open}
+      style={styles.card}
+    >
       {children}
-    </Press>
+    </DayRow>
   );
 }
 
 export const EntryCard = memo(function EntryCard({ summary }: { summary: DaySummary }): ReactNode {
   const day = useStoredDay(summary.date);
   return (
-    <DayCard date={summary.date}>
-      {/* The space holds a line open until the month's words have been read. */}
-      {summary.hasSentence && <DiaryText face="quote" text={day?.sentence ?? "\u00a0"} />}
+    <DayCard date={summary.date} words={day}>
+      {summary.hasSentence && <SentenceLine sentence={day?.sentence} />}
     </DayCard>
   );
 });
 
-const useStyles = themed((palette) => ({
-  card: {
-    gap: SPACE.xs,
-    marginHorizontal: SPACE.gutter,
-    paddingTop: SPACE.md,
-    paddingBottom: SPACE.lg,
-    borderBottomWidth: 1,
-    borderColor: palette.hairline,
-  },
-  stats: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-}));
+const styles = StyleSheet.create({ card: { marginHorizontal: SPACE.gutter } });

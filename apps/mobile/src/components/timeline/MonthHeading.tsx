@@ -1,4 +1,5 @@
-import type { DiaryMonth } from "@diary/core";
+import { type DiaryMonth, withCapital } from "@diary/core";
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -11,7 +12,7 @@ export function MonthHeading({ month }: { month: DiaryMonth }): ReactNode {
   return (
     <View testID={`timeline-month-${month}`} style={useStyles().heading}>
       <AppText weight="strong" role="heading" aria-level={2}>
-        {useLabels().month(month)}
+        {withCapital(useLabels().month(month))}
       </AppText>
     </View>
   );
@@ -19,13 +20,14 @@ export function MonthHeading({ month }: { month: DiaryMonth }): ReactNode {
 
 /** Names the month being read once the header has scrolled away, as the top of a book's page does. */
 export function RunningHead({ month, onJump }: { month: DiaryMonth; onJump: () => void }): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   return (
     <View testID="running-head" style={styles.running}>
       <AppText face="numeral" weight="strong" style={styles.name}>
-        {useLabels().month(month)}
+        {withCapital(useLabels().month(month))}
       </AppText>
-      <GlyphButton glyph="calendar" label="Jump to month" onPress={onJump} />
+      <GlyphButton glyph="calendar" label={t`Jump to month`} onPress={onJump} />
     </View>
   );
 }

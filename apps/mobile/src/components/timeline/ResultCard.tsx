@@ -1,11 +1,19 @@
-import { excerptWithTerms, linesWithTerms, markMatches, type SearchableDay } from "@diary/core";
+import {
+  excerptWithTerms,
+  keptLines,
+  linesWithTerms,
+  markMatches,
+  type SearchableDay,
+  type SearchTerm,
+} from "@diary/core";
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { type ComponentProps, memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { DiaryText } from "@/components/ui/DiaryText";
 import { Glyph } from "@/components/ui/Glyph";
-import { useLabels } from "@/hooks/useLabels";
 import { SPACE, themed } from "@/theme";
 
 import { DayCard } from "./EntryCard";
@@ -13,7 +21,7 @@ import { DayCard } from "./EntryCard";
 const TITLES_SHOWN = 3;
 
 interface Terms {
-  terms: readonly string[];
+  terms: readonly SearchTerm[];
 }
 
 /** A day that a search found: its sentence, and the tasks and kept text that match. */
@@ -21,12 +29,13 @@ export const ResultCard = memo(function ResultCard({
   day,
   terms,
 }: Terms & { day: SearchableDay }): ReactNode {
-  const labels = useLabels();
+  const { t } = useLingui();
   const styles = useStyles();
   const titles = linesWithTerms(day.tasks, terms);
-  const excerpt = excerptWithTerms(day.kept, terms);
+  const excerpt = excerptWithTerms(keptLines(day.kept), terms);
+  const tasksLeftOut = titles.length - TITLES_SHOWN;
   return (
-    <DayCard date={day.date}>
+    <DayCard date={day.date} words={day}>
       {day.sentence !== "" && <MarkedText face="quote" text={day.sentence} terms={terms} />}
       {titles.slice(0, TITLES_SHOWN).map((title, index) => (
         <View key={index} style={styles.task}>
@@ -34,9 +43,9 @@ export const ResultCard = memo(function ResultCard({
           <MarkedText face="small" tone="quiet" text={title} terms={terms} style={styles.title} />
         </View>
       ))}
-      {titles.length > TITLES_SHOWN && (
+      {tasksLeftOut > 0 && (
         <AppText face="small" tone="quiet">
-          {`and ${labels.number(titles.length - TITLES_SHOWN)} more`}
+          {t`${plural(tasksLeftOut, { one: "and # more", other: "and # more" })}`}
         </AppText>
       )}
       {excerpt !== "" && (

@@ -7,6 +7,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Clock from "lucide-react-native/icons/clock";
 import Download from "lucide-react-native/icons/download";
+import Languages from "lucide-react-native/icons/languages";
 import LayoutGrid from "lucide-react-native/icons/layout-grid";
 import List from "lucide-react-native/icons/list";
 import PenLine from "lucide-react-native/icons/pen-line";
@@ -37,6 +38,7 @@ const GLYPHS = {
   down: ChevronDown,
   export: Upload,
   import: Download,
+  language: Languages,
   search: Search,
   trash: Trash,
 };

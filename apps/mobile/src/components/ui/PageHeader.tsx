@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -16,11 +17,12 @@ interface PageHeaderProps {
 }
 
 export function PageHeader({ title, eyebrow, titleTestID, onBack, children }: PageHeaderProps): ReactNode {
+  const { t } = useLingui();
   return (
     <View style={styles.header}>
       {onBack && (
         <View style={styles.back}>
-          <GlyphButton glyph="back" label="Back" onPress={onBack} />
+          <GlyphButton glyph="back" label={t`Back`} testID="back" onPress={onBack} />
         </View>
       )}
       <View style={styles.titles}>

@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
@@ -6,8 +7,9 @@ import { CORNER, SPACE, themed } from "@/theme";
 import { AppText } from "./AppText";
 
 export function ScoreChip({ score }: { score: number }): ReactNode {
+  const { t } = useLingui();
   return (
-    <View accessible role="img" aria-label={`Score ${score}`} style={useStyles().chip}>
+    <View accessible role="img" aria-label={t`Score ${score}`} style={useStyles().chip}>
       <AppText face="small" weight="strong">
         {score}
       </AppText>

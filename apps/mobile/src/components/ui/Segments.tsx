@@ -29,6 +29,8 @@ export function Segments<Value>({
   const [boxes, setBoxes] = useState<Record<number, LayoutRectangle>>({});
   const chosen = options.findIndex((option) => option.value === value);
   const box = boxes[chosen];
+  // Once one option wraps, each gets a line.
+  const isStacked = Object.values(boxes).some(({ y }) => y > 0);
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -41,7 +43,7 @@ export function Segments<Value>({
           aria-checked={index === chosen}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent: { layout } }) => setBoxes((known) => ({ ...known, [index]: layout }))}
-          style={styles.segment}
+          style={[styles.segment, isStacked && styles.stacked]}
         >
           <AppText
             face={compact ? "small" : "body"}
@@ -87,6 +89,7 @@ const useStyles = themed((palette) => ({
     borderColor: palette.hairline,
   },
   segment: { flexGrow: 1, alignItems: "center", paddingHorizontal: SPACE.md },
+  stacked: { width: "100%" },
   selection: { position: "absolute" },
   fill: { flex: 1, backgroundColor: palette.ink },
 }));

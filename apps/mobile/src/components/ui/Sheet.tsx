@@ -5,6 +5,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   useBottomSheet,
 } from "@gorhom/bottom-sheet";
+import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useRef, useState } from "react";
 import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -78,9 +79,10 @@ export function Sheet({
             handleComponent={Handle}
             style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
           >
-            <View testID={testID} style={styles.body}>
+            {/* A browser focuses the first thing that it can. This takes it without drawing a ring. */}
+            <View testID={testID} tabIndex={-1} style={styles.body}>
               {/* With its button in the footer, the content may hold nothing else for a keyboard to scroll by. */}
-              <BottomSheetScrollView focusable={footer ? true : undefined}>
+              <BottomSheetScrollView focusable={footer ? true : undefined} style={styles.scroller}>
                 {/* The sheet takes its height from this view, so the footer's room is kept here. */}
                 <View style={[styles.content, { paddingBottom: footer ? footerHeight : clearance }]}>
                   {children}
@@ -122,10 +124,11 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 }
 
 function Handle(): ReactNode {
+  const { t } = useLingui();
   const styles = useStyles();
   const { close } = useBottomSheet();
   return (
-    <Press aria-label="Close" onPress={() => close()} style={styles.handle}>
+    <Press aria-label={t`Close`} testID="sheet-close" onPress={() => close()} style={styles.handle}>
       <View style={styles.grip} />
     </Press>
   );
@@ -141,6 +144,8 @@ const useStyles = themed((palette) => ({
   grip: { width: 36, height: 4, borderRadius: CORNER.round, backgroundColor: palette.levels[1] },
   content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter },
   body: { flex: 1 },
+  // The sheet would clip a ring around it.
+  scroller: { outlineOffset: -2 },
   footer: {
     position: "absolute",
     left: 0,

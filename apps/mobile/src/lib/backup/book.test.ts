@@ -1,3 +1,5 @@
+import { labelsFor } from "@diary/core";
+
 import { launch, messages, pass, TODAY } from "../../../test/diary";
 import { disk } from "../../../test/disk";
 import { device } from "../../../test/stand-ins";
@@ -8,8 +10,12 @@ const DAYS = [
   { date: "2026-01-01", sentence: "New year" },
 ];
 
-async function save(diary, year = null, paper = "A4") {
-  const saved = diary.saveBook(year, paper);
+const WORDS = { name: "Diary", figures: () => "", gridLabel: String, levels: [], scoreNote: "" };
+const begin = (diary, year = null) =>
+  diary.saveBook(year, "A4", { ...WORDS, labels: labelsFor(diary.store.getState().region) });
+
+async function save(diary, year) {
+  const saved = begin(diary, year);
   await pass();
   await saved;
   return device.exportFiles.shareBook.mock.calls.at(-1);
@@ -43,11 +49,38 @@ it("says so when printing fails", async () => {
   expect(messages()).toEqual(["Couldn't make the book"]);
 });
 
-it("removes a book that was still printing during Delete all", async () => {
-  const diary = await launch(DAYS);
-  let isCached = false;
-  device.exportFiles.clear.mockImplementation(() => (isCached = false));
-  device.exportFiles.shareBook.mockImplementation(() => diary.deleteAll().then(() => (isCached = true)));
-  expect(await save(diary)).toBeDefined();
-  expect(isCached).toBe(false);
+describe("while printing has yet to end", () => {
+  async function hang() {
+    const diary = await launch(DAYS);
+    device.exportFiles.shareBook.mockReturnValue(new Promise(() => {}));
+    const ended = jest.fn();
+    void begin(diary).then(ended);
+    await pass();
+    return { diary, ended, onPrinted: device.exportFiles.shareBook.mock.calls[0][3] };
+  }
+
+  it.each(["cancelBook", "deleteAll"])("%s ends the wait, and the book is discarded", async (action) => {
+    const { diary, ended, onPrinted } = await hang();
+    await diary[action]();
+    await pass();
+    expect(ended).toHaveBeenCalled();
+    await pass(61_000);
+    expect([onPrinted(), messages()]).toEqual(["discard", []]);
+  });
+
+  it("gives up after a minute, and says so", async () => {
+    const { ended, onPrinted } = await hang();
+    await pass(59_000);
+    expect(ended).not.toHaveBeenCalled();
+    await pass(2000);
+    expect(ended).toHaveBeenCalled();
+    expect(messages()).toEqual(["Making the book took too long. Try again, or choose one year."]);
+    expect(onPrinted()).toBe("discard");
+  });
+
+  it("sets no deadline on the share sheet", async () => {
+    expect((await hang()).onPrinted()).toBe("share");
+    await pass(600_000);
+    expect(messages()).toEqual([]);
+  });
 });

@@ -1,8 +1,11 @@
 import {
+  type BookWords,
   buildBook,
+  type DiaryMonth,
   type DiaryYear,
   estimatePages,
-  labelsFor,
+  type MonthOfDays,
+  pagesOfOriginals,
   type Paper,
   PAPER_MARGIN,
   PAPER_SIZES,
@@ -10,61 +13,92 @@ import {
 } from "@diary/core";
 import { Platform } from "react-native";
 
+import type { ActionContext } from "@/lib/diary/context";
+import { toast } from "@/lib/diary/toasts";
+import type { Editing } from "@/lib/editing/editing";
 import { logFailure } from "@/lib/log";
 
-import type { ActionContext } from "@/lib/diary/context";
-import type { Editing } from "@/lib/editing/editing";
-import { toast } from "@/lib/diary/toasts";
-
-export type BookToast = { code: "book-unsaved" | "book-empty" | "book-too-long" | "book-failed" };
+export type BookToast = {
+  code: "book-unsaved" | "book-empty" | "book-too-long" | "book-too-slow" | "book-failed";
+};
 
 export interface BookMaker {
-  /** One year, or with null all of them. */
-  saveBook(year: DiaryYear | null, paper: Paper): Promise<void>;
+  /** One year, or with null all of them. Resolves once the book is shared, refused, cancelled or overdue. */
+  saveBook(year: DiaryYear | null, paper: Paper, words: BookWords): Promise<void>;
+  cancelBook(): void;
 }
 
 /** A phone lays the whole book out in a web view, and Android ends the app if that runs out of memory. */
 const MOST_PAGES = Platform.OS === "web" ? Infinity : 1000;
 
-/** For iOS. Android takes the margins from the book's styles. */
+/** That web view can die without a word, and printing then never ends. */
+const deadlineMs = (pages: number): number => 60_000 + 200 * pages;
+
+/** Only iOS takes these. Elsewhere the margins are in the book's styles. */
 const MARGINS = { top: PAPER_MARGIN, right: PAPER_MARGIN, bottom: PAPER_MARGIN, left: PAPER_MARGIN };
 
 export function createBookMaker(
   { store, data, device, writes, events }: ActionContext,
   editing: Editing,
 ): BookMaker {
-  return {
-    async saveBook(year, paper) {
-      editing.flush();
-      if (!(await writes.settle())) return toast({ code: "book-unsaved" });
-      const { summaries, today, settings, region } = store.getState();
-      const entries = year ? summariesInYear(summaries, year) : summaries;
-      if (entries.length === 0) return toast({ code: "book-empty" });
-      if (estimatePages(entries) > MOST_PAGES) return toast({ code: "book-too-long" });
+  let current: AbortController | undefined;
+  const cancelBook = (): void => current?.abort();
+  // A long book takes seconds, and Delete all must not be followed by a fresh copy in the cache.
+  events.on("reload", cancelBook);
 
-      // A long book takes seconds, and Delete all must not be followed by a fresh copy in the cache.
-      let isStale = false;
-      const stopWatching = events.on("reload", () => (isStale = true));
-      try {
-        const { weekStart } = settings;
-        const { years, html } = await buildBook({
-          entries,
-          readMonth: data.readMonth,
-          paper,
-          today,
-          weekStart,
-          labels: labelsFor(region),
-        });
-        if (isStale) return;
-        const page = { ...PAPER_SIZES[paper], margins: MARGINS };
-        await device.exportFiles.shareBook(`one-sentence-diary-${years}`, html, page);
-        if (isStale) device.exportFiles.clear();
-      } catch (error) {
-        logFailure("Making the book", error);
-        toast({ code: "book-failed" });
-      } finally {
-        stopWatching();
-      }
+  async function makeBook(
+    year: DiaryYear | null,
+    paper: Paper,
+    words: BookWords,
+    job: AbortController,
+  ): Promise<void> {
+    editing.flush();
+    if (!(await writes.settle())) return toast({ code: "book-unsaved" });
+    const { summaries, today, settings } = store.getState();
+    const entries = year ? summariesInYear(summaries, year) : summaries;
+    if (entries.length === 0) return toast({ code: "book-empty" });
+    let pages = estimatePages(entries);
+    if (pages > MOST_PAGES) return toast({ code: "book-too-long" });
+
+    async function readMonth(month: DiaryMonth): Promise<MonthOfDays> {
+      if (job.signal.aborted) throw new Error("The book was cancelled.");
+      const days = await data.readMonth(month);
+      pages += pagesOfOriginals(days);
+      return days;
+    }
+    const { weekStart } = settings;
+    const isForIos = Platform.OS === "ios";
+    const { years, html } = await buildBook({ entries, readMonth, paper, today, weekStart, words, isForIos });
+    if (job.signal.aborted) return;
+    if (pages > MOST_PAGES) return toast({ code: "book-too-long" });
+
+    const deadline = setTimeout(() => {
+      toast({ code: "book-too-slow" });
+      job.abort();
+    }, deadlineMs(pages));
+    job.signal.addEventListener("abort", () => clearTimeout(deadline));
+    const page = { ...PAPER_SIZES[paper], margins: MARGINS };
+    await device.exportFiles.shareBook(`one-sentence-diary-${years}`, html, page, () => {
+      // The share sheet may stay open for as long as the diarist likes.
+      clearTimeout(deadline);
+      return job.signal.aborted ? "discard" : "share";
+    });
+  }
+
+  return {
+    cancelBook,
+
+    saveBook(year, paper, words) {
+      cancelBook();
+      const job = (current = new AbortController());
+      void makeBook(year, paper, words, job)
+        .catch((error: unknown) => {
+          if (job.signal.aborted) return;
+          logFailure("Making the book", error);
+          toast({ code: "book-failed" });
+        })
+        .finally(() => job.abort());
+      return new Promise((resolve) => job.signal.addEventListener("abort", () => resolve()));
     },
   };
 }

@@ -24,28 +24,25 @@ export function lookupQueries({ transact }: Connection): LookupQueries {
 
 /** The words of the next batch of days before `date`, newest first. Empty once there are no more. */
 function readWordsBefore(db: SQLiteDatabase, date: DiaryDate): Promise<DayWords[]> {
-  const lines = (column: string, table: string): string =>
-    `SELECT group_concat(${column}, char(10))
-     FROM (SELECT ${column} FROM ${table} WHERE date = Day.date ORDER BY position)`;
   return readJson(
     db,
-    `SELECT json_group_array(json_object('date', date,
-       'sentence', ifnull((SELECT sentence FROM DayEntry WHERE date = Day.date), ''),
-       'tasks', ifnull((${lines("title", "Task")}), ''),
-       'kept', ifnull((${lines("text", "KeptText")}), '')))
+    `SELECT json_group_array(json_object('date', date, 'sentence', ifnull(sentence, ''), 'score', score,
+       'tasks', ifnull((SELECT group_concat(title, char(10))
+         FROM (SELECT title FROM Task WHERE date = Day.date ORDER BY position)), ''),
+       'kept', json((SELECT json_group_array(json_object('kind', kind, 'text', text))
+         FROM (SELECT kind, text FROM KeptText WHERE date = Day.date ORDER BY position)))))
      FROM (SELECT date FROM DayEntry WHERE date < ?1 UNION SELECT date FROM KeptText WHERE date < ?1
-           ORDER BY date DESC LIMIT ${DAYS_PER_READ}) AS Day`,
+           ORDER BY date DESC LIMIT ${DAYS_PER_READ}) AS Day LEFT JOIN DayEntry USING (date)`,
     date,
   );
 }
 
-/** The sentences that `dates` have, newest first. */
+/** The sentences that `dates` have. */
 function readSentences(db: SQLiteDatabase, dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]> {
   return readJson(
     db,
-    `SELECT json_group_array(json_array(date, sentence)) FROM (
-       SELECT date, sentence FROM DayEntry
-       WHERE date IN (SELECT value FROM json_each(?)) AND sentence IS NOT NULL ORDER BY date DESC)`,
+    `SELECT json_group_array(json_array(date, sentence)) FROM DayEntry
+     WHERE date IN (SELECT value FROM json_each(?)) AND sentence IS NOT NULL`,
     JSON.stringify(dates),
   );
 }

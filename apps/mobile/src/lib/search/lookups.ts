@@ -1,4 +1,4 @@
-import { type DiaryDate, indexTitles, type UsedTitles } from "@diary/core";
+import { type ByDate, type DiaryDate, indexTitles, type UsedTitles } from "@diary/core";
 
 import { logFailure } from "@/lib/log";
 
@@ -6,7 +6,7 @@ import type { ActionContext } from "@/lib/diary/context";
 
 /** Small reads across the years, which load no month. They are extras, so a failed one finds nothing. */
 export interface Lookups {
-  sentencesOn(dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]>;
+  sentencesOn(dates: readonly DiaryDate[]): Promise<ByDate<string>>;
   usedTitles(): Promise<UsedTitles>;
 }
 
@@ -17,7 +17,11 @@ function nothing(error: unknown): never[] {
 
 export function createLookups({ data }: ActionContext): Lookups {
   return {
-    sentencesOn: (dates) => data.readSentences(dates).catch(nothing),
+    sentencesOn: (dates) =>
+      data
+        .readSentences(dates)
+        .catch(nothing)
+        .then(Object.fromEntries<string>),
     usedTitles: () => data.readUsedTitles().catch(nothing).then(indexTitles),
   };
 }

@@ -1,8 +1,10 @@
 import {
   daysWithTerms,
   type DiaryDate,
+  isSameSearch,
   narrowsSearch,
   type SearchableDay,
+  type SearchTerm,
   searchTerms,
   toSearchable,
   wordsOf,
@@ -21,7 +23,7 @@ export interface SearchState {
   /** The field as typed. */
   query: string;
   /** Empty when nothing is being looked for. */
-  terms: readonly string[];
+  terms: readonly SearchTerm[];
   /** Newest first. */
   found: readonly SearchableDay[];
   /** False while older days are still to be read, so that `found` may grow. */
@@ -81,7 +83,7 @@ export function createSearch({ store: diary, data, events }: ActionContext): Sea
     const terms = searchTerms(query);
     const candidates = narrowsSearch(terms, earlier.terms) ? earlier.found : read.days;
     // A key that leaves the terms as they are, such as a space, redraws no card.
-    const isSame = terms.join(" ") === earlier.terms.join(" ");
+    const isSame = isSameSearch(terms, earlier.terms);
     store.setState(isSame ? { query } : { query, terms, found: daysWithTerms(candidates, terms) });
     clearTimeout(linger);
     if (terms.length > 0) reads.run("words", readRest);
