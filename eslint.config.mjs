@@ -101,7 +101,7 @@ const WORDED_PROP = prop(
 const SHOWN = `:matches(JSXElement, ${WORDED_PROP}) > JSXExpressionContainer`;
 const BARE_WORDS = {
   selector: [
-    "JSXText[value=/[a-z]/i]",
+    "JSXText[value=/[a-z]/i]:not([openingElement.name.name=Trans] *)",
     `:matches(${WORDED_PROP}, ${SHOWN}, ${SHOWN} > :matches(ConditionalExpression, LogicalExpression)) > Literal[raw=/^.[a-z].*["']$/]`,
     `${SHOWN} > TemplateLiteral > TemplateElement[value.cooked=/[a-z]/]`,
   ].join(),

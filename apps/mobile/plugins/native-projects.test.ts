@@ -109,6 +109,10 @@ it("tells the iOS backup exclusion and notifications of the launch", () => {
   );
 });
 
+it("links the app's own iOS module", () => {
+  expect(JSON.stringify(linked("apple").flatMap((each) => each.modules))).toContain("DiarySystemModule");
+});
+
 it("asks iOS for Face ID, and says why", () => {
   expect(read("ios/OneSentenceDiary/Info.plist")).toMatch(
     /NSFaceIDUsageDescription<\/key>\s*<string>Face ID unlocks/,

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
-import { RescueGate } from "@/components/backup/RescueGate";
+import { RepairGate } from "@/components/backup/RepairGate";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
@@ -63,9 +63,9 @@ function OpenDiary({ children }: { children: ReactNode }): ReactNode {
       <GestureHandlerRootView>
         <KeyboardProvider>
           <LockCover>
-            <RescueGate>
+            <RepairGate>
               <CrashGuard>{children}</CrashGuard>
-            </RescueGate>
+            </RepairGate>
             <Toasts />
           </LockCover>
           <TapShield />

@@ -14,9 +14,9 @@ export function AboutGroup(): ReactNode {
   return (
     <Group title={t`About`} note={t`One Sentence Diary ${version}`}>
       <TextRow>
-        <AppText>{t`Nothing leaves this device unless you export it.`}</AppText>
+        <AppText>{t`Nothing leaves this device unless you export it or choose a backup folder.`}</AppText>
         <AppText face="small" tone="quiet">
-          {t`Privacy policy: the app collects no data. It has no account, server, advertising or tracking, so the developer can't see or recover your diary. Exports, backups and books are not encrypted, and go only where you put them. A folder that syncs takes them with it. Deleting your data or the app erases the diary, but not those files.`}
+          {t`Privacy policy: the app collects no data. It has no account, server, advertising or tracking, so the developer can't see or recover your diary. Exports, backups and books are not encrypted, and go only where you send them. Deleting your data or the app erases the diary, but not those files.`}
         </AppText>
       </TextRow>
     </Group>

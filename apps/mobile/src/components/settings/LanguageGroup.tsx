@@ -32,7 +32,7 @@ export function LanguageGroup(): ReactNode {
 
   return (
     <Group title={t`Language`}>
-      <ActionRow glyph="list" testID="language" label={nameOf(chosen)} onPress={() => sheet.open(true)} />
+      <ActionRow glyph="language" testID="language" label={nameOf(chosen)} onPress={() => sheet.open(true)} />
       {sheet.subject && (
         <Sheet label={t`Language`} onClosed={sheet.close}>
           <AppText face="eyebrow" role="heading">{t`Language`}</AppText>

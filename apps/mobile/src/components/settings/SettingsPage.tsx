@@ -2,8 +2,9 @@ import { type ThemeChoice, withCapital } from "@diary/core";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 
-import { ImportRow } from "@/components/import/ImportButtons";
+import { BackupRow } from "@/components/backup/BackupRow";
 import { BookRow } from "@/components/book/BookRow";
+import { ImportRow } from "@/components/import/ImportButtons";
 import { Page, Scroller } from "@/components/ui/Page";
 import { PageHeader } from "@/components/ui/PageHeader";
 import { Segments } from "@/components/ui/Segments";
@@ -63,6 +64,7 @@ export function SettingsPage(): ReactNode {
         </Group>
         <LockGroup />
         <Group title={t`Your data`}>
+          <BackupRow />
           <ExportRow />
           <ImportRow />
           <BookRow />

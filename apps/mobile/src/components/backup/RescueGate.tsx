@@ -1,1 +1,0 @@
-export { RepairGate as RescueGate } from "./RepairGate";
