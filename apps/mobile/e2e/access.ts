@@ -2,12 +2,9 @@ import AxeBuilder from "@axe-core/playwright";
 
 import { expect, test } from "./app";
 
-/** Text that pokes out of the screen, apart from the grid's, which scrolls sideways. */
+/** Text that pokes out of the screen. */
 function overflowingText() {
-  const grid = document.querySelector("[data-testid=contribution-grid]")?.parentElement;
-  const texts = [...document.querySelectorAll("[dir=auto]")].filter(
-    (each) => each.checkVisibility() && !grid?.contains(each),
-  );
+  const texts = [...document.querySelectorAll("[dir=auto]")].filter((each) => each.checkVisibility());
   return texts
     .filter(
       (each) => each.getBoundingClientRect().right > innerWidth + 1 || each.getBoundingClientRect().left < -1,

@@ -4,7 +4,8 @@ import { expect, test, TODAY } from "./app";
 for (const [locale, date, time, firstWeekday, total] of [
   ["en-US", "January 6", "9:00 PM", "Sunday", "1,000"],
   ["en-GB", "6 January", "21:00", "Monday", "1,000"],
-  ["de-DE", "6 January", "21:00", "Monday", "1.000"],
+  // Languages that the app lacks.
+  ["nl-NL", "6 January", "21:00", "Monday", "1.000"],
   // Its digits are Arabic, and its week starts on Saturday.
   ["ar-EG", "6 January", "9:00 PM", "Sunday", "1,000"],
 ]) {

@@ -22,6 +22,7 @@ it.each([
   ["de", "Undo", "", "not translated"],
   ["de", MOVE, "Auf {Wochentag}", "placeholders must be: {weekday}"],
   ["de", MOVE, "Auf {weekday", "not an ICU message"],
+  ["de", "The <0>mark</0>", "Das <0>Zeichen", "tags must be"],
   ["fr", "Book of {month}", "Livre d'{month}'", "placeholders must be: {month}"],
   ["fr", MOVE, "{weekday}, plutôt", "lower case"],
   ["ja", DAYS, "{count}日", "plurals must be: {count}"],

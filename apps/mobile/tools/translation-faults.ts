@@ -26,6 +26,11 @@ function placeholdersOf(message: CompiledMessage): Placeholder[] {
 
 const namesOf = (placeholders: Placeholder[]): string =>
   [...new Set(placeholders.map(({ name }) => `{${name}}`))].sort().join(" ") || "none";
+const tagsOf = (message: string): string =>
+  message
+    .match(/<\/?\d+\/?>/g)
+    ?.sort()
+    .join("") ?? "none";
 const isPlural = ({ type }: Placeholder): boolean => type === "plural";
 
 function pluralFaults(language: Language, english: Placeholder[], translated: Placeholder[]): string[] {
@@ -83,6 +88,7 @@ export function translationFaults(language: Language, message: string, translati
   }
   if (language === "en") return /\{\d+\}/.test(namesOf(english)) ? ["a placeholder has no name"] : [];
   if (namesOf(english) !== namesOf(translated)) return [`its placeholders must be: ${namesOf(english)}`];
+  if (tagsOf(message) !== tagsOf(translation)) return [`its tags must be: ${tagsOf(message)}`];
   // The app capitalises a message only where the English starts with a name.
   if (
     STARTS_WITH_NAME.test(translation) &&
