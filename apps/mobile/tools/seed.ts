@@ -72,12 +72,14 @@ export function inventFullDays(count: number, last: DiaryDate): SeedDay[] {
     .reverse();
 }
 
+/** The rows below are written as this version of the database holds them, and the app's migrations do the rest. */
+export const SEED_VERSION = 2;
+
 /** The database file of a diary that is past First launch and holds `days`. */
-export function diaryFile(days: SeedDay[]): Buffer {
+export function diaryFile(days: SeedDay[], version = MIGRATIONS.length): Buffer {
   return withDatabase(new Uint8Array(), (db) => {
-    db.exec(
-      `PRAGMA secure_delete = ON; PRAGMA cache_size = -200000; BEGIN; ${MIGRATIONS.join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`,
-    );
+    db.exec("PRAGMA secure_delete = ON; PRAGMA cache_size = -200000; BEGIN");
+    for (const step of MIGRATIONS.slice(0, SEED_VERSION)) db.exec(step);
     db.run(
       "INSERT INTO Settings (id, theme, weekStart, onboarded, lastOpenedDate) VALUES (1, 'system', 0, 1, '2020-01-01')",
     );
@@ -104,6 +106,7 @@ export function diaryFile(days: SeedDay[]): Buffer {
       });
     }
     addTask.finalize();
-    db.exec("COMMIT");
+    for (const step of MIGRATIONS.slice(SEED_VERSION, version)) db.exec(step);
+    db.exec(`PRAGMA user_version = ${version}; COMMIT`);
   }).bytes;
 }
