@@ -5,5 +5,5 @@ import { useDiaryState } from "@/hooks/useDiary";
 
 export default function TodayRoute(): ReactNode {
   const date = useDiaryState((state) => state.shownDate);
-  return <DayEditor key={date} date={date} place="tab" />;
+  return <DayEditor date={date} place="tab" />;
 }

@@ -11,5 +11,5 @@ export default function DayRoute(): ReactNode {
   const { date } = useLocalSearchParams<{ date: string }>();
   if (!isDiaryDate(date))
     return <NotFoundPage title={t`There is no such day`} detail={t`This link doesn't name a real date.`} />;
-  return <DayEditor key={date} date={date} place="pushed" />;
+  return <DayEditor date={date} place="pushed" />;
 }

@@ -34,6 +34,8 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
       (diary) => setOpening({ diary }),
       (error: unknown) => setOpening({ error }),
     );
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- This thread is idle while SQLite opens.
+    require("./screen-libraries");
   }, []);
 
   if (!opening || !(fontsLoaded || fontError)) return null;

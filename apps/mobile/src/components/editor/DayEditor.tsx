@@ -1,5 +1,5 @@
 import type { DiaryDate } from "@diary/core";
-import { type ReactNode, useRef } from "react";
+import { Fragment, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
@@ -19,32 +19,42 @@ import { LockedDay } from "./LockedDay";
 import { OnThisDay } from "./OnThisDay";
 import { StreakRow } from "./StreakRow";
 
-/** Give it `key={date}`: nothing typed or dragged on one date may carry over to another. */
+/** Its inputs are keyed by the date, since nothing typed or dragged on one may carry over to another. */
 export function DayEditor({ date, place }: { date: DiaryDate; place: "tab" | "pushed" }): ReactNode {
   const today = useDiaryState((state) => state.today);
   const isLocked = useDiaryState((state) => isFuture(state, date));
   const isLoaded = useDayLoaded(date);
   const isTab = place === "tab";
   const scroller = useRef<KeyboardAwareScrollViewRef>(null);
-  useLeave(useDiary().leaveDay);
+  const { leaveDay } = useDiary();
+  useLeave(leaveDay);
+  useEffect(() => {
+    const page = scroller.current;
+    return () => {
+      leaveDay();
+      page?.scrollTo({ y: 0, animated: false });
+    };
+  }, [leaveDay, date]);
 
   return (
     <Page>
       <Scroller ref={scroller}>
         <DayHeader date={date} isTab={isTab} />
-        {isLocked && <LockedDay date={date} />}
+        {isLocked && <LockedDay key={date} date={date} />}
         {!isLocked && isLoaded && (
           <View style={styles.blocks}>
             <View>
-              <DaySentence date={date} isTab={isTab} />
+              <DaySentence key={date} date={date} isTab={isTab} />
             </View>
             <View>
               <StreakRow date={date} />
               {isTab && <TodayNotice />}
-              <OnThisDay date={date} />
+              <OnThisDay key={date} date={date} />
             </View>
-            <DayScore date={date} />
-            <DayTasks date={date} isToday={date === today} scroller={scroller} />
+            <Fragment key={date}>
+              <DayScore date={date} />
+              <DayTasks date={date} isToday={date === today} scroller={scroller} />
+            </Fragment>
           </View>
         )}
       </Scroller>
