@@ -13,6 +13,7 @@
       }
       body {
         overflow: hidden;
+        scrollbar-color: #71717a transparent;
       }
       #root {
         display: flex;
@@ -34,6 +35,12 @@
         /* The default takes the direction from the first letter, whatever the app sets. */
         unicode-bidi: isolate;
       }
+      /* Where a field can't grow, it has room for a full sentence. */
+      @supports not (field-sizing: content) {
+        textarea {
+          height: 7lh;
+        }
+      }
       input[type="range"] {
         appearance: none;
         margin: 0;
@@ -43,6 +50,10 @@
         appearance: none;
         width: 24px;
         height: 24px;
+        opacity: 0;
+      }
+      /* A rule of its own, since a browser drops a rule that has a selector it doesn't know. */
+      input[type="range"]::-moz-range-thumb {
         opacity: 0;
       }
     </style>
