@@ -14,6 +14,8 @@ export default defineConfig({
     launchOptions: { ...LAUNCH, env: { ...process.env, TZ: "UTC" } },
     viewport: PHONE,
     hasTouch: true,
+    // The service worker would answer the requests that tests reroute. offline.spec.ts allows it.
+    serviceWorkers: "block",
     actionTimeout: 15_000,
   },
 });

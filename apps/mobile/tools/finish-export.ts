@@ -1,0 +1,4 @@
+import { DIST } from "./browser";
+import { makeInstallable } from "./offline";
+
+void makeInstallable(DIST);
