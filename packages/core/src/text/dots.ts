@@ -50,16 +50,21 @@ function readDot(before: string, after: string, usesCapitals: boolean): Reading 
   const token = `${/\S*$/.exec(before)?.[0]}${/^\S*/.exec(after)?.[0]}`;
   if (/[/@]|\d\.\d/.test(token) && REST_OF_ADDRESS.test(after)) return PART_OF_WORD;
   if (/[.．]$/.test(before) || /^[.．]/.test(after)) return { isEnding: true, isSure: true };
-  if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) return PART_OF_WORD;
-
   const word = WORD_BEFORE.exec(before)?.[0] ?? "";
+  if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) {
+    const lacksSpace =
+      /^\p{Lu}\p{Ll}/u.test(after) && word.length > 2 && !isAbbreviation(word, after, usesCapitals);
+    return lacksSpace ? { isEnding: true, isSure: false } : PART_OF_WORD;
+  }
+
   const next = after.trimStart();
   if (!isAbbreviation(word, after, usesCapitals)) {
     // No list has every abbreviation. A short word with a capital, inside the sentence, may be one.
     return { isEnding: true, isSure: !/[\p{L},] \p{Lu}\p{L}{1,5}$/u.test(before) };
   }
   if (OPENER.test(next)) return { isEnding: true, isSure: false };
-  if (TITLE.test(word) || (usesCapitals && !/^\p{Lu}/u.test(next))) return PART_OF_WORD;
+  if (TITLE.test(word) || (usesCapitals && !/^\p{Lu}/u.test(next) && !(/\d/.test(word) && /^\d/.test(next))))
+    return PART_OF_WORD;
   return { isEnding: /^\p{Lu}{2,}$/u.test(word), isSure: false };
 }
 

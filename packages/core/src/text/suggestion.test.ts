@@ -27,6 +27,8 @@ it.each([
   ["“Go!” Mia said.", "“Go” Mia said."],
   ["„Hallo!“ rief sie.", "„Hallo“ rief sie."],
   ["« Salut ! » a dit Léa.", "« Salut » a dit Léa."],
+  ["Wow!Great day.Slept well.", "Wow — Great day — Slept well."],
+  ["좋았다!내일도 화이팅", "좋았다 — 내일도 화이팅"],
   ["GOT THE JOB!!", "GOT THE JOB!"],
   ["Great day!😊 Went out.", "Great day😊 — Went out."],
   ["Great day! 👍🏽 Went out.", "Great day 👍🏽 — Went out."],
@@ -45,6 +47,7 @@ it.each([
 it.each([
   "Ran 3.5 km.",
   "Saw Dr. Lee.",
+  "Saw Prof.Lee about Node.js",
   "Saw Prof. W. Lee.",
   "Up at 5 a.m. again",
   "Got a B. Happy.",
