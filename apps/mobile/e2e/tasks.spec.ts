@@ -19,6 +19,43 @@ test("a long press reorders, and the order survives a reload", async ({ app, pag
   expect(await titles(app)).toEqual(["B", "C", "A"]);
 });
 
+test("a row that is held at the screen's edge scrolls a long day, and a quick drag only scrolls", async ({
+  app,
+  page,
+}) => {
+  const tasks = Array.from({ length: 20 }, (_, index) => `Task ${index}`);
+  await app.open([{ date: TODAY, tasks }]);
+  const { x, y } = await app.box(app.button("Task 0"));
+  await page.mouse.move(x + 100, y + 20);
+  await page.mouse.down();
+  await expect(app.text("Task 0")).toHaveCount(2);
+  await page.mouse.move(x + 100, 770, { steps: 5 });
+  await expect(app.id("task-add")).toBeInViewport({ ratio: 1 });
+  await page.mouse.up();
+  await expect(app.text("Task 0")).toHaveCount(1);
+
+  await app.drag(app.button("Task 12"), { y: 200 });
+  await expect(app.id("task-add")).not.toBeInViewport();
+  await app.write("Reordered");
+  expect(await titles(app)).toEqual([...tasks.slice(1), tasks[0]]);
+});
+
+test("one toast undoes three deleted tasks, and then a cleared sentence", async ({ app }) => {
+  await app.open([{ date: TODAY, sentence: "Rain", tasks: ["A", "B", "C"] }]);
+  await app.write("");
+  for (const title of "BAC") {
+    await app.drag(app.button(title), { x: -150 });
+    await expect(app.text(title)).toHaveCount(0);
+  }
+  for (const message of ["Deleted “C”", "Deleted “A”", "Deleted “B”", "Sentence cleared"]) {
+    await expect(app.text(message)).toBeVisible();
+    await app.id("undo").tap();
+  }
+  await expect(app.status).toHaveText("Saved");
+  await expect(app.field).toHaveValue("Rain");
+  expect(await titles(app)).toEqual(["A", "B", "C"]);
+});
+
 test("a tap edits, and a deletion can be undone", async ({ app, page }) => {
   await app.open([{ date: TODAY, tasks: ["A", "B"] }]);
   await app.button("B").tap();

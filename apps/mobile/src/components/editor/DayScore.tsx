@@ -61,8 +61,8 @@ export function DayScore({ date }: { date: DiaryDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { minHeight: THUMB, alignContent: "center" },
-  row: { flexDirection: "row", alignItems: "center" },
+  heading: { minHeight: THUMB, alignContent: "center", marginTop: -SPACE.sm },
+  row: { flexDirection: "row", alignItems: "center", marginBottom: SPACE.md },
   slider: { flex: 1, marginRight: -KNOB / 2, marginLeft: SPACE.xs },
   number: { fontVariant: ["tabular-nums"] },
   spacer: { opacity: 0 },

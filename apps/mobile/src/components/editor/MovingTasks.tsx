@@ -67,6 +67,7 @@ const useStyles = themed((palette) => ({
   placed: { position: "absolute", left: 0, right: 0 },
   resting: { borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.paper },
   bin: {
+    overflow: "hidden",
     alignItems: "flex-end",
     justifyContent: "center",
     paddingRight: SPACE.gutter,
