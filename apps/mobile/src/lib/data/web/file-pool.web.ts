@@ -1,19 +1,20 @@
 import { AccessHandlePoolVFS as FilePool } from "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS";
 
-const SQLITE_OK = 0;
+import { rollBackInMemory, SQLITE_FULL, SQLITE_OK } from "./rollback-in-memory";
+
 const SQLITE_IOERR = 10;
-const SQLITE_FULL = 13;
 
 const FILE_CALLS = ["xRead", "xWrite", "xTruncate", "xSync", "xFileSize", "xClose", "xDelete"] as const;
 /** SQLite's own file ids are addresses. */
 const SPARE_FILE_ID = -1;
-/** A database and its journal. */
-const FILES_PER_DIARY = 2;
+/** The diary and its spare copy, each with a journal. As many again are kept free, which is enough for two repairs. */
+const FILES_IN_USE = 4;
 
 /** SQLite's files in a browser, made safe against failing writes. Metro puts this in the place of expo-sqlite's class. */
 export class AccessHandlePoolVFS extends FilePool {
   static async create(name: string, module: unknown): Promise<FilePool> {
     const pool = new AccessHandlePoolVFS(name, module);
+    rollBackInMemory(pool);
     // The pool lets the browser's exceptions fly through SQLite, which then never ends or undoes its transaction.
     for (const call of FILE_CALLS) {
       const unguarded = pool[call]!.bind(pool);
@@ -27,7 +28,9 @@ export class AccessHandlePoolVFS extends FilePool {
     }
 
     await pool.isReady();
-    if (pool.getCapacity() - pool.getSize() < FILES_PER_DIARY) await pool.addCapacity(FILES_PER_DIARY);
+    const wanted = Math.max(pool.getSize(), FILES_IN_USE) + FILES_IN_USE;
+    // With storage full, the diary can still be read.
+    await pool.addCapacity(wanted - pool.getCapacity()).catch(() => 0);
     return pool;
   }
 

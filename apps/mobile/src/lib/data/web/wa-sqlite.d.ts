@@ -5,6 +5,8 @@ declare module "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS" {
     [call: `x${string}`]: (...args: number[]) => number;
     jOpen(path: string, fileId: number, flags: number, outFlags: DataView): number;
     jAccess(path: string, flags: number, outExists: DataView): number;
+    jRead(fileId: number, bytes: Uint8Array, offset: number): number;
+    jWrite(fileId: number, bytes: Uint8Array, offset: number): number;
     jTruncate(fileId: number, size: number): number;
     jClose(fileId: number): number;
     jDelete(path: string): number;
