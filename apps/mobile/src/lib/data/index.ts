@@ -6,11 +6,11 @@ import { deleteDatabases } from "./files";
 import { type ImportQueries, importQueries } from "./import";
 import { type LookupQueries, lookupQueries } from "./lookups";
 import { type Overview, readOverview } from "./overview";
-import { readCheckedMonth } from "./recovery/checks";
+import { checkFile, checkIntegrity, readCheckedMonth } from "./recovery/checks";
 import { type LostPreferences, salvagePreferences } from "./recovery/preferences";
 import type { FileProblem } from "./recovery/problems";
 import { replaceFile, type Salvage, salvageDays, type WholeDiary } from "./recovery/repair";
-import { refreshSpare } from "./recovery/spare";
+import { copyToSpare, isSpareCurrent } from "./recovery/spare";
 import { readRevision } from "./revision";
 import { type DayRows, readYears } from "./rows";
 import { writeDays, writeReminders, writeSettings } from "./writes";
@@ -81,7 +81,12 @@ export function openDiaryData(): DiaryData {
     writeSettings: (settings) => save((db) => writeSettings(db, settings)),
 
     problem,
-    refreshSpare: () => read(refreshSpare),
+    // Each step takes its own turn, so that a save waits for only one of them.
+    async refreshSpare() {
+      if (await read(isSpareCurrent)) return read(checkFile);
+      await read(checkIntegrity);
+      await read(copyToSpare);
+    },
     salvage: async () => ({ ...(await readAsIs(salvageDays)), ...lost }),
     replaceFile: (diary) => replace(() => replaceFile(diary)),
     erase: () => replace(deleteDatabases),

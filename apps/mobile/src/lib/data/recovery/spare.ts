@@ -8,7 +8,7 @@ import { readSettings } from "@/lib/data/reads";
 import { readRevision } from "@/lib/data/revision";
 import { logFailure } from "@/lib/log";
 
-import { checkFile, checkIntegrity } from "./checks";
+import { checkFile } from "./checks";
 import { fileProblemOf } from "./problems";
 
 export const deleteSpare = (): Promise<void> => deleteDatabase(SPARE_NAME);
@@ -39,7 +39,8 @@ async function fingerprint(db: SQLiteDatabase): Promise<string> {
   return JSON.stringify([await readVersion(db), await readRevision(db), settings]);
 }
 
-async function isSpareCurrent(db: SQLiteDatabase): Promise<boolean> {
+/** Whether the spare is sound and up to date. */
+export async function isSpareCurrent(db: SQLiteDatabase): Promise<boolean> {
   const wanted = await fingerprint(db);
   return withFile(SPARE_NAME, async (spare) => {
     if ((await fingerprint(spare)) !== wanted) return false;
@@ -48,10 +49,8 @@ async function isSpareCurrent(db: SQLiteDatabase): Promise<boolean> {
   }).catch(() => false);
 }
 
-/** Checks the diary, and copies it unless the spare is sound and up to date. Rejects only for the diary's faults. */
-export async function refreshSpare(db: SQLiteDatabase): Promise<void> {
-  if (await isSpareCurrent(db)) return checkFile(db);
-  await checkIntegrity(db);
+/** Never rejects, as the spare's faults must not pass for the diary's. */
+export async function copyToSpare(db: SQLiteDatabase): Promise<void> {
   // SQLite copies in one transaction, so a failure or a kill leaves the earlier spare whole.
   const copy = (): Promise<void> =>
     withFile(SPARE_NAME, (spare) => backupDatabaseAsync({ sourceDatabase: db, destDatabase: spare }));
