@@ -6,9 +6,9 @@ test("the export downloads the rows as they are stored", async ({ app }) => {
   await app.addTask('Say "hi" 👍🏽');
   await app.field.fill("雨だった 🌧️ '); DROP TABLE x;--");
   await app.button("Settings").tap();
-  await expect(app.id("export-json")).toContainText("An export is your only backup. None made yet.");
+  await expect(app.id("export-json")).toContainText("Never exported.");
   const { name, file } = await downloadExport(app);
-  await expect(app.id("export-json")).toContainText("Last made on January 6.");
+  await expect(app.id("export-json")).toContainText("Last exported on January 6.");
   expect(name).toBe(`one-sentence-diary-${TODAY}.json`);
   expect([file.dayEntries[0].sentence, file.tasks[0].title]).toEqual([
     "雨だった 🌧️ '); DROP TABLE x;--",

@@ -69,3 +69,31 @@ test("with storage full, the export holds what is pending, and Delete all works"
   await deleteAll(app);
   expect(await filesHolding(app, "secret")).toBe(0);
 });
+
+test("storage fills at each step of a commit, and the diary can be exported, also after a restart", async ({
+  app,
+  page,
+}) => {
+  test.setTimeout(400_000);
+  const faults = await fileFaults(page);
+  const exported = async () => (await downloadExport(app)).file.dayEntries.map(({ sentence }) => sentence);
+  await app.open(written(5, 6));
+  let step = 0;
+  for (; ; step++) {
+    await app.write(`Before step ${step}`);
+    await faults.fail(["write"], step);
+    await app.field.fill(`At step ${step}`);
+    await app.field.blur();
+    await expect(app.status).toHaveText(/^(Not saved|Saved)$/);
+    if ((await app.status.textContent()) === "Saved") break;
+    await app.button("Settings").tap();
+    expect(await exported()).toEqual(["Day 5", `At step ${step}`]);
+
+    faults.failAtLaunch(["write"]);
+    await page.reload();
+    expect(await exported()).toEqual(["Day 5", `Before step ${step}`]);
+    await page.goto("/");
+  }
+  expect(step).toBeGreaterThan(10);
+  expect(await app.rows("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
+});

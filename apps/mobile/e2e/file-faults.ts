@@ -5,15 +5,27 @@ export const ALL_CHANGES = ["write", "truncate", "flush"];
 
 function install(fault) {
   self.fault = { ...fault, thrown: 0 };
+  // expo-sqlite prints this when it meets the fault while making a file.
+  const message = "No space available for this operation";
+  const { error } = console;
+  console.error = (...words) => words[0] === message || error(...words);
   const files = self.FileSystemSyncAccessHandle.prototype;
   for (const method of ["write", "truncate", "flush"]) {
     const real = files[method];
     files[method] = function (...args) {
       if (self.fault.after-- > 0 || !self.fault.methods.includes(method)) return real.apply(this, args);
       self.fault.thrown++;
-      throw new DOMException("No space available for this operation", "QuotaExceededError");
+      throw new DOMException(message, "QuotaExceededError");
     };
   }
+}
+
+/** At each page load from now on, SQLite's worker first runs the code that `prelude` returns. */
+export function beforeWorker(page, prelude) {
+  return page.context().route("**/worker-*.js", (route) => {
+    const script = readFileSync(join(__dirname, "../dist", new URL(route.request().url()).pathname));
+    return route.fulfill({ body: `${prelude()};${script}`, contentType: "text/javascript" });
+  });
 }
 
 /**
@@ -22,11 +34,10 @@ function install(fault) {
  */
 export async function fileFaults(page) {
   let atLaunch;
-  await page.context().route("**/worker-*.js", (route) => {
-    const script = readFileSync(join(__dirname, "../dist", new URL(route.request().url()).pathname));
-    const body = `(${install})(${JSON.stringify(atLaunch ?? { methods: [] })});${script}`;
+  await beforeWorker(page, () => {
+    const fault = atLaunch ?? { methods: [] };
     atLaunch = undefined;
-    return route.fulfill({ body, contentType: "text/javascript" });
+    return `(${install})(${JSON.stringify(fault)})`;
   });
   const worker = () => page.workers().at(-1);
   const fail = (methods, after = 0) =>

@@ -2,6 +2,7 @@ import { plantDatabase } from "../tools/browser-storage";
 import { withDatabase } from "../tools/database-file";
 import { diaryFile, inventDays } from "../tools/seed";
 import { App, expect, test, TODAY, written } from "./app";
+import { beforeWorker } from "./file-faults";
 
 test("the browser is asked not to evict the diary", async ({ app, page }) => {
   await page.addInitScript(() => (navigator.storage.persist = async () => (window.wasAsked = true)));
@@ -33,6 +34,19 @@ test("a diary from a newer version is named, and left as it is", async ({ app, p
   await expect(app.text("This diary is from a newer version")).toBeVisible();
   expect(await app.rows("SELECT sentence FROM DayEntry")).toEqual([{ sentence: "Day 6" }]);
 });
+
+for (const [browser, breakage] of Object.entries({
+  "an insecure page": "delete WorkerNavigator.prototype.storage",
+  "no private file system": "delete StorageManager.prototype.getDirectory",
+  "no direct access to files": "delete FileSystemFileHandle.prototype.createSyncAccessHandle",
+  "a private window": `navigator.storage.getDirectory = () => Promise.reject(new DOMException("No", "SecurityError"))`,
+})) {
+  test(`a browser with ${browser} is told that it can't store a diary`, async ({ app, page }) => {
+    await beforeWorker(page, () => breakage);
+    await page.goto("/");
+    await expect(app.text("This browser can't store a diary")).toBeVisible();
+  });
+}
 
 test("closing the page 50 times during saves loses nothing that showed Saved", async ({
   app,

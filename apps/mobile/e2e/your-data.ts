@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 
 import { readPool } from "../tools/browser-storage";
+import { timeCopies } from "../tools/spare-copies";
 
 export async function downloadExport(app, button = app.id("export-json")) {
   const [download] = await Promise.all([
@@ -21,4 +22,10 @@ export async function deleteAll(app) {
 /** Leaves the app, and counts its files that hold `text`. */
 export async function filesHolding(app, text) {
   return (await readPool(app.page)).filter(({ bytes }) => bytes.includes(text)).length;
+}
+
+/** From the next page load on, the result waits until a spare copy has been made, or has failed. */
+export async function watchCopies(page) {
+  await page.addInitScript(timeCopies);
+  return () => page.waitForFunction(() => window.copies.length > 0);
 }

@@ -28,23 +28,32 @@ export async function readPool(page: Page): Promise<PoolFile[]> {
   return files.map(([name, base64]) => ({ name, bytes: Buffer.from(base64, "base64") }));
 }
 
-async function findDatabase(page: Page): Promise<PoolFile> {
-  const file = (await readPool(page)).find(({ bytes }) =>
-    bytes.subarray(0, HEADER_BYTES).includes("diary.db\0"),
-  );
-  if (!file) throw new Error("The browser holds no diary.");
+export const SPARE = "spare.db";
+
+/** Without a `name`, the diary in use: each repair goes on under a higher number. */
+async function findDatabase(page: Page, name?: string): Promise<PoolFile> {
+  const files = await readPool(page);
+  const repairs = await page.evaluate(() => Number(localStorage.getItem("diaries-set-aside")));
+  const wanted = name ?? (repairs === 0 ? "diary.db" : `diary-${repairs + 1}.db`);
+  const file = files.find(({ bytes }) => bytes.subarray(0, HEADER_BYTES).includes(`/${wanted}\0`));
+  if (!file) throw new Error("The browser holds no such database.");
   return file;
 }
 
-export async function readDatabase(page: Page): Promise<Buffer> {
-  return (await findDatabase(page)).bytes.subarray(HEADER_BYTES);
+export async function readDatabase(page: Page, name?: string): Promise<Buffer> {
+  return (await findDatabase(page, name)).bytes.subarray(HEADER_BYTES);
 }
 
 /** Lets a fresh app create its database, then swaps the file's content. The app needs no code for seeding. */
 export async function plantDatabase(page: Page, database: Buffer): Promise<void> {
   await page.goto("/");
   await page.getByTestId("onboarding-skip").waitFor();
-  const { name, bytes } = await findDatabase(page);
+  await overwriteDatabase(page, database);
+}
+
+/** Leaves the app, and replaces the content of a database that it has. */
+export async function overwriteDatabase(page: Page, database: Buffer, databaseName?: string): Promise<void> {
+  const { name, bytes } = await findDatabase(page, databaseName);
   const whole = Buffer.concat([bytes.subarray(0, HEADER_BYTES), database]);
   const parts = await page.evaluateHandle((): BlobPart[] => []);
   for (let start = 0; start < whole.length; start += MESSAGE_BYTES) {
