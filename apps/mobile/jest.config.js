@@ -8,7 +8,9 @@ const PACKAGES_TO_TRANSFORM = [
   "standard-navigation",
   "nanoevents",
   "entities",
-  "@scure",
+  "htmlparser2",
+  "dom(handler|utils|elementtype|-serializer)",
+  "marked",
 ];
 
 module.exports = {
@@ -20,6 +22,8 @@ module.exports = {
   setupFilesAfterEnv: ["./test/setup.ts"],
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
+    // Its entry for React Native is an .mjs file, which Jest doesn't transform.
+    "^@badrap/valita$": require.resolve("@badrap/valita"),
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     // Expo Router's test helpers would swap in a mock that lacks half of Reanimated.

@@ -12,5 +12,6 @@ export async function chooseFile(app, content, button = app.id("import-file")) {
 
 export async function confirmImport(app) {
   await app.id("import-confirm").tap();
-  await expect(app.field).toBeVisible({ timeout: 60_000 });
+  await app.id("import-done").tap({ timeout: 60_000 });
+  await expect(app.field).toBeVisible();
 }

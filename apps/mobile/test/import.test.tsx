@@ -26,7 +26,8 @@ it("shows progress and can't be left while it writes, then opens Today", async (
   expect(screen.getByRole("progressbar", { name: "Adding to your diary" })).toBeOnTheScreen();
 
   await wait(5000);
-  await wait();
+  expect(screen.getByText("Imported 1 day")).toBeOnTheScreen();
+  await press("Done");
   expect(screen).toHavePathname("/");
   expect(field()).toHaveDisplayValue("Rain all day.");
 });

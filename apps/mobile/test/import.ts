@@ -18,8 +18,10 @@ export async function preview(diary, content) {
 }
 
 /** Imports a file, and returns the plan that its preview showed. */
-export async function importFile(diary, content) {
+export async function importFile(diary, content, answers) {
   const job = await preview(diary, content);
+  if (answers) job.answer(answers);
+  await pass();
   await job.confirm();
   await pass();
   expect(job.state.getState()).toMatchObject({ stage: "done", failure: null });

@@ -1,6 +1,6 @@
 import type { DiaryDate } from "../calendar";
-import { judgeTitle } from "../text";
-import { sentenceOf, storableLines } from "./note-text";
+import { judgeTitle, storable } from "../text";
+import { sentenceOf } from "./text/sentence";
 import type { ImportedDay } from "./types";
 
 export const blankDay = (date: DiaryDate): ImportedDay => ({
@@ -13,24 +13,35 @@ export const blankDay = (date: DiaryDate): ImportedDay => ({
 
 export const isVisible = (text: string): boolean => /[^\s\p{Default_Ignorable_Code_Point}]/u.test(text);
 
-export const byDate = (a: ImportedDay, b: ImportedDay): number => (a.date < b.date ? -1 : 1);
+/** Text that SQLite returns as it was given, with its lines. */
+export function storableLines(text: string): string {
+  return text
+    .split(/\r\n?|\n/)
+    .map(storable)
+    .join("\n");
+}
 
-/** Gives the day its sentence, and keeps the whole note if that is longer. */
-export function setNote(day: ImportedDay, text: string): void {
-  const note = storableLines(text).trim();
-  if (!isVisible(note)) return;
-  const { sentence, isWhole } = sentenceOf(note);
+/** The texts that say something, ready to store. */
+export const tidyTexts = (texts: readonly string[]): string[] =>
+  texts.map((text) => text && storableLines(text).trim()).filter(isVisible);
+
+/** Gives the day its sentence from tidy texts, and keeps them whole if the sentence doesn't. */
+export function setNotes(day: ImportedDay, notes: string[]): void {
+  if (notes.length === 0) return;
+  const text = notes.join("\n\n");
+  const { sentence, isWhole } = sentenceOf(text);
+  day.notes = notes;
   day.sentence = sentence;
-  if (!isWhole) day.kept.push({ kind: "original", text: note, taskId: null });
+  if (!isWhole) day.kept.push({ kind: "original", text, taskId: null });
 }
 
 /** Adds a task, or kept text if the title is too long for one. */
 export function addTask(day: ImportedDay, { id, title, createdAt }: ImportedDay["tasks"][number]): void {
   const verdict = judgeTitle(title, 0);
   if (verdict.kind === "accepted") day.tasks.push({ id, title: verdict.title, createdAt });
-  if (verdict.kind === "too-long") keepText(day, title);
+  if (verdict.kind === "too-long") keepText(day, storableLines(title));
 }
 
 export function keepText(day: ImportedDay, text: string): void {
-  if (isVisible(text)) day.kept.push({ kind: "imported", text: storableLines(text), taskId: null });
+  if (isVisible(text)) day.kept.push({ kind: "imported", text, taskId: null });
 }

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 
-import { bytesOf, daylioBackup, fixture, read, zipOf } from "../../test/files";
+import { bytesOf, daylioBackup, fixture, read, sheetRow, workbookParts, zipOf } from "../../test/files";
 import { isDiaryDate } from "../calendar";
 import { judgeSentence, judgeTitle } from "../text";
 import { Refusal } from ".";
@@ -17,9 +17,14 @@ const OUR_EXPORT = bytesOf({
   settings: { theme: "dark", weekStart: 1 },
 });
 const JSON_FILES = [OUR_EXPORT, ...["day-one.json", "pixels.json", "daylio-backup.json"].map(fixture)];
+const ZIPPED = [
+  workbookParts([sheetRow("Date", "Note", "Score") + sheetRow([44240.5, 1], "Snow", [0.7, 3])]),
+  { "2021-02-13.md": "---\ntags: a\n---\n# 2021-02-13\n- [x] *Gym*", "14.02.2021 Snow.txt": "Rain" },
+];
 const FILES = [
+  ...ZIPPED.map(zipOf),
   ...JSON_FILES,
-  ...["daylio.csv", "spreadsheet.csv"].map(fixture),
+  ...["daylio.csv", "spreadsheet.csv", "dated-lines.md"].map(fixture),
   daylioBackup(fixture("daylio-backup.json")),
   zipOf({ "Journal.json": fixture("day-one.json") }),
 ];
@@ -54,6 +59,28 @@ it("survives cut and mangled bytes", () => {
       },
     ),
     { numRuns: 5000 },
+  );
+});
+
+it("survives mangled text inside a sound zip", () => {
+  const piece = fc.oneof(
+    fc.string(),
+    fc.constantFrom("<row r='9e9'>", "<c r='ZZZ1'>", "1e99", "-", "</", "_xD800_"),
+  );
+  return fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom(...ZIPPED),
+      fc.nat(),
+      fc.nat(),
+      fc.nat(5),
+      piece,
+      (members, which, at, removed, added) => {
+        const [name, text] = Object.entries(members)[which % Object.keys(members).length];
+        const mangled = text.slice(0, at % text.length) + added + text.slice((at % text.length) + removed);
+        return expectSound(zipOf({ ...members, [name]: mangled }));
+      },
+    ),
+    { numRuns: 1000 },
   );
 });
 
@@ -93,9 +120,12 @@ it.each([
   "1.",
   "\u0301",
   "> ",
+  "- ",
+  '"',
   ",",
 ])("gets through a megabyte of %j", async (piece) => {
   const text = `a${piece.repeat((1 << 20) / piece.length)}a`;
   await expectSound({ entries: [{ creationDate: row.createdAt, text }] });
+  await expectSound(`${row.date} ${text}`);
   await expectSound(`Date,Note,Mood\n${row.date},${text},${text}`);
 });

@@ -1,8 +1,10 @@
+export { MAX_EXPORT_MB, MAX_TEXT_MB } from "./file/contents";
+export type { ByteSource } from "./file/bytes";
+export { MAX_WORKBOOK_MB } from "./formats/workbook";
 export { type Merge, mergeDays, type StoredDays } from "./merge";
 export { MOOD_SCORES } from "./moods";
 export { openDiaryFile } from "./open";
-export { type ProgressCallback, progressOfStep } from "./progress";
+export { forEachWithProgress, type ProgressCallback, progressOfStep } from "./progress";
 export { Refusal, type RefusalReason } from "./refusal";
-export { SCORE_SCALES } from "./spreadsheet";
+export { MOST_COLUMNS, MOST_ROWS } from "./table/table";
 export type * from "./types";
-export { type ByteSource, MAX_FILE_MB, MAX_TEXT_MB } from "./unpack";

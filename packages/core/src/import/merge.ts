@@ -1,12 +1,24 @@
 import type { DiaryDate } from "../calendar";
-import { type Day, EMPTY_DAY, hasContent, isEntry, type Snapshot, type Stamps } from "../records";
-import { TASKS_PER_DAY } from "../text";
+import {
+  type ByDate,
+  type Day,
+  type DoneTask,
+  EMPTY_DAY,
+  hasContent,
+  isEntry,
+  isUnfinished,
+  type KeptText,
+  type Snapshot,
+  type Stamps,
+} from "../records";
+import { holdsWords, TASKS_PER_DAY } from "../text";
 import { forEachWithProgress, type ProgressCallback } from "./progress";
+import { isMadeFrom } from "./text/same-note";
 import type { ImportedDay } from "./types";
 
 /** What the diary holds that a file could run into. */
 export interface StoredDays {
-  days: Readonly<Record<DiaryDate, Day>>;
+  days: ByDate<Day>;
   /** Those of the file's task ids that are in use, on any day. */
   taskIds: readonly string[];
 }
@@ -14,79 +26,100 @@ export interface StoredDays {
 /** The rows that an import writes. Tasks and kept texts are new; an entry may be one with its gaps filled. */
 export interface Merge extends Pick<Snapshot, "tasks" | "keptTexts"> {
   dayEntries: (Snapshot["dayEntries"][number] & { taskCount: number })[];
+  /** The days that those rows change, oldest first. */
+  changed: { date: DiaryDate; before: Day; after: Day }[];
   /** Of the file's days, each is new, added to, the same or blank. */
   counts: Record<"new" | "addedTo" | "same" | "blank" | "otherSentence" | "otherScore", number>;
 }
 
-/** Adds the tasks that the day lacks. Returns how many it then has, and the titles that found no room. */
+type OfferedText = ImportedDay["kept"][number];
+
+const fromImport = (text: string): OfferedText => ({ kind: "imported", text, taskId: null });
+
+/** Adds the tasks that the day lacks. Returns all that it then has, and the titles that found no room. */
 function mergeTasks(
   merge: Merge,
-  { date, tasks }: ImportedDay,
+  { date, tasks: theirs }: ImportedDay,
   ours: Day,
   usedIds: Set<string>,
   { now, newId }: Stamps,
-): { taskCount: number; surplus: string[] } {
+): { tasks: DoneTask[]; surplus: string[] } {
   const isOurs = (task: ImportedDay["tasks"][number]): boolean =>
     ours.tasks.some(({ id, title }) => id === task.id || title === task.title);
-  const lacking = tasks.filter((task) => !isOurs(task));
-  const added = lacking.splice(0, TASKS_PER_DAY - ours.tasks.length);
-  added.forEach(({ id: given, title, createdAt = now }, index) => {
+  const tasks = [...ours.tasks];
+  const lacking = theirs.filter((task) => !isOurs(task));
+  for (const { id: given, title, createdAt = now } of lacking.splice(0, TASKS_PER_DAY - tasks.length)) {
     const id = given === undefined || usedIds.has(given) ? newId() : given;
+    const row = { id, date, title, position: tasks.length, createdAt };
     usedIds.add(id);
-    merge.tasks.push({ id, date, title, position: ours.tasks.length + index, createdAt });
-  });
+    tasks.push(row);
+    merge.tasks.push(row);
+  }
 
-  const taskCount = ours.tasks.length + added.length;
-  if (lacking.length === 0) return { taskCount, surplus: [] };
+  if (lacking.length === 0) return { tasks, surplus: [] };
   const surplus = new Set(lacking.map(({ title }) => title));
-  for (const { title } of added) surplus.delete(title);
+  for (const { title } of tasks) surplus.delete(title);
   for (const line of ours.kept.flatMap(({ text }) => text.split("\n"))) surplus.delete(line);
-  return { taskCount, surplus: [...surplus] };
+  return { tasks, surplus: [...surplus] };
+}
+
+/** Adds kept texts, and returns all that the day then has. */
+function mergeKept(
+  merge: Merge,
+  date: DiaryDate,
+  offered: OfferedText[],
+  ours: Day,
+  stamps: Stamps,
+): KeptText[] {
+  const kept = [...ours.kept];
+  const usedIds = new Set(kept.map(({ id }) => id));
+  for (const { id: given, createdAt = stamps.now, ...words } of offered) {
+    const id = given === undefined || usedIds.has(given) ? stamps.newId() : given;
+    let row = { ...words, id, date, position: kept.length, createdAt };
+    // In a field, half-typed text would take the place of what the diarist has finished since.
+    if (ours !== EMPTY_DAY && isUnfinished(row)) {
+      const titles = ours.tasks.map(({ title }) => title);
+      if ([...textsOf(ours), ...titles].some((text) => holdsWords(text, words.text))) continue;
+      row = { ...row, ...fromImport(words.text) };
+    }
+    usedIds.add(id);
+    kept.push(row);
+    merge.keptTexts.push(row);
+  }
+  return kept;
+}
+
+function textsOf({ sentence, kept }: Day): string[] {
+  const texts = kept.map(({ text }) => text);
+  return sentence === null ? texts : [sentence, ...texts];
 }
 
 function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, usedIds: Set<string>, stamps: Stamps): void {
   if (!hasContent(theirs)) return void merge.counts.blank++;
-  const { now, newId } = stamps;
-  const { date, createdAt = now, updatedAt = now } = theirs;
+  const { date, notes, createdAt = stamps.now } = theirs;
   const sentence = ours.sentence ?? theirs.sentence;
   const score = ours.score ?? theirs.score;
-  const { taskCount, surplus } = mergeTasks(merge, theirs, ours, usedIds, stamps);
+  const { tasks, surplus } = mergeTasks(merge, theirs, ours, usedIds, stamps);
 
-  const isFilled = sentence !== ours.sentence || score !== ours.score || taskCount > ours.tasks.length;
-  if (isFilled) {
-    merge.dayEntries.push({
-      date,
-      sentence,
-      score,
-      taskCount,
-      createdAt,
-      updatedAt: isEntry(ours) ? now : updatedAt,
-    });
-  }
+  const isFilled = sentence !== ours.sentence || score !== ours.score || tasks.length > ours.tasks.length;
+  const updatedAt = isEntry(ours) ? stamps.now : (theirs.updatedAt ?? stamps.now);
+  if (isFilled)
+    merge.dayEntries.push({ date, sentence, score, taskCount: tasks.length, createdAt, updatedAt });
 
-  const otherSentence = theirs.sentence === sentence ? null : theirs.sentence;
+  const known = new Set<string | null>(textsOf(ours));
+  if (notes && isMadeFrom(textsOf(ours), notes)) known.add(theirs.sentence).add(notes.join("\n\n"));
+  const otherSentence = theirs.sentence === sentence || known.has(theirs.sentence) ? null : theirs.sentence;
   const offered = [...theirs.kept];
   for (const text of [otherSentence, surplus.join("\n")]) {
-    if (text && !offered.some((each) => each.text === text))
-      offered.push({ kind: "imported", text, taskId: null });
+    if (text && !offered.some((each) => each.text === text)) offered.push(fromImport(text));
   }
-  const known = new Set([ours.sentence, ...ours.kept.map(({ text }) => text)]);
-  const kept = offered.filter(({ text }) => !known.has(text));
-  const keptIds = new Set(ours.kept.map(({ id }) => id));
-  kept.forEach((each, index) => {
-    const id = each.id === undefined || keptIds.has(each.id) ? newId() : each.id;
-    keptIds.add(id);
-    merge.keptTexts.push({
-      ...each,
-      id,
-      date,
-      position: ours.kept.length + index,
-      createdAt: each.createdAt ?? now,
-    });
-  });
+  const unknown = offered.filter(({ text }) => !known.has(text));
+  const kept = unknown.length > 0 ? mergeKept(merge, date, unknown, ours, stamps) : ours.kept;
 
-  merge.counts[ours === EMPTY_DAY ? "new" : isFilled || kept.length > 0 ? "addedTo" : "same"]++;
-  if (otherSentence !== null && !known.has(otherSentence)) merge.counts.otherSentence++;
+  const isChanged = isFilled || kept.length > ours.kept.length;
+  if (isChanged) merge.changed.push({ date, before: ours, after: { sentence, score, tasks, kept } });
+  merge.counts[ours === EMPTY_DAY ? "new" : isChanged ? "addedTo" : "same"]++;
+  if (otherSentence !== null) merge.counts.otherSentence++;
   if (theirs.score !== null && theirs.score !== score) merge.counts.otherScore++;
 }
 
@@ -98,7 +131,7 @@ export async function mergeDays(
   onProgress: ProgressCallback,
 ): Promise<Merge> {
   const counts = { new: 0, addedTo: 0, same: 0, blank: 0, otherSentence: 0, otherScore: 0 };
-  const merge: Merge = { dayEntries: [], tasks: [], keptTexts: [], counts };
+  const merge: Merge = { dayEntries: [], tasks: [], keptTexts: [], changed: [], counts };
   const usedIds = new Set(stored.taskIds);
   await forEachWithProgress(days, onProgress, (day) =>
     mergeDay(merge, day, stored.days[day.date] ?? EMPTY_DAY, usedIds, stamps),

@@ -1,7 +1,17 @@
-import { type DiaryDate, isDiaryDate } from "../calendar";
-import { addTask, blankDay, byDate, isVisible, keepText, setNote } from "./days";
+import { dayNumber, type DiaryDate, isDiaryDate } from "../calendar";
+import { findDateOrder } from "./dates/order";
+import { readDate, readTime } from "./dates/spellings";
+import { addTask, blankDay, isVisible, keepText, setNotes, tidyTexts } from "./days";
 import { forEachWithProgress, progressOfStep } from "./progress";
-import type { ImportedDay, ImportedDiary, ImportSource, LeftOutRow, ReadOptions, RowProblem } from "./types";
+import type {
+  ImportedDay,
+  ImportedDiary,
+  ImportSource,
+  LeftOutRow,
+  ReadOptions,
+  RowProblem,
+  UnusedPart,
+} from "./types";
 
 /** One row or entry of another app's file. A day can have several. */
 export interface DatedNote {
@@ -16,63 +26,131 @@ export interface DatedNote {
   activities?: string[];
   /** Words beside the note, which are kept apart from its sentence. */
   asides?: string[];
-  /** Names for what the row holds and the diary has no place for. */
-  unused?: string[];
+  unused?: UnusedPart[];
   /** What was wrong with a part of the row. The rest of it is imported. */
   problem?: RowProblem;
 }
 
+interface NoteRows<Row> {
+  source: ImportSource;
+  list: LeftOutRow["list"];
+  rows: readonly Row[];
+  /** What the diarist knows a row by, where that isn't its place among `rows`. */
+  numberOf?: (row: Row) => number;
+}
+
+const FAR_DAYS = 50 * 365;
+/** More days than this are a diary from another time, and no slips of the hand. */
+const MOST_STRAYS = 3;
+
+/** Of dates in order, the few that lie a lifetime from all the others. */
+function strayDates(dates: readonly DiaryDate[]): Set<DiaryDate> {
+  const groups: DiaryDate[][] = [];
+  let previous = -Infinity;
+  for (const date of dates) {
+    if (dayNumber(date) - previous > FAR_DAYS) groups.unshift([]);
+    groups[0]?.push(date);
+    previous = dayNumber(date);
+  }
+  const [, ...smaller] = groups.sort((a, b) => b.length - a.length);
+  return new Set(smaller.filter(({ length }) => length <= MOST_STRAYS).flat());
+}
+
 function dayOf(date: DiaryDate, notes: DatedNote[]): ImportedDay {
-  notes.sort((a, b) => (a.time ?? 0) - (b.time ?? 0));
+  const [texts, asides, titles]: [string[], string[], Set<string>] = [[], [], new Set()];
+  const scores: number[] = [];
+  for (const note of notes.sort((a, b) => (a.time ?? 0) - (b.time ?? 0))) {
+    note.texts.forEach((text) => texts.push(text));
+    note.asides?.forEach((text) => asides.push(text));
+    note.activities?.forEach((title) => titles.add(title));
+    note.scores?.forEach((score) => score !== null && scores.push(score));
+  }
   const day = blankDay(date);
-  setNote(day, notes.flatMap(({ texts }) => texts.filter(isVisible).map((text) => text.trim())).join("\n\n"));
-  keepText(day, notes.flatMap(({ asides = [] }) => asides).join("\n"));
-  for (const title of new Set(notes.flatMap(({ activities = [] }) => activities))) addTask(day, { title });
-  const scores = notes.flatMap(({ scores = [] }) => scores).filter((score) => score !== null);
+  setNotes(day, texts);
+  keepText(day, asides.join("\n"));
+  for (const title of titles) addTask(day, { title });
   if (scores.length > 0) day.score = Math.round(scores.reduce((sum, score) => sum + score) / scores.length);
   return day;
 }
 
 /** Gathers another app's rows into days. A row that reads as null is a title or a header. */
 export async function gatherNotes<Row>(
-  { source, list, rows }: { source: ImportSource; list: "row" | "entry"; rows: readonly Row[] },
+  { source, list, rows, numberOf }: NoteRows<Row>,
   readRow: (row: Row, index: number) => DatedNote | RowProblem | null,
   { today, answers, onProgress }: ReadOptions,
 ): Promise<ImportedDiary> {
-  const byDay = new Map<DiaryDate, DatedNote[]>();
+  const byDate = new Map<DiaryDate, { notes: DatedNote[]; numbers: number[] }>();
   const leftOut: LeftOutRow[] = [];
-  const unused = new Set<string>();
+  const unused = new Set<UnusedPart>();
   let hasActivities = false;
 
-  function take(note: DatedNote): RowProblem | undefined {
-    if (!isDiaryDate(note.date)) return { reason: "bad-date", value: note.date };
-    if (note.date > today) return { reason: "future" };
-    note.unused?.forEach((name) => unused.add(name));
+  function take(note: DatedNote, number: number): RowProblem | undefined {
+    const { date, time, scores = [], problem } = note;
+    if (!isDiaryDate(date)) return { reason: "bad-date", value: date };
+    if (date > today)
+      return { reason: dayNumber(date) - dayNumber(today) > FAR_DAYS ? "far-date" : "future", value: date };
+    note.unused?.forEach((part) => unused.add(part));
     const listed = note.activities?.map((name) => name.trim()).filter(isVisible) ?? [];
+    const [texts, asides] = [tidyTexts(note.texts), tidyTexts(note.asides ?? [])];
     hasActivities ||= listed.length > 0;
-    const activities = answers.withoutActivities ? [] : listed;
-    if (!note.texts.some(isVisible) && !note.scores?.length && !note.asides?.length && listed.length === 0) {
-      return note.problem ?? { reason: "empty" };
-    }
-    if (!byDay.has(note.date)) byDay.set(note.date, []);
-    byDay.get(note.date)?.push({ ...note, activities });
-    return note.problem && { ...note.problem, isPartial: true };
+    if (texts.length + scores.length + asides.length + listed.length === 0)
+      return problem ?? { reason: "empty" };
+
+    const found = byDate.get(date) ?? { notes: [], numbers: [] };
+    found.notes.push({
+      date,
+      time,
+      texts,
+      asides,
+      scores,
+      activities: answers.withoutActivities ? [] : listed,
+    });
+    found.numbers.push(number);
+    byDate.set(date, found);
+    return problem;
   }
 
-  await forEachWithProgress(rows, progressOfStep(onProgress, 0, 0.4), (row, index) => {
+  await forEachWithProgress(rows, progressOfStep(onProgress, 0, 0.5), (row, index) => {
     const note = readRow(row, index);
-    const problem = note && ("reason" in note ? note : take(note));
-    if (problem) leftOut.push({ ...problem, list, number: index + 1 });
+    const number = numberOf?.(row) ?? index + 1;
+    const problem = note && ("reason" in note ? note : take(note, number));
+    if (problem) leftOut.push({ ...problem, list, number });
   });
+
+  const dates = [...byDate.keys()].sort();
+  const strays = strayDates(dates);
   const days: ImportedDay[] = [];
-  await forEachWithProgress([...byDay], progressOfStep(onProgress, 0.4, 1), ([date, notes]) =>
-    days.push(dayOf(date, notes)),
-  );
-  return {
-    source,
-    days: days.sort(byDate),
-    leftOut,
-    unused: [...unused],
-    questions: { hasActivities },
-  };
+  await forEachWithProgress(dates, progressOfStep(onProgress, 0.5, 1), (date) => {
+    const { notes = [], numbers = [] } = byDate.get(date) ?? {};
+    if (!strays.has(date)) days.push(dayOf(date, notes));
+    else numbers.forEach((number) => leftOut.push({ reason: "far-date", value: date, list, number }));
+  });
+  return { source, days, leftOut, unused: [...unused], questions: { open: [], hasActivities } };
+}
+
+/** The same for rows whose dates a person spelt, and which may put the day or the month first. */
+export async function gatherSpeltNotes<Row>(
+  file: NoteRows<Row>,
+  dateIn: (row: Row, index: number) => string | RowProblem | null,
+  readRow: (row: Row, index: number) => Omit<DatedNote, "date">,
+  options: ReadOptions,
+): Promise<ImportedDiary> {
+  const { answers, onProgress } = options;
+  const written = file.rows.map(dateIn);
+  const cells = written.filter((cell) => typeof cell === "string");
+  const { order, question } = await findDateOrder(cells, progressOfStep(onProgress, 0, 0.1));
+
+  function readNote(row: Row, index: number): DatedNote | RowProblem | null {
+    const value = written[index] ?? null;
+    if (typeof value !== "string") return value;
+    const date = readDate(value, answers.dateOrder ?? order);
+    return date ? { date, time: readTime(value), ...readRow(row, index) } : { reason: "bad-date", value };
+  }
+  const diary = await gatherNotes(file, readNote, {
+    ...options,
+    onProgress: progressOfStep(onProgress, 0.1, 1),
+  });
+  diary.questions.dateOrder = question;
+  if (question && !answers.dateOrder) diary.questions.open.push("dateOrder");
+  return diary;
 }

@@ -1,11 +1,13 @@
 import type { DiaryDate } from "../calendar";
 import type { DoneTask, KeptText, Reminder } from "../records";
 import type { ExportedSettings } from "../settings";
-import type { DateQuestion } from "./date-order";
-import type { DateOrder } from "./date-spellings";
+import type { DateQuestion } from "./dates/order";
+import type { DateOrder } from "./dates/spellings";
+import type { Contents } from "./file/contents";
 import type { ProgressCallback } from "./progress";
 
-export type ImportSource = "export" | "daylio" | "day-one" | "pixels" | "spreadsheet";
+export type ImportSource =
+  "export" | "daylio" | "day-one" | "pixels" | "spreadsheet" | "text" | "daily-notes";
 
 /** Other apps' files have no ids or timestamps. The merge supplies them. */
 type Unstamped<Row> = Omit<Row, "id" | "createdAt"> & { id?: string; createdAt?: string };
@@ -17,39 +19,76 @@ export interface ImportedDay {
   /** There can be more than a day has room for. */
   tasks: Unstamped<DoneTask>[];
   kept: Unstamped<KeptText>[];
+  /** The texts in the file that the sentence, and any "original", were made from. */
+  notes?: string[];
   createdAt?: string;
   updatedAt?: string;
 }
 
 export interface RowProblem {
-  reason: "no-date" | "bad-date" | "bad-score" | "repeated" | "unreadable" | "future" | "empty";
-  /** The date or score as the file has it. */
+  reason:
+    | "no-date"
+    | "bad-date"
+    | "far-date"
+    | "bad-score"
+    | "cut-off"
+    | "repeated"
+    | "unreadable"
+    | "future"
+    | "empty";
+  /** The date, score or name as the file has it. */
   value?: string;
-  /** Only that value is left out. */
-  isPartial?: boolean;
 }
 
 export interface LeftOutRow extends RowProblem {
-  list: "row" | "entry" | "task" | "kept" | "reminder";
+  list: "row" | "line" | "file" | "entry" | "task" | "kept" | "reminder";
   /** Counted from 1. */
   number: number;
 }
 
-/** What a file leaves open. */
-export interface Questions {
-  /** Mood names of the diarist's own. */
-  moods?: string[];
-  dateOrder?: DateQuestion;
-  /** What the scores were taken to be out of, when they are all small. */
-  scoreScale?: number;
-  hasActivities?: boolean;
+export interface TableColumn {
+  index: number;
+  /** Empty if the table has none. */
+  header: string;
+  /** Its first cell that is filled. */
+  example: string;
 }
 
-export interface Answers {
-  moods?: ReadonlyMap<string, number>;
+/** The index of the column that gives each part of a day. */
+export interface ColumnChoice {
+  date: number;
+  text: number | null;
+  score: number | null;
+}
+
+/** The file's scores for the worst and the best day. */
+export interface ScoreRange {
+  min: number;
+  max: number;
+}
+
+/** Something that a file holds and the diary has no place for. */
+export type UnusedPart = "media" | "tags" | "emotions" | "scales" | "further-columns" | TableColumn;
+
+export interface Answers extends Partial<ColumnChoice> {
   dateOrder?: DateOrder;
-  scoreScale?: number;
+  scoreRange?: ScoreRange;
+  moods?: ReadonlyMap<string, number>;
   withoutActivities?: boolean;
+  /** Whether our export's settings and reminders are taken too. */
+  withSettings?: boolean;
+}
+
+/** What the diarist can choose about a file. */
+export interface Questions {
+  /** Until these are answered, the days are only a guess. */
+  open: (keyof Answers)[];
+  table?: { columns: TableColumn[]; chosen: ColumnChoice };
+  dateOrder?: DateQuestion;
+  scoreRange?: { chosen: ScoreRange; options: ScoreRange[] };
+  /** Mood names of the diarist's own. */
+  moods?: string[];
+  hasActivities?: boolean;
 }
 
 /** What every reader returns. */
@@ -58,9 +97,10 @@ export interface ImportedDiary {
   /** Oldest first, each date once. The answers can leave one blank. */
   days: ImportedDay[];
   leftOut: LeftOutRow[];
-  /** Names for what the file holds and the diary has no place for. */
-  unused: string[];
+  unused: UnusedPart[];
   questions: Questions;
+  /** How many entries were dated in the device's time zone, because their own is unknown. */
+  unknownZones?: number;
   /** Only in our own export. */
   backup?: { exportedAt: string | null; settings: Partial<ExportedSettings>; reminders: Reminder[] };
 }
@@ -73,5 +113,8 @@ export interface ReadOptions {
   onProgress: ProgressCallback;
 }
 
-/** Called again whenever an answer changes. */
+/** Called again whenever an answer changes, when the file is no longer open. */
 export type Reader = (options: ReadOptions) => Promise<ImportedDiary>;
+
+/** Returns a reader for a file of its own kind, and null for any other. It may throw a `Refusal`. */
+export type FileFormat = (contents: Contents) => Promise<Reader | null>;

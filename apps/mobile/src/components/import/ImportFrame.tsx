@@ -1,3 +1,4 @@
+import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -25,11 +26,15 @@ export function ImportFrame({
   testID,
   children,
 }: ImportFrameProps): ReactNode {
+  const { t } = useLingui();
   const paddingBottom = useSafeAreaInsets().bottom + SPACE.gutter;
   return (
     <Page>
       <ScrollView contentContainerStyle={styles.content}>
-        <PageHeader title="Import" onBack={useGoTo().back} />
+        <PageHeader
+          title={t({ message: "Import", comment: "The title of a page" })}
+          onBack={useGoTo().back}
+        />
         <View testID={testID} style={styles.grow}>
           <LiveRegion spoken={spoken} style={!children && styles.grow}>
             {headline}

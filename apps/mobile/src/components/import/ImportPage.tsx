@@ -1,3 +1,5 @@
+import { plural } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
 import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect } from "react";
@@ -8,17 +10,22 @@ import { TextButton } from "@/components/ui/Buttons";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Notice } from "@/components/ui/Notice";
 import { useDiary } from "@/hooks/useDiary";
-import { LINKS } from "@/links";
 import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
-import { type ImportJob, needsDateOrder } from "@/lib/import/import-job";
+import type { ImportJob } from "@/lib/import/import-job";
+import type { ImportPlan } from "@/lib/import/import-plan";
+import { LINKS } from "@/links";
 
+import { describeFailure, READABLE_FILES } from "./failures";
+import { Headline } from "./Headline";
 import { ImportFrame } from "./ImportFrame";
-import { ImportPreview, PreviewHeadline } from "./ImportPreview";
+import { ImportPreview } from "./ImportPreview";
 import { ImportProgress } from "./ImportProgress";
-import { describeFailure, READABLE_FILES, WRITE_FAILED } from "./wording";
+import { SampleDays } from "./SampleDays";
+import { useImportUndo } from "./useImportUndo";
 
 export function ImportPage(): ReactNode {
+  const { t } = useLingui();
   const { importer } = useDiary();
   const job = useStore(importer.current);
   useEffect(() => importer.close, [importer]);
@@ -26,76 +33,111 @@ export function ImportPage(): ReactNode {
     <ImportSteps job={job} />
   ) : (
     <ImportFrame
-      headline={<ChooseFile title="Import a file" detail={READABLE_FILES} action="Choose a file" />}
+      headline={<ChooseFile title={t`Import a file`} detail={t(READABLE_FILES)} action={t`Choose a file`} />}
     />
   );
 }
 
 function ImportSteps({ job }: { job: ImportJob }): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
-  const goTo = useGoTo();
-  const state = useStore(job.state);
-  const { stage, progress, plan, failure } = state;
-  const areDatesOpen = needsDateOrder(state);
+  const { stage, plan, failure, answers } = useStore(job.state);
   // Words typed while the import is being written would be typed on days that it is about to change.
   usePreventRemove(stage === "writing", () => undefined);
-  useEffect(() => {
-    if (stage === "done") router.dismissTo(LINKS.today);
-  }, [stage]);
 
+  if (stage === "done" && plan) return <ImportDone plan={plan} />;
   if (failure && failure !== "write-failed") {
-    const message = describeFailure(failure, labels);
+    const [title = "", detail = ""] = describeFailure(failure, labels).map((message) => t(message));
     return (
       <ImportFrame
         testID="import-error"
-        spoken={`${message.title}. ${message.detail}`}
-        headline={<ChooseFile {...message} action="Choose another file" />}
+        spoken={`${title}\n${detail}`}
+        headline={<ChooseFile title={title} detail={detail} action={t`Choose another file`} />}
       />
     );
   }
 
-  const action =
-    stage !== "waiting" ? (
-      <ImportProgress
-        label={stage === "reading" ? "Reading the file" : "Adding to your diary"}
-        done={progress}
-      />
-    ) : plan?.hasChanges || areDatesOpen ? (
-      <TextButton
-        label="Add to my diary"
-        testID="import-confirm"
-        disabled={areDatesOpen}
-        onPress={() => void job.confirm()}
-      />
-    ) : (
-      <TextButton label="Done" onPress={goTo.back} />
-    );
+  const days = plan?.diary.days.length ?? 0;
+  const title = t({ message: plural(days, { one: "# day", other: "# days" }) });
   return (
     <ImportFrame
       testID={plan ? "import-preview" : undefined}
-      spoken={plan ? labels.counted(plan.diary.days.length, "day") : ""}
-      headline={plan && <PreviewHeadline plan={plan} areDatesOpen={areDatesOpen} />}
+      spoken={plan ? title : ""}
+      headline={plan && <Headline diary={plan.diary} title={title} />}
+      footer={<Confirmation job={job} />}
+    >
+      {plan && <ImportPreview plan={plan} answers={answers} onAnswer={job.answer} />}
+    </ImportFrame>
+  );
+}
+
+function Confirmation({ job }: { job: ImportJob }): ReactNode {
+  const { t } = useLingui();
+  const goTo = useGoTo();
+  const { stage, progress, plan, failure } = useStore(job.state);
+  const isOpen = Boolean(plan?.diary.questions.open.length);
+  const obstacle = failure
+    ? t`Couldn't save, so nothing was imported. Free some storage and try again.`
+    : isOpen && t`This file can be read in more than one way. Choose above.`;
+  return (
+    <>
+      <LiveRegion spoken={obstacle || ""}>
+        {obstacle && (
+          <AppText face="small" weight="strong">
+            {obstacle}
+          </AppText>
+        )}
+      </LiveRegion>
+      {stage !== "waiting" ? (
+        <ImportProgress
+          label={stage === "reading" ? t`Reading the file` : t`Adding to your diary`}
+          done={progress}
+        />
+      ) : plan?.hasChanges || isOpen ? (
+        <TextButton
+          label={t`Add to my diary`}
+          testID="import-confirm"
+          disabled={isOpen}
+          onPress={() => void job.confirm()}
+        />
+      ) : (
+        <TextButton label={t`Done`} onPress={goTo.back} />
+      )}
+    </>
+  );
+}
+
+function ImportDone({ plan }: { plan: ImportPlan }): ReactNode {
+  const { t } = useLingui();
+  const { isUndoing, undo } = useImportUndo();
+  const days = plan.merge.changed.length;
+  const title =
+    days > 0
+      ? t({ message: plural(days, { one: "Imported # day", other: "Imported # days" }) })
+      : t`Settings restored`;
+  return (
+    <ImportFrame
+      spoken={title}
+      headline={<Headline diary={plan.diary} title={title} />}
       footer={
         <>
-          <LiveRegion spoken={failure ? WRITE_FAILED : ""}>
-            {failure && (
-              <AppText face="small" weight="strong">
-                {WRITE_FAILED}
-              </AppText>
-            )}
-          </LiveRegion>
-          {action}
+          <TextButton
+            look="bare"
+            label={t`Undo this import`}
+            testID="import-undo"
+            disabled={isUndoing}
+            onPress={undo}
+          />
+          <TextButton
+            label={t`Done`}
+            testID="import-done"
+            disabled={isUndoing}
+            onPress={() => router.dismissTo(LINKS.today)}
+          />
         </>
       }
     >
-      {plan && (
-        <ImportPreview
-          plan={plan}
-          areDatesOpen={areDatesOpen}
-          answers={state.answers}
-          onAnswer={job.answer}
-        />
-      )}
+      <SampleDays title={t`How it begins`} merge={plan.merge} />
     </ImportFrame>
   );
 }

@@ -1,5 +1,7 @@
-import { type Answers, MOOD_SCORES, type Questions, SCORE_SCALES } from "@diary/core/import";
-import type { ReactNode } from "react";
+import { type Answers, MOOD_SCORES } from "@diary/core/import";
+import { msg } from "@lingui/core/macro";
+import { useLingui } from "@lingui/react/macro";
+import type { ComponentProps, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -7,45 +9,38 @@ import { Segments } from "@/components/ui/Segments";
 import { SpaceBetween } from "@/components/ui/SpaceBetween";
 import { Toggle } from "@/components/ui/Toggle";
 import { useLabels } from "@/hooks/useLabels";
+import type { ImportPlan } from "@/lib/import/import-plan";
 import { SPACE } from "@/theme";
 
-const ORDERS = { day: "Day first", month: "Month first", year: "Year first" };
-const ACTIVITIES = "Add activities as tasks";
+import { Section } from "./Section";
+import { shortened } from "./tally";
 
-export interface Answering {
+const ORDERS = { day: msg`Day first`, month: msg`Month first`, year: msg`Year first` };
+
+export interface QuestionProps {
+  plan: ImportPlan;
   answers: Answers;
   onAnswer: (change: Answers) => void;
 }
 
-type QuestionProps = Answering & { questions: Questions };
-
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <View style={styles.section}>
-      <AppText face="eyebrow" role="heading" aria-level={3}>
-        {title}
-      </AppText>
-      <View>{children}</View>
-    </View>
-  );
-}
-
-export function DateOrderQuestion({ questions, answers, onAnswer }: QuestionProps): ReactNode {
+export function DateOrderQuestion({ plan, answers, onAnswer }: QuestionProps): ReactNode {
+  const { t } = useLingui();
   const labels = useLabels();
-  if (!questions.dateOrder) return null;
-  const { example, readings } = questions.dateOrder;
-  const dates = readings.flatMap(({ date }) => (date ? labels.date(date) : []));
+  const question = plan.diary.questions.dateOrder;
+  if (!question) return null;
+  const { example, readings } = question;
+  const [date, otherDate] = new Set(readings.flatMap((each) => (each.date ? labels.date(each.date) : [])));
   return (
-    <Section title="Day or month first?">
+    <Section title={t`Day or month first?`}>
       <AppText style={styles.question}>
-        {dates.length > 1
-          ? `“${example}” could be ${dates.join(" or ")}.`
-          : "This file writes its dates both ways."}
+        {date && otherDate
+          ? t`“${example}” could be ${date} or ${otherDate}.`
+          : t`This file writes its dates both ways.`}
       </AppText>
       <Segments
         compact
-        label="Order of dates"
-        options={readings.map(({ order }) => ({ value: order, label: ORDERS[order] }))}
+        label={t`Order of dates`}
+        options={readings.map(({ order }) => ({ value: order, label: t(ORDERS[order]) }))}
         value={answers.dateOrder}
         onChange={(dateOrder) => onAnswer({ dateOrder })}
       />
@@ -53,8 +48,42 @@ export function DateOrderQuestion({ questions, answers, onAnswer }: QuestionProp
   );
 }
 
-export function OtherQuestions({ questions, answers, onAnswer }: QuestionProps): ReactNode {
-  const { moods = [], scoreScale, hasActivities } = questions;
+export function Switches({ plan, answers, onAnswer }: QuestionProps): ReactNode {
+  const { t } = useLingui();
+  return (
+    <>
+      {plan.diary.questions.hasActivities && (
+        <LabelledToggle
+          label={t`Add activities as tasks`}
+          value={!answers.withoutActivities}
+          onChange={(isOn) => onAnswer({ withoutActivities: !isOn })}
+        />
+      )}
+      {plan.offersSettings && (
+        <LabelledToggle
+          label={t`Restore reminders and settings`}
+          value={answers.withSettings ?? plan.takesSettings}
+          onChange={(withSettings) => onAnswer({ withSettings })}
+        />
+      )}
+    </>
+  );
+}
+
+function LabelledToggle(props: ComponentProps<typeof Toggle>): ReactNode {
+  return (
+    <View style={styles.switchRow}>
+      <AppText style={styles.shrinks}>{props.label}</AppText>
+      <Toggle {...props} />
+    </View>
+  );
+}
+
+export function MoodQuestions({ plan, answers, onAnswer }: QuestionProps): ReactNode {
+  const { t } = useLingui();
+  const labels = useLabels();
+  const { moods = [] } = plan.diary.questions;
+  if (moods.length === 0) return null;
 
   function place(mood: string, score: number): void {
     const placed = new Map(answers.moods);
@@ -65,68 +94,27 @@ export function OtherQuestions({ questions, answers, onAnswer }: QuestionProps):
   }
 
   return (
-    <>
-      {hasActivities && (
-        <View style={styles.switchRow}>
-          <AppText style={styles.shrinks}>{ACTIVITIES}</AppText>
-          <Toggle
-            label={ACTIVITIES}
-            value={!answers.withoutActivities}
-            onChange={(isOn) => onAnswer({ withoutActivities: !isOn })}
+    <Section title={t`Place your own moods`}>
+      {moods.map((mood) => (
+        <SpaceBetween key={mood} style={styles.question}>
+          <AppText style={styles.shrinks}>{shortened(mood)}</AppText>
+          <Segments
+            compact
+            label={shortened(mood)}
+            options={MOOD_SCORES.map((value) => ({ value, label: labels.number(value) }))}
+            value={answers.moods?.get(mood)}
+            onChange={(score) => place(mood, score)}
           />
-        </View>
-      )}
-      {scoreScale !== undefined && (
-        <NumberChoice
-          label="Scores are out of"
-          numbers={SCORE_SCALES}
-          value={answers.scoreScale ?? scoreScale}
-          onChange={(scale) => onAnswer({ scoreScale: scale })}
-        />
-      )}
-      {moods.length > 0 && (
-        <Section title="Place your own moods">
-          {moods.map((mood) => (
-            <NumberChoice
-              key={mood}
-              label={mood}
-              numbers={MOOD_SCORES}
-              value={answers.moods?.get(mood)}
-              onChange={(score) => place(mood, score)}
-            />
-          ))}
-          <AppText face="small" tone="quiet">
-            A mood without a place gives no score.
-          </AppText>
-        </Section>
-      )}
-    </>
-  );
-}
-
-interface NumberChoiceProps {
-  label: string;
-  numbers: readonly number[];
-  value: number | undefined;
-  onChange: (value: number) => void;
-}
-
-function NumberChoice({ numbers, ...rest }: NumberChoiceProps): ReactNode {
-  const labels = useLabels();
-  return (
-    <SpaceBetween style={styles.question}>
-      <AppText style={styles.shrinks}>{rest.label}</AppText>
-      <Segments
-        compact
-        options={numbers.map((value) => ({ value, label: labels.number(value) }))}
-        {...rest}
-      />
-    </SpaceBetween>
+        </SpaceBetween>
+      ))}
+      <AppText face="small" tone="quiet">
+        {t`A mood without a place gives no score.`}
+      </AppText>
+    </Section>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACE.sm, marginTop: SPACE.sm },
   question: { marginBottom: SPACE.sm },
   switchRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", gap: SPACE.md },
   shrinks: { flexShrink: 1 },

@@ -40,10 +40,9 @@ export async function newestReadable(folder: Folder): Promise<PickedFile | null>
     const text = await folder.read(id).catch(() => "");
     if (!isReadable(text)) continue;
     const bytes = new TextEncoder().encode(text);
-    let offset = 0;
     return {
       size: bytes.length,
-      read: async (length) => bytes.subarray(offset, (offset += length)),
+      read: async (offset, length) => bytes.subarray(offset, offset + length),
       close() {},
     };
   }

@@ -1,4 +1,5 @@
 import {
+  type ByDate,
   type Day,
   type DiaryDate,
   type DiaryMonth,
@@ -23,37 +24,48 @@ interface ImportRows extends Omit<Merge, "counts"> {
 }
 
 export interface ImportQueries {
+  /** The stored days of every month that one of `dates` is in. */
+  readDays(dates: readonly DiaryDate[], onProgress: ProgressCallback): Promise<ByDate<Day>>;
   readOverlap(imported: readonly ImportedDay[], onProgress: ProgressCallback): Promise<StoredDays>;
   writeImport(rows: ImportRows, onProgress: ProgressCallback): Promise<void>;
 }
 
 export function importQueries({ transact }: Connection): ImportQueries {
   return {
+    readDays: (dates, onProgress) => transact((db) => readDays(db, dates, onProgress)),
     readOverlap: (imported, onProgress) => transact((db) => readOverlap(db, imported, onProgress)),
     writeImport: (rows, onProgress) => transact((db) => writeImport(db, rows, onProgress)),
   };
 }
 
-/** Reads only the months that the diary shares with the file. */
-async function readOverlap(
+async function readDays(
   db: SQLiteDatabase,
-  imported: readonly ImportedDay[],
+  dates: readonly DiaryDate[],
   onProgress: ProgressCallback,
-): Promise<StoredDays> {
+): Promise<ByDate<Day>> {
   const stored = await readJson<DiaryMonth[]>(
     db,
     `SELECT json_group_array(month) FROM (
        SELECT substr(date, 1, 7) AS month FROM DayEntry UNION SELECT substr(date, 1, 7) FROM KeptText)`,
   );
-  const days: Record<DiaryDate, Day> = {};
-  if (stored.length === 0) return { days, taskIds: [] };
-
-  const wanted = new Set(imported.map(({ date }) => monthOf(date)));
+  const wanted = new Set(dates.map(monthOf));
   const shared = stored.filter((month) => wanted.has(month));
+  const days: Record<DiaryDate, Day> = {};
   for (const [index, month] of shared.entries()) {
     await onProgress(index / shared.length);
     Object.assign(days, await readMonth(db, month));
   }
+  return days;
+}
+
+async function readOverlap(
+  db: SQLiteDatabase,
+  imported: readonly ImportedDay[],
+  onProgress: ProgressCallback,
+): Promise<StoredDays> {
+  const dates = imported.map(({ date }) => date);
+  const days = await readDays(db, dates, onProgress);
+  if (!(await db.getFirstAsync("SELECT 1 FROM Task"))) return { days, taskIds: [] };
   const taskIds = await readJson<string[]>(
     db,
     "SELECT json_group_array(id) FROM Task WHERE id IN (SELECT value FROM json_each(?))",

@@ -9,17 +9,12 @@ import {
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { PickedFile } from "@/lib/device/file-picker/types";
+import { readTime } from "@/lib/diary/loading";
 import { logFailure } from "@/lib/log";
 
-import type { ActionContext } from "@/lib/diary/context";
-import type { Editing } from "@/lib/editing/editing";
-import { type ImportPlan, planImport, preferencesAfter } from "./import-plan";
-import { readTime, reload } from "@/lib/diary/loading";
-import type { Reminders } from "@/lib/reminders/reminders";
-import { toast } from "@/lib/diary/toasts";
-
-/** How long the work may hold the screen before it lets a frame through. */
-const SLICE_MS = 50;
+import type { LastImport } from "./import";
+import { type ImportPlan, planImport } from "./import-plan";
+import { type ImportContext, pausingToDraw, saveTyping, writePlan } from "./import-write";
 
 export interface ImportState {
   stage: "reading" | "waiting" | "writing" | "done";
@@ -40,20 +35,26 @@ export interface ImportJob {
   cancel(): void;
 }
 
-/** Until this is answered, the plan's dates are a guess. */
-export function needsDateOrder({ plan, answers }: ImportState): boolean {
-  return plan?.diary.questions.dateOrder !== undefined && answers.dateOrder === undefined;
-}
-
 const SUPERSEDED = new Error("This work is no longer wanted.");
 
+/** A column serves one purpose, and what was said about its cells doesn't hold for the one that takes its place. */
+function withAnswer(answers: Answers, change: Answers): Answers {
+  const kept = { ...answers };
+  for (const part of ["date", "text", "score"] as const) {
+    if (kept[part] !== null && [change.date, change.text, change.score].includes(kept[part]))
+      delete kept[part];
+  }
+  if ("date" in change) delete kept.dateOrder;
+  if ("score" in change) delete kept.scoreRange;
+  return { ...kept, ...change };
+}
+
 export function startImport(
-  context: ActionContext,
-  editing: Editing,
-  reminders: Reminders,
+  context: ImportContext,
   file: PickedFile,
+  onWritten: (last: LastImport) => void,
 ): ImportJob {
-  const { store, data, device, writes, events } = context;
+  const { device, events, reminders } = context;
   const state = createStore<ImportState>(() => ({
     stage: "reading",
     progress: 0,
@@ -72,12 +73,13 @@ export function startImport(
     work: (onProgress: ProgressCallback) => Promise<Partial<ImportState>>,
   ): Promise<void> {
     const mine = ++turn;
-    let drawnAt = Date.now();
-    const onProgress: ProgressCallback = (progress) => {
+    // A format can make several passes over a file, and the bar should not run backwards.
+    const pause = pausingToDraw((done) =>
+      state.setState(({ progress }) => ({ progress: Math.max(progress, done) })),
+    );
+    const onProgress: ProgressCallback = (done) => {
       if (mine !== turn && stage === "reading") throw SUPERSEDED;
-      if (Date.now() - drawnAt < SLICE_MS) return;
-      state.setState({ progress });
-      return new Promise((resolve) => setTimeout(resolve, 0)).then(() => void (drawnAt = Date.now()));
+      return pause(done);
     };
     state.setState({ stage, progress: 0, failure: null });
     const outcome = await work(onProgress).catch((error: unknown): Partial<ImportState> => {
@@ -98,23 +100,16 @@ export function startImport(
       onProgress: progressOfStep(onProgress, 0.25, 0.8),
     });
     isPlanStale = false;
-    return { plan: await planImport(context, diary, progressOfStep(onProgress, 0.8, 1)) };
+    return { plan: await planImport(context, diary, answers, progressOfStep(onProgress, 0.8, 1)) };
   }
 
   async function write(shown: ImportPlan, onProgress: ProgressCallback): Promise<Partial<ImportState>> {
-    // The reload would drop whatever is still unsaved.
-    editing.flush();
-    if (!(await writes.settle())) return { failure: "write-failed" };
+    await saveTyping(context);
     const plan = isPlanStale
-      ? await planImport(context, shown.diary, progressOfStep(onProgress, 0, 0))
+      ? await planImport(context, shown.diary, state.getState().answers, progressOfStep(onProgress, 0, 0))
       : shown;
-    await data.writeImport({ ...plan.merge, ...preferencesAfter(store.getState(), plan) }, onProgress);
-    // Editing on from the old state would write over what was just imported.
-    await reload(context).catch(device.restart);
-
-    const added = plan.merge.counts.new + plan.merge.counts.addedTo;
-    toast(added > 0 ? { code: "imported", days: added } : { code: "settings-restored" });
-    return { stage: "done" };
+    onWritten(await writePlan(context, plan, onProgress));
+    return { stage: "done", plan };
   }
 
   void run("reading", read);
@@ -124,13 +119,13 @@ export function startImport(
     answer(change) {
       const { stage, answers } = state.getState();
       if (stage === "writing" || stage === "done") return;
-      state.setState({ answers: { ...answers, ...change } });
+      state.setState({ answers: withAnswer(answers, change) });
       void run("reading", read);
     },
 
     async confirm() {
       const { stage, plan } = state.getState();
-      if (stage !== "waiting" || !plan || needsDateOrder(state.getState())) return;
+      if (stage !== "waiting" || !plan || plan.diary.questions.open.length > 0) return;
       await run("writing", (onProgress) => reminders.exclusively(() => write(plan, onProgress)));
     },
 

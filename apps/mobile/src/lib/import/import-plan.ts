@@ -1,5 +1,6 @@
-import type { Reminder, Settings } from "@diary/core";
+import { MOST_REMINDERS, type Reminder, type Settings } from "@diary/core";
 import {
+  type Answers,
   type ImportedDiary,
   type Merge,
   mergeDays,
@@ -13,48 +14,72 @@ import type { DiaryState } from "@/lib/diary/store";
 export interface ImportPlan {
   diary: ImportedDiary;
   merge: Merge;
-  /** The file's settings and reminders will replace ours. */
+  /** The file has other settings or reminders than a diary that is in use, so the diarist chooses. */
+  offersSettings: boolean;
+  takesSettings: boolean;
+  /** Taking them makes a difference that can be seen. */
   restoresSettings: boolean;
   hasChanges: boolean;
 }
 
-interface Preferences {
+export interface Preferences {
   settings: Settings;
   reminders: readonly Reminder[];
 }
 
-/** Only a diary without entries takes its settings and reminders from a file. The lock is never in a file. */
-export function preferencesAfter(
-  { settings, reminders, summaries }: DiaryState,
-  { diary: { backup }, merge }: Pick<ImportPlan, "diary" | "merge">,
-): Preferences {
-  if (!backup || summaries.length > 0) return { settings: { ...settings, onboarded: true }, reminders };
-  const lastExport = { lastExportAt: backup.exportedAt, exportOfferBase: merge.dayEntries.length };
-  return {
-    settings: { ...settings, ...backup.settings, ...lastExport, onboarded: true },
-    reminders: backup.reminders,
-  };
+function withOthers(ours: readonly Reminder[], theirs: readonly Reminder[]): Reminder[] {
+  const isOurs = (other: Reminder): boolean =>
+    ours.some(({ id, hour, minute }) => id === other.id || (hour === other.hour && minute === other.minute));
+  return [...ours, ...theirs.filter((each) => !isOurs(each))].slice(0, MOST_REMINDERS);
 }
 
-function asShown({ settings: { theme, weekStart, showOnThisDay }, reminders }: Preferences): string {
-  const times = reminders.map(({ hour, minute, enabled }) => [hour, minute, enabled]).sort();
-  return JSON.stringify([theme, weekStart, showOnThisDay, times]);
+/** The lock is never in a file. */
+export function preferencesAfter(
+  { settings, reminders, summaries }: DiaryState,
+  { diary: { backup }, merge, takesSettings }: Pick<ImportPlan, "diary" | "merge" | "takesSettings">,
+): Preferences {
+  const done = { onboarded: true, isImporting: false };
+  if (!backup || !takesSettings) return { settings: { ...settings, ...done }, reminders };
+  const restored = { ...settings, ...backup.settings, ...done };
+  if (summaries.length > 0) return { settings: restored, reminders: withOthers(reminders, backup.reminders) };
+  // The file is then an export of all that the diary holds.
+  const lastExport = { lastExportAt: backup.exportedAt, exportOfferBase: merge.dayEntries.length };
+  return { settings: { ...restored, ...lastExport }, reminders: backup.reminders };
+}
+
+/** Equal for lists of reminders that look the same. */
+export function timesOf(reminders: readonly Reminder[]): string {
+  return JSON.stringify(reminders.map(({ hour, minute, enabled }) => [hour, minute, enabled]).sort());
+}
+
+function asShown({
+  settings: { theme, language, weekStart, showOnThisDay },
+  reminders,
+}: Preferences): string {
+  return [theme, language, weekStart, showOnThisDay, timesOf(reminders)].join();
 }
 
 export async function planImport(
   { store, data, device }: ActionContext,
   diary: ImportedDiary,
+  { withSettings }: Answers,
   onProgress: ProgressCallback,
 ): Promise<ImportPlan> {
   const stored = await data.readOverlap(diary.days, progressOfStep(onProgress, 0, 0.6));
   const stamps = { now: new Date().toISOString(), newId: device.newId };
   const merge = await mergeDays(diary.days, stored, stamps, progressOfStep(onProgress, 0.6, 1));
+
   const state = store.getState();
-  const restoresSettings = asShown(preferencesAfter(state, { diary, merge })) !== asShown(state);
+  const isEmpty = state.summaries.length === 0;
+  const differs = asShown(preferencesAfter(state, { diary, merge, takesSettings: true })) !== asShown(state);
+  const takesSettings = isEmpty || (withSettings ?? diary.days.length > state.summaries.length);
+  const restoresSettings = differs && takesSettings;
   return {
     diary,
     merge,
+    offersSettings: differs && !isEmpty,
+    takesSettings,
     restoresSettings,
-    hasChanges: restoresSettings || merge.counts.new + merge.counts.addedTo > 0,
+    hasChanges: restoresSettings || merge.changed.length > 0,
   };
 }

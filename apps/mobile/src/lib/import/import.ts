@@ -1,29 +1,48 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { PickedFile } from "@/lib/device/file-picker/types";
-import { logFailure } from "@/lib/log";
-
 import type { ActionContext } from "@/lib/diary/context";
-import type { Editing } from "@/lib/editing/editing";
-import type { ImportJob, startImport } from "./import-job";
-import type { Reminders } from "@/lib/reminders/reminders";
+import { changeSettings } from "@/lib/diary/settings";
 import { toast } from "@/lib/diary/toasts";
+import type { Editing } from "@/lib/editing/editing";
+import { logFailure } from "@/lib/log";
+import type { Reminders } from "@/lib/reminders/reminders";
+
+import type { ImportJob, startImport } from "./import-job";
 
 export type ImportToast =
-  { code: "file-not-opened" | "settings-restored" } | { code: "imported"; days: number };
+  | { code: "file-not-opened" | "import-interrupted" | "import-not-undone" }
+  | { code: "import-undone"; editedDays: number };
+
+/** An import that has been written. */
+export interface LastImport {
+  /** Resolves to the number of days that stay, because they were edited since. */
+  takeBack(): Promise<number>;
+}
 
 export interface Importer {
   /** The import of the file that was chosen last, until its page is left. */
   current: StoreApi<ImportJob | null>;
+  /** What `undo` would take back. */
+  last: StoreApi<LastImport | null>;
   /** Starts reading a file that is at hand. */
   open(file: PickedFile): void;
   /** Opens the file chooser, and starts reading. Tells whether a file was chosen. */
   choose(): Promise<boolean>;
   close(): void;
+  undo(): Promise<void>;
 }
 
 export function createImporter(context: ActionContext, editing: Editing, reminders: Reminders): Importer {
   const current = createStore<ImportJob | null>(() => null);
+  const last = createStore<LastImport | null>(() => null);
+  // The next import, a repair and Delete all each end the offer.
+  context.events.on("reload", () => last.setState(null, true));
+
+  if (context.store.getState().settings.isImporting) {
+    toast({ code: "import-interrupted" });
+    changeSettings(context, { isImporting: false });
+  }
 
   function replace(job: ImportJob | null): void {
     current.getState()?.cancel();
@@ -34,11 +53,14 @@ export function createImporter(context: ActionContext, editing: Editing, reminde
     // The readers and their libraries load now, rather than at launch.
     // eslint-disable-next-line @typescript-eslint/no-require-imports
     const loaded = require("./import-job") as { startImport: typeof startImport };
-    replace(loaded.startImport(context, editing, reminders, file));
+    replace(
+      loaded.startImport({ ...context, editing, reminders }, file, (done) => last.setState(done, true)),
+    );
   }
 
   return {
     current,
+    last,
     open,
     close: () => replace(null),
 
@@ -53,5 +75,18 @@ export function createImporter(context: ActionContext, editing: Editing, reminde
         return false;
       }
     },
+
+    undo: () =>
+      reminders.exclusively(async () => {
+        try {
+          const editedDays = await last.getState()?.takeBack();
+          if (editedDays === undefined) return;
+          replace(null);
+          toast({ code: "import-undone", editedDays });
+        } catch (error) {
+          logFailure("Undoing an import", error);
+          toast({ code: "import-not-undone" });
+        }
+      }),
   };
 }

@@ -1,33 +1,41 @@
 import { getDocumentAsync } from "expo-document-picker";
-import { File, type FileHandle, FileMode, Paths } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
 import { Platform } from "react-native";
 
-import type { FilePicker } from "./types";
+import type { FilePicker, PickedFile } from "./types";
+
+/** Android holds a few copies of a file while it reads it whole. */
+const MOST_BYTES_AT_ONCE = 32 << 20;
+
+/** Each read has its own handle: on Android, a document's is closed under it at the next garbage collection. */
+function readInParts(file: File): PickedFile["read"] {
+  return async (offset, length) => {
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      handle.offset = offset;
+      return handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  };
+}
 
 export const pickFile: FilePicker = async () => {
-  // The picker would copy a file of any size, before it could be refused.
+  // The picker would copy gigabytes of photos that are never read.
   const asset = (await getDocumentAsync({ copyToCacheDirectory: false })).assets?.[0];
   if (!asset) return null;
+  const file = new File(asset.uri);
+  // iOS hands over a copy, and Android the original.
+  if (Platform.OS === "ios") return { size: file.size, read: readInParts(file), close: () => file.delete() };
 
-  // iOS hands over a copy. Android hands over the original, whose provider may not allow reading in parts.
-  const picked = new File(asset.uri);
-  const copy = Platform.OS === "ios" ? picked : new File(Paths.cache, "DocumentPicker", "import");
-  let handle: FileHandle | undefined;
-
-  async function open(): Promise<FileHandle> {
-    if (!handle && copy !== picked) {
-      copy.parentDirectory.create({ idempotent: true });
-      await picked.copy(copy, { overwrite: true });
-    }
-    return (handle ??= copy.open(FileMode.ReadOnly));
-  }
-
+  const close = (): void => undefined;
+  if (asset.size && asset.size > MOST_BYTES_AT_ONCE)
+    return { size: asset.size, read: readInParts(file), close };
+  // A cloud drive may only stream its file, which a handle and `copy` both take for empty.
+  const bytes = await file.bytes();
   return {
-    size: asset.size ?? (await open()).size ?? 0,
-    read: async (length) => (await open()).readBytes(length),
-    close() {
-      handle?.close();
-      if (copy.exists) copy.delete();
-    },
+    size: bytes.length,
+    read: async (offset, length) => bytes.subarray(offset, offset + length),
+    close,
   };
 };

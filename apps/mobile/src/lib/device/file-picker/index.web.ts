@@ -6,10 +6,9 @@ export const pickFile: FilePicker = async () => {
   const asset = (await getDocumentAsync({ base64: false })).assets?.[0];
   if (!asset?.file) return null;
   const { file, uri } = asset;
-  let offset = 0;
   return {
     size: file.size,
-    read: async (length) => new Uint8Array(await file.slice(offset, (offset += length)).arrayBuffer()),
+    read: async (offset, length) => new Uint8Array(await file.slice(offset, offset + length).arrayBuffer()),
     close: () => URL.revokeObjectURL(uri),
   };
 };
