@@ -18,13 +18,13 @@ export function activateLanguage({ language, numberLocales }: Labels): void {
   setPageLanguage(language);
 }
 
-/** Keeps the app in the language of the diary's setting, or else of the phone. */
-export function followLanguage(store: StoreApi<DiaryState>): void {
-  const activate = ({ region, settings }: DiaryState): void =>
+function followState({ region, settings }: DiaryState, before?: DiaryState): void {
+  if (region !== before?.region || settings.language !== before.settings.language)
     activateLanguage(labelsFor(region, settings.language));
-  activate(store.getState());
-  store.subscribe((state, before) => {
-    if (state.region !== before.region || state.settings.language !== before.settings.language)
-      activate(state);
-  });
+}
+
+/** Keeps the app in the language of the diary's setting, or else of the phone. A second call adds no listener. */
+export function followLanguage(store: StoreApi<DiaryState>): void {
+  followState(store.getState());
+  store.subscribe(followState);
 }

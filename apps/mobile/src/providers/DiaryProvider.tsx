@@ -1,3 +1,4 @@
+import { labelsFor } from "@diary/core";
 import { I18nProvider } from "@lingui/react";
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
@@ -15,7 +16,7 @@ import { useLifecycle } from "@/hooks/useLifecycle";
 import { useLockLifecycle } from "@/hooks/useLockLifecycle";
 import { device } from "@/lib/device";
 import type { Diary } from "@/lib/diary/diary";
-import { i18n } from "@/locale";
+import { activateLanguage, followLanguage, i18n } from "@/locale";
 import { FONT_FILES } from "@/theme";
 
 import { LiveReducedMotion } from "./LiveReducedMotion";
@@ -24,16 +25,24 @@ import { Theme } from "./Theme";
 
 type Opening = { diary: Diary } | { error: unknown };
 
+async function openInItsLanguage(): Promise<Opening> {
+  try {
+    const diary = await openOnce();
+    followLanguage(diary.store);
+    return { diary };
+  } catch (error) {
+    activateLanguage(labelsFor(device.region()));
+    return { error };
+  }
+}
+
 /** Opens the diary and hands it, with the device, to the app. Draws nothing until the first screen is known. */
 export function DiaryProvider({ children }: { children: ReactNode }): ReactNode {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const [opening, setOpening] = useState<Opening>();
 
   useEffect(() => {
-    openOnce().then(
-      (diary) => setOpening({ diary }),
-      (error: unknown) => setOpening({ error }),
-    );
+    void openInItsLanguage().then(setOpening);
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- This thread is idle while SQLite opens.
     require("./screen-libraries");
   }, []);

@@ -1,8 +1,5 @@
-import { labelsFor } from "@diary/core";
-
 import { device } from "@/lib/device";
 import { type Diary, openDiary } from "@/lib/diary/diary";
-import { activateLanguage, followLanguage } from "@/locale";
 
 /**
  * What lasts as long as the JavaScript runtime. Android mounts the root again when it recreates the activity,
@@ -10,15 +7,4 @@ import { activateLanguage, followLanguage } from "@/locale";
  */
 export const runtime: { diary?: Promise<Diary> } = {};
 
-async function openInItsLanguage(): Promise<Diary> {
-  try {
-    const diary = await openDiary(device);
-    followLanguage(diary.store);
-    return diary;
-  } catch (error) {
-    activateLanguage(labelsFor(device.region()));
-    throw error;
-  }
-}
-
-export const openOnce = (): Promise<Diary> => (runtime.diary ??= openInItsLanguage());
+export const openOnce = (): Promise<Diary> => (runtime.diary ??= openDiary(device));
