@@ -15,6 +15,7 @@ export function clippedText(sentence) {
         linesOf(node, match.index, match.index + match[0].length),
       ),
     );
+  const isShown = (element) => element.checkVisibility({ visibilityProperty: true, opacityProperty: true });
   const ink = (element) => boxesOf(element, /\S+/g).flat();
   const overlap = (a, b) =>
     Math.min(a.right, b.right) - Math.max(a.left, b.left) > 1 &&
@@ -25,7 +26,9 @@ export function clippedText(sentence) {
     const isOutside = ({ left, right }) => boxes.some((box) => box.left < left - 1 || box.right > right + 1);
     const isCut =
       element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 6;
-    const neighbours = [...element.parentElement.children].filter((each) => each !== element);
+    const neighbours = [...element.parentElement.children].filter(
+      (each) => each !== element && isShown(each),
+    );
     if (isOutside(document.body.getBoundingClientRect())) return "off the screen";
     if (
       isOutside((element.closest("button, [role=tab], [role=radio]") ?? element).getBoundingClientRect()) ||
@@ -45,10 +48,7 @@ export function clippedText(sentence) {
     return pen.measureText(input.placeholder).width > input.clientWidth;
   }
 
-  const shown = (selector) =>
-    [...document.querySelectorAll(selector)].filter((each) =>
-      each.checkVisibility({ visibilityProperty: true, opacityProperty: true }),
-    );
+  const shown = (selector) => [...document.querySelectorAll(selector)].filter(isShown);
   return [
     ...shown("[dir=auto]:not(input, textarea)")
       .filter((each) => !each.textContent.includes(sentence) && faultOf(each))

@@ -2,7 +2,7 @@
 import { readFileSync } from "node:fs";
 
 import { translated } from "../test/translated";
-import { plantDatabase } from "../tools/browser-storage";
+import { overwriteDatabase, plantDatabase } from "../tools/browser-storage";
 import { damagedAround, withDatabase } from "../tools/database-file";
 import { exportFile } from "../tools/export-file";
 import { diaryFile, inventDays } from "../tools/seed";
@@ -27,7 +27,8 @@ const WALKS = {
     await app.tab("progress");
     await check("progress-empty", "contribution-grid");
 
-    await app.open(days);
+    await overwriteDatabase(page, diaryFile(days));
+    await page.goto("/");
     await check("today", "export-offer");
     await app.field.fill("Tired. Slept early.");
     await check("today-hint", "sentence-suggestion");
@@ -43,7 +44,8 @@ const WALKS = {
     await check("today-unsaved-day", "today-notice");
     await page.goto(`/day/${TODAY}`);
     await check("kept-text", "kept-text");
-    await app.open(days.slice(0, -1));
+    await overwriteDatabase(page, diaryFile(days.slice(0, -1)));
+    await page.goto("/");
     await check("today-blank-yesterday", "write-yesterday");
     await app.setTime("2027-01-07T00:40:00Z");
     await page.reload();
@@ -114,7 +116,7 @@ const WALKS = {
     await plantDatabase(page, withDatabase(file, (db) => db.exec("PRAGMA user_version = 99")).bytes);
     await page.goto("/");
     await check("newer-diary");
-    await plantDatabase(page, damagedAround(file, `${TODAY}T20`));
+    await overwriteDatabase(page, damagedAround(file, `${TODAY}T20`));
     await page.goto("/");
     await check("damaged", "repair");
     await app.id("repair").tap();

@@ -43,8 +43,6 @@ export interface Labels {
   clock(time: ClockTime): string;
   /** "1,000", "74.5" */
   number(value: number, decimals?: 0 | 1): string;
-  /** "1 task", "2 tasks" */
-  counted(count: number, one: string, many?: string): string;
 }
 
 /** For a title or a sentence that can begin with a weekday or a month: "mardi" becomes "Mardi". */
@@ -101,12 +99,6 @@ function createLabels(region: Region, choice: LanguageChoice): Labels {
   };
   const numbers: Intl.NumberFormat[] = [];
 
-  const number: Labels["number"] = (value, decimals = 0) =>
-    (numbers[decimals] ??= new Intl.NumberFormat(forNumbers, {
-      minimumFractionDigits: decimals,
-      maximumFractionDigits: decimals,
-    })).format(value);
-
   return {
     language,
     numberLocales: forNumbers,
@@ -127,8 +119,11 @@ function createLabels(region: Region, choice: LanguageChoice): Labels {
     date: dayFormat(forDates, { month: "long", day: "numeric" }),
     fullDate: dayFormat(forDates, { weekday: "long", month: "long", day: "numeric" }),
     clock: clockFormat(isEnglish ? ["en-US"] : forDates, region),
-    number,
-    counted: (count, one, many = `${one}s`) => `${number(count)} ${count === 1 ? one : many}`,
+    number: (value, decimals = 0) =>
+      (numbers[decimals] ??= new Intl.NumberFormat(forNumbers, {
+        minimumFractionDigits: decimals,
+        maximumFractionDigits: decimals,
+      })).format(value),
   };
 }
 
