@@ -28,6 +28,9 @@ export class AccessHandlePoolVFS extends FilePool {
     }
 
     await pool.isReady();
+    // Firefox keeps a page that was left, for Back, and its open files would shut out the next page. A page
+    // that holds a lock is not kept.
+    void navigator.locks.request(name, () => new Promise(() => undefined));
     const wanted = Math.max(pool.getSize(), FILES_IN_USE) + FILES_IN_USE;
     // With storage full, the diary can still be read.
     await pool.addCapacity(wanted - pool.getCapacity()).catch(() => 0);
