@@ -1,3 +1,4 @@
+import { I18nProvider } from "@lingui/react";
 import { fireEvent, render, screen } from "expo-router/testing-library";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
@@ -5,6 +6,7 @@ import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { DeviceContext } from "@/hooks/useDiary";
 import { logFailure } from "@/lib/log";
+import { i18n } from "@/locale";
 
 import { damagedAround, withDatabase } from "../tools/database-file";
 import { diaryFile, inventDays } from "../tools/seed";
@@ -121,9 +123,11 @@ it("logs why a screen failed to draw", () => {
   render(
     <DeviceContext value={device}>
       <SafeAreaInsetsContext value={{ top: 0 }}>
-        <CrashGuard>
-          <Broken />
-        </CrashGuard>
+        <I18nProvider i18n={i18n}>
+          <CrashGuard>
+            <Broken />
+          </CrashGuard>
+        </I18nProvider>
       </SafeAreaInsetsContext>
     </DeviceContext>,
   );

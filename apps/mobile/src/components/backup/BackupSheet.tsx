@@ -38,10 +38,10 @@ export function BackupSheet({ backups, onClosed }: { backups: Backups; onClosed:
         </>
       }
     >
+      <AppText>{t`A folder that syncs takes your diary with it. The files are not encrypted.`}</AppText>
       <AppText tone="quiet">
         {t`Whenever your diary has changed, an export is saved in the folder that you choose. One is kept for each of the last seven days and twelve months.`}
       </AppText>
-      <AppText>{t`A folder that syncs takes your diary with it. The files are not encrypted.`}</AppText>
     </ConfirmationSheet>
   );
 }

@@ -10,7 +10,7 @@ import type { Backups } from "./backups";
 const QUIET_MS = 3000;
 
 /** Decides when the spare copy and the backups are made. */
-export interface Upkeep {
+interface Upkeep {
   /** Called on launch and on each return to the foreground. */
   arrive(): void;
   /** Called when the app goes to the background. */
