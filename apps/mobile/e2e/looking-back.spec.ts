@@ -7,7 +7,7 @@ test("the day sheet reopens after every way of closing", async ({ app, page }) =
   );
   const ways = [
     () => page.touchscreen.tap(195, 40),
-    () => app.drag(app.text("First snow."), { y: 170 }),
+    () => app.drag(app.id("day-sheet").getByText("First snow."), { y: 170 }),
     () => page.keyboard.press("Escape"),
     () => app.button("Close").tap(),
   ];

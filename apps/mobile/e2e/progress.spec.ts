@@ -175,6 +175,7 @@ test("steps through the years that have entries, with each one's figures and sco
   await app.button("Edit").tap();
   await app.field.fill("");
   await app.button("Back").tap();
+  await page.getByRole("radio", { name: "Written" }).tap();
   await shows("2024", "2 days written");
   await app.button("Later year").tap();
   await shows("2026", "1 day written");
@@ -193,7 +194,7 @@ test("a year of 54 columns reaches its first and last day, and no further", asyn
   await app.button("Edit").tap();
   await app.field.fill("");
   await app.button("Back").tap();
-  await expect(app.id("grid-period")).toHaveText("Last 53 weeks");
+  await expect(grid).toHaveAccessibleName("Last 53 weeks: 0 days with a sentence");
 });
 
 test("a chart names the latest week with a value, then the one under the finger", async ({ app }) => {

@@ -1,30 +1,27 @@
 import { foldForSearch } from "./fold";
 
-// Folding a whole diary is most of a first search's work, and most days don't need it: where each character folds
-// to one other, a pattern can list the spellings instead. These are such characters, from first to last.
-// Keep to 16 ranges, past which V8 tests a character several times more slowly.
+// Folding a whole diary would be most of a first search's work, and most days don't need it: where each character
+// folds to one other or to none, a pattern can list the spellings instead. These are such everyday characters.
+// Keep to 16 ranges in all: with more, V8 takes twice as long over text that is not Latin.
 // prettier-ignore
-const EVERYDAY = [
-  "\0-\x7f", "À-Å", "Ç-Þ", "à-å", "ç-ı", "Ά-џ", "\u0621-\u063f", "\u0641-\u064a", "\u0900-\u093b", "\u093d-\u0950",
-  "\u2010-\u2022", "、-】", "ぁ-ゖ", "ァ-\u9fff", "가-힣",
+const WITH_VARIANTS = [
+  "\0-\x7f", "À-Å", "Ç-Þ", "à-å", "ç-ı", "Ά-џ", "\u061b-\u0652", "\u0900-\u0950", "\u200b-\u2022", "ァ-ー", "！-～",
 ];
+const WITHOUT_VARIANTS = ["\u060c", "、-】", "ぁ-ゖ", "\u4e00-\u9fff", "가-힣"];
 
-const UNUSUAL = new RegExp(`[^${EVERYDAY.join("")}]`);
+const UNUSUAL = new RegExp(`[^${[...WITH_VARIANTS, ...WITHOUT_VARIANTS].join("")}]`);
 
 /** The text itself if it has only everyday characters, and otherwise folded. */
 export function matchableText(text: string): string {
   return UNUSUAL.test(text) ? foldForSearch(text) : text;
 }
 
-/** Ideographs and Hangul, which follow, have one spelling each. */
-const LAST_KANA = 0x30ff;
-
 let variants: Map<string, string> | undefined;
 
 function findVariants(): Map<string, string> {
   const found = new Map<string, string>();
-  for (const range of EVERYDAY) {
-    for (let code = range.charCodeAt(0); code <= Math.min(range.charCodeAt(2), LAST_KANA); code++) {
+  for (const range of WITH_VARIANTS) {
+    for (let code = range.charCodeAt(0); code <= range.charCodeAt(2); code++) {
       const variant = String.fromCharCode(code);
       const plain = foldForSearch(variant);
       if (plain !== variant) found.set(plain, (found.get(plain) ?? "") + variant);
@@ -33,7 +30,7 @@ function findVariants(): Map<string, string> {
   return found;
 }
 
-/** A folded character, and the everyday ones that fold to it: "eEÈÉ…". */
+/** A folded character, and the everyday ones that fold to it: "eEÈÉ…". For "", those that fold to none. */
 export function spellingsOf(plain: string): string {
   return plain + ((variants ??= findVariants()).get(plain) ?? "");
 }

@@ -41,18 +41,20 @@ function toTerm(words: string, isQuoted: boolean): SearchTerm {
   const last = characters.length - 1;
   const text = characters.join("");
   const isWhole = isQuoted && characters.length < LONGEST_TERM;
+  const ignored = `[${spellingsOf("")}]`;
+  const letter = `(?!${ignored})${WORD_LETTER}`;
 
   const parts = characters.map((character, index) => {
     // A line break parts one task from the next, so a phrase doesn't cross it.
-    if (character === " ") return "[^\\S\\n]+";
+    if (character === " ") return `[^\\S\\n](?:${ignored}*[^\\S\\n])*`;
     const spellings = spellingsOf(character).replace(/[\\\]^-]/g, "\\$&");
     return `[${spellings}${index === last && !isWhole ? syllablesBegun(text) : ""}]`;
   });
   const source = [
     is(FLAG_HALF, characters[0]) && `(?=${FLAG_HALF})(?<=(?<!${FLAG_HALF})(?:${FLAG_HALF}{2})*)`,
-    isWhole && is(WORD_LETTER, characters[0]) && `(?=${parts[0]})(?<!${WORD_LETTER})`,
-    parts.join(`[${spellingsOf("'")}]*`),
-    isWhole && is(WORD_LETTER, characters[last]) && `(?!${WORD_LETTER})`,
+    isWhole && is(WORD_LETTER, characters[0]) && `(?=${parts[0]})(?<!${letter}${ignored}*)`,
+    parts.join(`[${spellingsOf("'")}${spellingsOf("")}]*`),
+    isWhole && is(WORD_LETTER, characters[last]) && `(?!${ignored}*${letter})`,
   ];
   return { text, isWhole, pattern: new RegExp(source.filter(Boolean).join(""), "u") };
 }

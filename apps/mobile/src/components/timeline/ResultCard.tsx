@@ -9,7 +9,7 @@ import {
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ComponentProps, memo, type ReactNode } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { DiaryText } from "@/components/ui/DiaryText";
@@ -63,9 +63,9 @@ function MarkedText({ terms, ...rest }: Terms & ComponentProps<typeof DiaryText>
     <DiaryText {...rest}>
       {markMatches(rest.text, terms).map(({ text, isMatch }, index) =>
         isMatch ? (
-          <AppText key={index} testID="search-match" face={rest.face} tone="paper" style={styles.match}>
+          <Text key={index} testID="search-match" style={styles.match}>
             {text}
-          </AppText>
+          </Text>
         ) : (
           text
         ),
@@ -75,7 +75,7 @@ function MarkedText({ terms, ...rest }: Terms & ComponentProps<typeof DiaryText>
 }
 
 const useStyles = themed((palette) => ({
-  match: { borderRadius: 2, backgroundColor: palette.ink },
+  match: { borderRadius: 2, color: palette.paper, backgroundColor: palette.ink },
   task: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, marginTop: SPACE.xs },
   title: { flex: 1 },
   kept: { marginTop: SPACE.xs, paddingLeft: SPACE.md, borderLeftWidth: 2, borderColor: palette.levels[1] },

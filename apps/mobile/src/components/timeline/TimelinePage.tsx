@@ -29,6 +29,7 @@ import type { ListedDay } from "./rows";
 import { TimelineHeader } from "./TimelineHeader";
 
 const CARDS_ABOVE = 7;
+const NO_TERMS = [] as const;
 
 const newestFirst = (summaries: DaySummaries): DaySummary[] => summaries.slice().reverse();
 
@@ -37,8 +38,12 @@ export function TimelinePage(): ReactNode {
   const { store, months, search } = useDiary();
   const goTo = useGoTo();
   const entries = useStat(newestFirst);
-  const { terms, found, isComplete } = useStore(search.store);
-  const days: readonly ListedDay[] = terms.length > 0 ? found : entries;
+  // The entries stay until there are results to take their place.
+  const terms = useStore(search.store, (state) => (state.hasBegun ? state.terms : NO_TERMS));
+  const days: readonly ListedDay[] = useStore(search.store, ({ found }) =>
+    terms.length > 0 ? found : entries,
+  );
+  const isComplete = useStore(search.store, (state) => state.isComplete);
   const newest = days[0];
   const picker = useSheet<DiaryMonth>();
   const sheet = useSheet<DiaryDate>();

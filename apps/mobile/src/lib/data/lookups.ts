@@ -1,40 +1,48 @@
-import type { DayWords, DiaryDate } from "@diary/core";
+import type { DayWords, DiaryDate, KeptWords } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import type { Connection } from "./connection";
 import { readJson } from "./json";
 
-/** Few enough that a save never waits long behind one read. */
-const DAYS_PER_READ = 366;
 const RECENT_TASKS = 5000;
 
 export interface LookupQueries {
-  readWordsBefore(date: DiaryDate): Promise<DayWords[]>;
+  readWords(from: DiaryDate, until: DiaryDate): Promise<DayWords[]>;
   readSentences(dates: readonly DiaryDate[]): Promise<[DiaryDate, string][]>;
   readUsedTitles(): Promise<string[]>;
 }
 
-export function lookupQueries({ transact }: Connection): LookupQueries {
+export function lookupQueries({ read, transact }: Connection): LookupQueries {
   return {
-    readWordsBefore: (date) => transact((db) => readWordsBefore(db, date)),
+    // One statement, so it saves the two round trips of a transaction.
+    readWords: (from, until) => read((db) => readWords(db, from, until)),
     readSentences: (dates) => transact((db) => readSentences(db, dates)),
     readUsedTitles: () => transact(readUsedTitles),
   };
 }
 
-/** The words of the next batch of days before `date`, newest first. Empty once there are no more. */
-function readWordsBefore(db: SQLiteDatabase, date: DiaryDate): Promise<DayWords[]> {
-  return readJson(
+type EntryRow = [date: DiaryDate, sentence: string | null, score: number | null, tasks: string | null];
+
+/** The words of the days from `from` up to, but not including, `until`; newest first. */
+async function readWords(db: SQLiteDatabase, from: DiaryDate, until: DiaryDate): Promise<DayWords[]> {
+  // The indexes give the order. Sorting and joining here would take SQLite half as long again.
+  const [entries, keptTexts] = await readJson<[EntryRow[], [DiaryDate, KeptWords[]][]]>(
     db,
-    `SELECT json_group_array(json_object('date', date, 'sentence', ifnull(sentence, ''), 'score', score,
-       'tasks', ifnull((SELECT group_concat(title, char(10))
-         FROM (SELECT title FROM Task WHERE date = Day.date ORDER BY position)), ''),
-       'kept', json((SELECT json_group_array(json_object('kind', kind, 'text', text))
-         FROM (SELECT kind, text FROM KeptText WHERE date = Day.date ORDER BY position)))))
-     FROM (SELECT date FROM DayEntry WHERE date < ?1 UNION SELECT date FROM KeptText WHERE date < ?1
-           ORDER BY date DESC LIMIT ${DAYS_PER_READ}) AS Day LEFT JOIN DayEntry USING (date)`,
-    date,
+    `'[' || (SELECT json_group_array(json_array(date, sentence, score,
+               (SELECT group_concat(title, char(10)) FROM Task WHERE Task.date = DayEntry.date)))
+             FROM DayEntry WHERE date >= ?1 AND date < ?2) ||
+     ',' || (SELECT json_group_array(json_array(date, json(kept))) FROM (
+               SELECT date, json_group_array(json_object('kind', kind, 'text', text)) AS kept
+               FROM KeptText WHERE date >= ?1 AND date < ?2 GROUP BY date)) || ']'`,
+    from,
+    until,
   );
+  const days = new Map<DiaryDate, DayWords>();
+  for (const [date, sentence, score, tasks] of entries)
+    days.set(date, { date, sentence: sentence ?? "", score, tasks: tasks ?? "", kept: [] });
+  for (const [date, kept] of keptTexts)
+    days.set(date, { date, sentence: "", score: null, tasks: "", ...days.get(date), kept });
+  return [...days.values()].sort((a, b) => (a.date < b.date ? 1 : -1));
 }
 
 /** The sentences that `dates` have. */

@@ -21,8 +21,9 @@ function write(diary, date, sentence) {
   diary.flush();
 }
 
-function slowEachTransaction(ms) {
-  disk.interfere = (sql) => sql.startsWith("BEGIN") && new Promise((resolve) => setTimeout(resolve, ms));
+function slowEachTurn(ms) {
+  disk.interfere = (sql) =>
+    /^BEGIN|group_concat\(title/.test(sql) && new Promise((resolve) => setTimeout(resolve, ms));
 }
 
 it("reads the diary at the first key, and never for a further one", async () => {
@@ -39,9 +40,14 @@ it("reads the diary at the first key, and never for a further one", async () => 
   expect(disk.log).toEqual([]);
 });
 
+it.each([99, 100, 101, 2101])("finds each of %i days once, wherever its reads end", async (count) => {
+  const days = inventDays(count, TODAY, false);
+  expect(await search(await launch(days), ",", 100)).toEqual(days.map(({ date }) => date).reverse());
+});
+
 it("never lets a slow earlier query replace a later one", async () => {
   const diary = await launch(YEARS);
-  slowEachTransaction(100);
+  slowEachTurn(100);
   expect(await search(diary, "soup", 150)).toContain(datesWith("soup")[0]);
   expect(diary.search.store.getState().isComplete).toBe(false);
 
@@ -55,7 +61,7 @@ it("lets a save through while reading, and finds it on either side of what has b
   const diary = await launch(YEARS);
   const oldest = YEARS[0].date;
   await diary.months.load(oldest);
-  slowEachTransaction(100);
+  slowEachTurn(100);
   await search(diary, "priya", 50);
   write(diary, TODAY, "Priya came round");
   write(diary, oldest, "Met Priya");
@@ -97,7 +103,7 @@ it("finds a day that holds only kept text", async () => {
 
 it("says when it can't read, and finishes once it can", async () => {
   const diary = await launch(YEARS);
-  disk.fail();
+  disk.fail((sql) => sql.startsWith("SELECT"));
   await search(diary, "soup");
   expect(messages()).toEqual(["Couldn't search your diary, retrying"]);
   expect(diary.search.store.getState().isComplete).toBe(false);

@@ -1,4 +1,5 @@
 import {
+  countBefore,
   daysWithTerms,
   type DiaryDate,
   isSameSearch,
@@ -16,6 +17,11 @@ import { createRetrier } from "@/lib/editing/retries";
 
 /** How long the diary's words stay in memory once the field is empty, in case another search follows. */
 const LINGER_MS = 60_000;
+/** The first read is short, for results at once. The others are as long as a save can wait behind. */
+const ENTRIES_AT_FIRST = 100;
+const ENTRIES_PER_READ = 2000;
+/** Time for the next read to reach SQLite, which then works while the last one's results are drawn. */
+const HEAD_START_MS = 10;
 const AFTER_EVERY_DATE = "A";
 const BEFORE_EVERY_DATE = "";
 
@@ -26,6 +32,8 @@ export interface SearchState {
   terms: readonly SearchTerm[];
   /** Newest first. */
   found: readonly SearchableDay[];
+  /** False until the first days have been searched. */
+  hasBegun: boolean;
   /** False while older days are still to be read, so that `found` may grow. */
   isComplete: boolean;
 }
@@ -34,6 +42,16 @@ export interface Search {
   store: StoreApi<SearchState>;
   setQuery(query: string): void;
 }
+
+interface ReadSoFar {
+  /** Every day from `since` on, newest first. */
+  days: SearchableDay[];
+  since: DiaryDate;
+  /** The results are sure to be whole only from this date on. */
+  shownSince: DiaryDate;
+}
+
+const nothingRead = (): ReadSoFar => ({ days: [], since: AFTER_EVERY_DATE, shownSince: AFTER_EVERY_DATE });
 
 /** Days, newest first, with `replacement` in place of the one on `date`. */
 function replaceDay(
@@ -51,10 +69,15 @@ function replaceDay(
  * matched against the terms of that moment, so an earlier query has no result that could replace a later one's.
  */
 export function createSearch({ store: diary, data, events }: ActionContext): Search {
-  const store = createStore<SearchState>(() => ({ query: "", terms: [], found: [], isComplete: false }));
+  const store = createStore<SearchState>(() => ({
+    query: "",
+    terms: [],
+    found: [],
+    hasBegun: false,
+    isComplete: false,
+  }));
   const reads = createRetrier({ code: "search-failed" });
-  /** Every day from `since` on. */
-  let read = { days: [] as SearchableDay[], since: AFTER_EVERY_DATE };
+  let read = nothingRead();
   let linger: ReturnType<typeof setTimeout> | undefined;
 
   const needsMore = (): boolean => store.getState().terms.length > 0 && !store.getState().isComplete;
@@ -62,20 +85,33 @@ export function createSearch({ store: diary, data, events }: ActionContext): Sea
   async function readRest(): Promise<void> {
     while (needsMore()) {
       const reading = read;
-      const batch = (await data.readWordsBefore(read.since)).map(toSearchable);
+      const { summaries } = diary.getState();
+      const count = read.since === AFTER_EVERY_DATE ? ENTRIES_AT_FIRST : ENTRIES_PER_READ;
+      const from = summaries[countBefore(summaries, read.since) - count]?.date ?? BEFORE_EVERY_DATE;
+      const batch = await data.readWords(from, read.since);
       if (reading !== read) continue;
-      read.days.push(...batch);
-      read.since = batch[batch.length - 1]?.date ?? BEFORE_EVERY_DATE;
-      store.setState(({ found, terms }) => ({
-        found: found.concat(daysWithTerms(batch, terms)),
-        isComplete: batch.length === 0,
-      }));
+      read.days = read.days.concat(batch.map(toSearchable));
+      read.since = from;
+      if (from === BEFORE_EVERY_DATE) showResults();
+      else setTimeout(showResults, HEAD_START_MS);
     }
   }
 
+  function showResults(): void {
+    const { days, since, shownSince } = read;
+    if (since === shownSince) return;
+    read.shownSince = since;
+    const unshown = days.filter(({ date }) => date < shownSince);
+    store.setState(({ found, terms }) => ({
+      found: found.filter(({ date }) => date >= shownSince).concat(daysWithTerms(unshown, terms)),
+      hasBegun: true,
+      isComplete: since === BEFORE_EVERY_DATE,
+    }));
+  }
+
   function forget(): void {
-    read = { days: [], since: AFTER_EVERY_DATE };
-    store.setState({ found: [], isComplete: false });
+    read = nothingRead();
+    store.setState({ found: [], hasBegun: false, isComplete: false });
   }
 
   function setQuery(query: string): void {
