@@ -1,7 +1,7 @@
 import type { DiaryMonth, SearchTerm } from "@diary/core";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 import { SPACE, THUMB } from "@/theme";
 
@@ -31,6 +31,15 @@ function keyOf(row: MonthOrDay, index: number): string {
   // The list holds its first visible row still. At the very top, newer days should come into view instead.
   if (index === 0) return "top";
   return typeof row === "string" ? row : row.date;
+}
+
+/** A browser reports a row's size late, to the handler of its old place. FlashList throws if that place is gone. */
+function Cell({ onLayout, ...rest }: ViewProps): ReactNode {
+  const latest = useRef(onLayout);
+  useLayoutEffect(() => {
+    latest.current = onLayout;
+  });
+  return <View {...rest} onLayout={(event) => latest.current?.(event)} />;
 }
 
 /** Lays days out only a step beyond the reader, so that opening and searching cost the same in any diary. */
@@ -72,6 +81,7 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
       testID="timeline-list"
       data={rows}
       renderItem={renderRow}
+      CellRendererComponent={Cell}
       keyExtractor={keyOf}
       getItemType={typeOf}
       initialScrollIndex={firstRow}
