@@ -70,7 +70,7 @@ const IOS_FONTS: Partial<Record<Language, string>> = {
   "zh-Hant": "PingFang TC",
   ko: "Apple SD Gothic Neo",
 };
-const IOS_WEIGHTS = { regular: "400", medium: "500", strong: "600" } as const;
+const FONT_WEIGHTS = { regular: "400", medium: "500", strong: "600" } as const;
 
 /** What Japanese, Chinese and Korean change in a face. Its spacing and capitals are for alphabets. */
 export function scriptStyle(language: string, weight: Weight): TextStyle | undefined {
@@ -79,7 +79,13 @@ export function scriptStyle(language: string, weight: Weight): TextStyle | undef
   return {
     letterSpacing: 0,
     textTransform: "none",
-    ...(Platform.OS === "ios" && { fontFamily, fontWeight: IOS_WEIGHTS[weight] }),
+    // Inter's weight is in its name, which says nothing to the font that fills in.
+    fontWeight: FONT_WEIGHTS[weight],
+    ...Platform.select<object>({
+      ios: { fontFamily },
+      android: { fontFamily: "sans-serif" },
+      web: { fontSynthesis: "none" },
+    }),
     ...(onWeb && language === "ko" && { wordBreak: "keep-all" }),
   };
 }
