@@ -17,7 +17,7 @@ const fixture = (name) => readFileSync(`${__dirname}/../../../packages/core/test
 
 /** Each calls `check(name, testId)` on a screen, or `checkSheet(name, testId)` on the control that opens a sheet. */
 const WALKS = {
-  async writing({ app, page, days, check }) {
+  async writing({ app, page, days, sentence, check }) {
     await page.goto("/");
     await check("first-launch", "onboarding-skip");
     await app.id("onboarding-skip").tap();
@@ -49,7 +49,7 @@ const WALKS = {
     await check("today-blank-yesterday", "write-yesterday");
     await app.setTime("2027-01-07T00:40:00Z");
     await page.reload();
-    await app.write("23:59");
+    await app.field.fill(sentence);
     await check("today-after-midnight", "write-yesterday");
     await app.id("write-yesterday").tap();
     await check("today-moved", "undo");
@@ -181,3 +181,20 @@ for (const language of (process.env.TOUR ?? "de,ru,ja").split(",")) {
     }
   });
 }
+
+test("the tour notices each way in which text can fail to fit", async ({ page }) => {
+  await page.setContent(`
+    <div><div dir="auto">Passt</div></div>
+    <div><div dir="auto" style="margin-left: -20px">Links</div></div>
+    <div><div dir="auto" style="width: 20px; overflow: hidden">Kalender</div></div>
+    <div><div dir="auto" style="width: 50px; overflow-wrap: break-word">Напоминания</div></div>
+    <div><div dir="auto" style="margin-bottom: -16px">10月</div><div>11月</div></div>
+    <input style="width: 20px" placeholder="Suchen">`);
+  expect(await page.evaluate(clippedText, "Rain")).toEqual([
+    "off the screen: Links",
+    "too large for its box: Kalender",
+    "broken inside a word: Напоминания",
+    "over its neighbour: 10月",
+    "too long for its field: Suchen",
+  ]);
+});
