@@ -15,6 +15,7 @@ export const isVisible = (text: string): boolean => /[^\s\p{Default_Ignorable_Co
 
 /** Text that SQLite returns as it was given, with its lines. */
 export function storableLines(text: string): string {
+  if (!/[\0\r\u0085\u2028\u2029\ud800-\udfff]/.test(text)) return text;
   return text
     .split(/\r\n?|\n/)
     .map(storable)

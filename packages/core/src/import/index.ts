@@ -1,10 +1,6 @@
-export { MAX_EXPORT_MB, MAX_TEXT_MB } from "./file/contents";
 export type { ByteSource } from "./file/bytes";
-export { MAX_WORKBOOK_MB } from "./formats/workbook";
 export { type Merge, mergeDays, type StoredDays } from "./merge";
-export { MOOD_SCORES } from "./moods";
 export { openDiaryFile } from "./open";
 export { forEachWithProgress, type ProgressCallback, progressOfStep } from "./progress";
 export { Refusal, type RefusalReason } from "./refusal";
-export { MOST_COLUMNS, MOST_ROWS } from "./table/table";
 export type * from "./types";

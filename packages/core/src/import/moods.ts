@@ -1,5 +1,4 @@
-/** The five levels of mood, worst to best. */
-export const MOOD_SCORES = [0, 25, 50, 75, 100] as const;
+import { MOOD_SCORES } from "./limits";
 
 /** Daylio's default names in English, German, French, Italian and Polish, by level. */
 const DEFAULT_MOODS = [

@@ -114,7 +114,7 @@ export async function gatherNotes<Row>(
     const note = readRow(row, index);
     const number = numberOf?.(row) ?? index + 1;
     const problem = note && ("reason" in note ? note : take(note, number));
-    if (problem) leftOut.push({ ...problem, list, number });
+    if (problem) leftOut.push({ reason: problem.reason, value: problem.value, list, number });
   });
 
   const dates = [...byDate.keys()].sort();

@@ -1,4 +1,5 @@
-import { type Answers, MOOD_SCORES } from "@diary/core/import";
+import type { Answers } from "@diary/core/import";
+import { MOOD_SCORES } from "@diary/core/import-limits";
 import { msg } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ComponentProps, ReactNode } from "react";

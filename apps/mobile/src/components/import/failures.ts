@@ -1,5 +1,6 @@
 import type { Labels } from "@diary/core";
-import { MAX_EXPORT_MB, MAX_TEXT_MB, MAX_WORKBOOK_MB, MOST_ROWS, type Refusal } from "@diary/core/import";
+import type { Refusal } from "@diary/core/import";
+import { MAX_EXPORT_MB, MAX_TEXT_MB, MAX_WORKBOOK_MB, MOST_ROWS } from "@diary/core/import-limits";
 import type { MessageDescriptor } from "@lingui/core";
 import { msg, ph, plural } from "@lingui/core/macro";
 

@@ -1,5 +1,6 @@
 import { type Labels, startOfText } from "@diary/core";
-import { type LeftOutRow, MOST_COLUMNS, type TableColumn, type UnusedPart } from "@diary/core/import";
+import type { LeftOutRow, TableColumn, UnusedPart } from "@diary/core/import";
+import { MOST_COLUMNS } from "@diary/core/import-limits";
 import type { MessageDescriptor } from "@lingui/core";
 import { msg, ph, plural } from "@lingui/core/macro";
 

@@ -8,7 +8,8 @@ import type { Editing } from "@/lib/editing/editing";
 import { logFailure } from "@/lib/log";
 import type { Reminders } from "@/lib/reminders/reminders";
 
-import type { ImportJob, startImport } from "./import-job";
+import type { ImportJob } from "./import-job";
+import { loadImportJob } from "./load-job";
 
 export type ImportToast =
   | { code: "file-not-opened" | "import-interrupted" | "import-not-undone" }
@@ -49,32 +50,25 @@ export function createImporter(context: ActionContext, editing: Editing, reminde
     current.setState(job, true);
   }
 
-  function open(file: PickedFile): void {
-    // The readers and their libraries load now, rather than at launch.
-    // eslint-disable-next-line @typescript-eslint/no-require-imports
-    const loaded = require("./import-job") as { startImport: typeof startImport };
-    replace(
-      loaded.startImport({ ...context, editing, reminders }, file, (done) => last.setState(done, true)),
-    );
+  async function start(picking: Promise<PickedFile | null> | PickedFile): Promise<boolean> {
+    try {
+      const [file, { startImport }] = await Promise.all([picking, loadImportJob()]);
+      if (file)
+        replace(startImport({ ...context, editing, reminders }, file, (done) => last.setState(done, true)));
+      return file !== null;
+    } catch (error) {
+      logFailure("Choosing a file", error);
+      toast({ code: "file-not-opened" });
+      return false;
+    }
   }
 
   return {
     current,
     last,
-    open,
+    open: (file) => void start(file),
+    choose: () => start(context.device.pickFile()),
     close: () => replace(null),
-
-    async choose() {
-      try {
-        const file = await context.device.pickFile();
-        if (file) open(file);
-        return file !== null;
-      } catch (error) {
-        logFailure("Choosing a file", error);
-        toast({ code: "file-not-opened" });
-        return false;
-      }
-    },
 
     undo: () =>
       reminders.exclusively(async () => {

@@ -45,8 +45,8 @@ export function readTime(cell: string): number | undefined {
 
 /** The numbers of the date that a cell spells, whatever weekday, time or zone stands beside it. */
 export function datePartsOf(cell: string): DateParts | null {
-  const [plain, first = "", second = "", third = ""] = PLAIN_DATE.exec(cell) ?? [];
-  if (plain) return [first, second, third];
+  const plain = PLAIN_DATE.exec(cell);
+  if (plain) return [plain[1]!, plain[2]!, plain[3]!];
   return cell.length <= LONGEST_DATE && /[\d０-９]/.test(cell) ? partsOfSpelling(tidied(cell)) : null;
 }
 

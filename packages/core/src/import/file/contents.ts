@@ -1,4 +1,5 @@
 import { EXPORT_FORMAT } from "../../records";
+import { MAX_EXPORT_MB, MAX_TEXT_MB } from "../limits";
 import { type ProgressCallback, progressOfStep } from "../progress";
 import { decoded, Refusal } from "../refusal";
 import {
@@ -12,10 +13,6 @@ import {
   sourceOf,
 } from "./bytes";
 import { openZip, type ZipMember } from "./zip";
-
-export const MAX_TEXT_MB = 64;
-/** Our export is mostly ids and timestamps, and a backup that the app wrote should restore. */
-export const MAX_EXPORT_MB = 200;
 
 const HEAD_BYTES = 4096;
 const OUR_EXPORT = new RegExp(`^\\{\\s*"format":\\s*"${EXPORT_FORMAT.format}"`);

@@ -1,3 +1,4 @@
+import { forEachWithProgress } from "../progress";
 import { Refusal } from "../refusal";
 import { chooseColumns, describeColumns, isWords } from "../table/columns";
 import { type CsvTable, parseCsv } from "../table/parse-csv";
@@ -38,12 +39,13 @@ function rejoinNotes(table: CsvTable): CsvTable {
 }
 
 /** A spreadsheet saved as CSV, or lines typed to look like one. */
-export const csv: FileFormat = async ({ texts }) => {
+export const csv: FileFormat = async ({ texts, onProgress }) => {
   const [file, ...others] = await texts(/\.[ct]sv$/i);
   if (!file || others.length > 0) return null;
-  const table = parseCsv(file.text);
+  const table = await parseCsv(file.text, onProgress);
   if (!table && /[,;\t|]\S/.test(file.text)) throw new Refusal("no-dates");
   if (!table) return null;
-  const rows = table.rows.map((row) => rejoinEnd(row, table.separator));
+  const rows: string[][] = [];
+  await forEachWithProgress(table.rows, onProgress, (row) => rows.push(rejoinEnd(row, table.separator)));
   return spreadsheetReader(rejoinNotes({ ...table, rows }));
 };

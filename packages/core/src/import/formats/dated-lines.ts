@@ -1,11 +1,11 @@
 import { leadingDate } from "../dates/leading";
 import { isVisible } from "../days";
 import type { NamedText } from "../file/contents";
+import { MOST_ROWS } from "../limits";
 import { gatherSpeltNotes } from "../notes";
 import { forEachWithProgress, type ProgressCallback } from "../progress";
 import { Refusal } from "../refusal";
 import { guessSeparator } from "../table/parse-csv";
-import { MOST_ROWS } from "../table/table";
 import { isMarkdown, NOTE_FILE, textOfMarkdown } from "../text/markdown";
 import type { FileFormat } from "../types";
 
@@ -21,10 +21,10 @@ interface Passage {
 }
 
 /** A CSV file's lines can start with dates too, but a separator follows those. */
-function hasDatedLines({ text }: NamedText): boolean {
+async function hasDatedLines({ text }: NamedText, onProgress: ProgressCallback): Promise<boolean> {
   const dated = text.split(LINE_END, SAMPLE_LINES).flatMap((line) => leadingDate(line) ?? []);
   const inProse = dated.filter(({ rest }) => !/^ *[,;\t|]/.test(rest)).length;
-  return inProse > dated.length / 2 && inProse >= guessSeparator(text).datedRows;
+  return inProse > dated.length / 2 && inProse >= (await guessSeparator(text, onProgress)).datedRows;
 }
 
 async function addPassages(
@@ -48,7 +48,9 @@ async function addPassages(
 /** Text or Markdown in which each day starts on a line that starts with its date. */
 export const datedLines: FileFormat = async ({ texts, onProgress }) => {
   const files = await texts(NOTE_FILE);
-  if (!files.some(hasDatedLines)) return null;
+  let isDated = false;
+  for (const file of files) isDated ||= await hasDatedLines(file, onProgress);
+  if (!isDated) return null;
   const rows: Passage[] = [];
   for (const file of files) await addPassages(rows, file, onProgress);
 

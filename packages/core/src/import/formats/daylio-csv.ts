@@ -9,11 +9,11 @@ import type { FileFormat } from "../types";
 const OLD_HEADER = /^\W{0,3}year\W+date\W+weekday\W+time\W+mood\b/im;
 const HEAD_LENGTH = 2000;
 
-export const daylioCsv: FileFormat = async ({ texts }) => {
+export const daylioCsv: FileFormat = async ({ texts, onProgress }) => {
   const [{ text = "" } = {}, ...others] = await texts(/\.csv$/i);
   const head = text.slice(0, HEAD_LENGTH);
   if (OLD_HEADER.test(head)) throw new Refusal("old-daylio");
-  const table = others.length === 0 && /full.?date/i.test(head) && parseCsv(text);
+  const table = others.length === 0 && /full.?date/i.test(head) && (await parseCsv(text, onProgress));
   if (!table) return null;
   const names = table.header.map((name) => name.toLowerCase().replace(/[^a-z]/g, ""));
   if (!["fulldate", "mood", "activities"].every((name) => names.includes(name))) return null;

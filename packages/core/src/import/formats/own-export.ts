@@ -129,7 +129,8 @@ async function readExport(file: v.Infer<typeof body>, onProgress: ProgressCallba
       id === row.id || (hour === row.hour && minute === row.minute);
     if (reminders.some(isTwin)) return { reason: "repeated" };
     if (reminders.length === MOST_REMINDERS) return { reason: "unreadable" };
-    reminders.push({ ...row, notificationId: null });
+    const { id, hour, minute, enabled } = row;
+    reminders.push({ id, hour, minute, enabled, notificationId: null });
   });
 
   return {

@@ -23,7 +23,7 @@ export const numberOf = (found: unknown): number =>
 export const numeric = v.unknown().map(numberOf).assert(Number.isFinite);
 
 /** Keys that a schema doesn't name are no fault. */
-const OTHER_KEYS = { mode: "strip" } as const;
+const OTHER_KEYS = { mode: "passthrough" } as const;
 
 export function matching<Value>(schema: v.Type<Value>, found: unknown): Value | undefined {
   const result = schema.try(found, OTHER_KEYS);

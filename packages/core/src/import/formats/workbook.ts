@@ -2,13 +2,12 @@ import { Parser } from "htmlparser2";
 
 import { SPREADSHEET_DAY_OF_1970 } from "../dates/spellings";
 import { MB } from "../file/bytes";
+import { MAX_WORKBOOK_MB, MOST_COLUMNS, MOST_ROWS } from "../limits";
 import type { ProgressCallback } from "../progress";
 import { Refusal } from "../refusal";
 import { spreadsheetReader } from "../table/spreadsheet";
-import { findTable, MOST_COLUMNS, MOST_ROWS } from "../table/table";
+import { findTable } from "../table/table";
 import type { FileFormat } from "../types";
-
-export const MAX_WORKBOOK_MB = 32;
 
 const PARTS =
   /^xl\/(workbook\.xml|_rels\/workbook\.xml\.rels|styles\.xml|sharedStrings\.xml|worksheets\/[^/]+)$/i;
@@ -129,6 +128,8 @@ async function readSheet(readPart: ReadPart, path: string, lookups: Lookups): Pr
       if (name !== "row") return;
       const number = Math.max(Number(attributes.r) || 0, rows.length + 1);
       if (number > MOST_ROWS) throw new Refusal("too-many-rows");
+      // A copy has no spare room, which in many short rows is most of the memory.
+      if (row.length > 0) rows[rows.length - 1] = row.slice();
       while (rows.length < number) rows.push(blank);
       [row, column] = [[], -1];
     },

@@ -1,8 +1,9 @@
 import { weekdayNamed } from "../dates/names";
 import { DAY_COUNT, isDate, readDate, readTime } from "../dates/spellings";
+import { MOST_COLUMNS } from "../limits";
 import { Refusal } from "../refusal";
 import type { Answers, ColumnChoice, TableColumn } from "../types";
-import { MOST_COLUMNS, SAMPLE_ROWS, type Table } from "./table";
+import { SAMPLE_ROWS, type Table } from "./table";
 
 /** The day that a row is about, where a timestamp is only when it was written. */
 const DAY_HEADER =

@@ -116,6 +116,12 @@ it("reads a cell that starts with a quoted word", async () => {
   expect(days.map(([, sentence]) => sentence)).toEqual(['"Dune" at the cinema', 'A "cell", "quoted" whole']);
 });
 
+it("reads every row of a long file whole, wherever its pieces end", async () => {
+  const notes = Array.from({ length: 3000 }, (_, n) => `"${n}",\n${"a".repeat(n === 9 ? 1e5 : n % 97)}.`);
+  const text = notes.map((note) => `\ufeff2024-03-14,"${note.replaceAll('"', '""')}"`).join("\r\n");
+  expect((await read(text)).days[0].notes).toEqual(notes);
+});
+
 it("names the row in which a file is cut off", async () => {
   const text = "Date,Note,Score\n2024-03-14,Rain,70\n2024-03-15,Snow all day,80";
   expect((await read(text)).leftOut).toEqual([]);

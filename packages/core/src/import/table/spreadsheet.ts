@@ -1,8 +1,10 @@
+import { MOST_COLUMNS } from "../limits";
+
 import { readTime } from "../dates/spellings";
 import type { Reader, TableColumn } from "../types";
 import { chooseColumns, type Column, describeColumns, isTitle, isWords } from "./columns";
 import { findRange, readScore } from "./scores";
-import { gatherTable, MOST_COLUMNS, type Table } from "./table";
+import { gatherTable, type Table } from "./table";
 
 /** A header is repeated beside every day. */
 const LONGEST_HEADER = 300;

@@ -1,13 +1,10 @@
 import { DAY_COUNT, isDate } from "../dates/spellings";
+import { MOST_COLUMNS } from "../limits";
 import { createMoodNames, type MoodNames } from "../moods";
 import { type DatedNote, gatherSpeltNotes } from "../notes";
 import type { ImportedDiary, ImportSource, ReadOptions, RowProblem } from "../types";
 
 export const SAMPLE_ROWS = 200;
-/** More than a spreadsheet holds. Each row costs memory, even an empty one. */
-export const MOST_ROWS = 1_100_000;
-/** Columns past these are not looked at. */
-export const MOST_COLUMNS = 200;
 const DATE_HEADER = /(\b|_)(date|day|when|timestamp|datum|tag|jour|fecha|día|data)\b|дата|日付|日期|날짜/i;
 const DATE_PART_HEADERS = [
   /^(year|jahr|année|año|ano|год|年|년|연도)$/i,

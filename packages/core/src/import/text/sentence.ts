@@ -4,6 +4,7 @@ import {
   judgeSentence,
   keepDots,
   MAX_CODE_UNITS,
+  type Rewrite,
   SENTENCE_LIMIT,
   storable,
   suggestRewrite,
@@ -16,6 +17,7 @@ const PARAGRAPH_BREAK = /(\S)[^\S\n]*\n(?:\s*\n\s*| *(?=[\p{Lu}•✓☐]|- |\d+
 const ITEM_NUMBER = /^( *\d+)\.(?= )/gm;
 const PAUSE = new RegExp(`[${ENDING_MARKS}…,;:—、，]`);
 const SENTENCE_END = /(?:[。．！？]+|[.!?]+(?![^\s"'”’»)\]\u3041-\u309f\u3400-\u9fff]))["'”’»)\]）」』]*/g;
+const INNER_MARK = new RegExp(`[${ENDING_MARKS}].`);
 const ONLY_MARKS = new RegExp(`^[\\s${ENDING_MARKS}]{2,}$`);
 const LEADING_MARKS = new RegExp(`^[\\s${ENDING_MARKS}]+`);
 const TRAILING_PAUSE = new RegExp(`[\\s,;:—${ENDING_MARKS}]+$`);
@@ -39,11 +41,14 @@ function onOneLine(note: string): string {
   );
 }
 
-/** The text as one sentence: as it stands, or else as the editor would rewrite it. */
-function asSentence(text: string): string | null {
+/** The text as one sentence: as the editor would rewrite it, or else as it stands. */
+function asSentence(text: string): Rewrite | null {
+  const rewrite = INNER_MARK.test(text) && suggestRewrite(text);
+  if (rewrite) return rewrite;
   const verdict = judgeSentence(text);
-  if (verdict.kind === "accepted") return verdict.sentence;
-  return verdict.kind === "inner-mark" ? (suggestRewrite(text)?.sentence ?? null) : null;
+  return verdict.kind === "accepted" && verdict.sentence
+    ? { sentence: verdict.sentence, looksTheSame: true }
+    : null;
 }
 
 /** How many code units the first `count` characters take. */
@@ -66,14 +71,14 @@ function openingOf(line: string): string | null {
   const head = keepDots(line.slice(0, room + LOOKAHEAD));
   const ends = [...head.matchAll(SENTENCE_END)].map((end) => end.index + end[0].length);
   for (const end of [...ends, head.length].reverse()) {
-    const sentence = end <= room && asSentence(head.slice(0, end));
+    const sentence = end <= room && asSentence(head.slice(0, end))?.sentence;
     if (sentence) return sentence;
   }
 
   const most = lengthOfFirst(head, SENTENCE_LIMIT - 1);
   const space = most < head.length ? head.lastIndexOf(" ", most) : most;
   const words = head.slice(0, space >= SHORTEST_CUT ? space : most).replace(FROM_FIRST_MARK, "");
-  return words ? asSentence(`${words.replace(TRAILING_PAUSE, "")}…`) : null;
+  return (words && asSentence(`${words.replace(TRAILING_PAUSE, "")}…`)?.sentence) || null;
 }
 
 /** The sentence that stands for a tidy note, and whether it reads as all of the note does. */
@@ -81,9 +86,8 @@ export function sentenceOf(note: string): { sentence: string | null; isWhole: bo
   if (ONLY_MARKS.test(note)) return { sentence: null, isWhole: false };
   const line = onOneLine(note.slice(0, MAX_CODE_UNITS));
   if (note.length <= MAX_CODE_UNITS && lengthOfFirst(line, SENTENCE_LIMIT) === line.length) {
-    const dotted = keepDots(line);
-    const sentence = asSentence(dotted);
-    if (sentence) return { sentence, isWhole: sentence === dotted };
+    const whole = asSentence(line);
+    if (whole) return { sentence: whole.sentence, isWhole: whole.looksTheSame };
   }
   return { sentence: openingOf(withoutMarkedWords(line).replace(LEADING_MARKS, "")), isWhole: false };
 }
