@@ -6,8 +6,5 @@ packages:
 nodeLinker: hoisted
 # Optional peers would add native modules that the app never uses.
 autoInstallPeers: false
-# The sortable list would bring a second haptics module.
-ignoredOptionalDependencies:
-  - react-native-haptic-feedback
 onlyBuiltDependencies:
   - esbuild

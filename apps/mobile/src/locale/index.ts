@@ -1,14 +1,11 @@
 import { type Labels, labelsFor } from "@diary/core";
 import { i18n } from "@lingui/core";
-import { compileMessage } from "@lingui/message-utils/compileMessage";
 import type { StoreApi } from "zustand/vanilla";
 
 import type { DiaryState } from "@/lib/diary/store";
 
 import { CATALOGUES } from "./catalogues";
 import { setPageLanguage } from "./platform";
-
-i18n.setMessagesCompiler(compileMessage);
 
 export { i18n };
 

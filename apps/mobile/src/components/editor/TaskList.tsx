@@ -10,7 +10,7 @@ import { isBeingEdited } from "@/lib/editing/fields";
 
 import { MovingTasks } from "./MovingTasks";
 import { createTaskGestures } from "./task-gestures";
-import { TaskRow } from "./TaskRow";
+import { EditableTask } from "./EditableTask";
 
 /** A day's tasks: a tap edits one, a swipe deletes it and a long press moves it. */
 export function TaskList({
@@ -61,7 +61,7 @@ export function TaskList({
       >
         <View ref={list} collapsable={false}>
           {tasks.map((task, position) => (
-            <TaskRow
+            <EditableTask
               key={task.id}
               date={date}
               task={task}

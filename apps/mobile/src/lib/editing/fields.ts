@@ -7,7 +7,7 @@ export type FieldId = string;
 export const SENTENCE: FieldId = "sentence";
 export const NEW_TASK: FieldId = "new";
 
-export type SaveStatus = "blank" | "saving" | "saved" | "not-saved";
+type SaveStatus = "blank" | "saving" | "saved" | "not-saved";
 
 export function savedText(state: DiaryState, date: DiaryDate, field: FieldId): string {
   const { sentence, tasks } = latestDay(state, date);

@@ -18,7 +18,7 @@ const ACTIONS = [
   { name: "down", label: msg`Move down` },
 ];
 
-interface TaskRowProps {
+interface EditableTaskProps {
   date: DiaryDate;
   task: DoneTask;
   position: number;
@@ -27,13 +27,13 @@ interface TaskRowProps {
 }
 
 /** A task, or its field. A screen reader has an action for each of the list's gestures. */
-export const TaskRow = memo(function TaskRow({
+export const EditableTask = memo(function EditableTask({
   date,
   task,
   position,
   isEdited,
   onEdit,
-}: TaskRowProps): ReactNode {
+}: EditableTaskProps): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const { tasks } = useDiary();
