@@ -1,4 +1,4 @@
-import { copyFileSync, readFileSync, writeFileSync } from "node:fs";
+import { appendFileSync, copyFileSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
 import { generateSW } from "workbox-build";
@@ -37,10 +37,26 @@ ${Object.values(PALETTES).map(barColor).join("\n")}
 <script>addEventListener("load", () => navigator.serviceWorker?.register("/sw.js"))</script>
 `;
 
+// Chromium compiles every function of a script that is stored while a worker installs, and loading all that code
+// slows each launch. Stored again afterwards, a script keeps only the code that launch runs.
+const STORE_SCRIPTS_AGAIN = `
+async function storeScriptsAgain() {
+  for (const name of await caches.keys()) {
+    const cache = await caches.open(name);
+    for (const request of await cache.keys()) {
+      const script = request.url.endsWith(".js") && (await cache.match(request));
+      if (script) await cache.put(request, script);
+    }
+  }
+}
+addEventListener("activate", (event) => event.waitUntil(storeScriptsAgain()));
+`;
+
 /** Writes the worker that keeps every file of the web export in `folder`, and answers every route with the app. */
 export async function writeServiceWorker(folder: string): Promise<void> {
+  const swDest = join(folder, "sw.js");
   const { warnings } = await generateSW({
-    swDest: join(folder, "sw.js"),
+    swDest,
     globDirectory: folder,
     // The phones' assets have no extension.
     globPatterns: ["**/*.*"],
@@ -59,6 +75,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
+  appendFileSync(swDest, STORE_SCRIPTS_AGAIN);
 }
 
 /** Makes a fresh web export installable and able to open offline. The development server has none of this. */
