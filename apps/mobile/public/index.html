@@ -5,6 +5,11 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <meta name="color-scheme" content="light dark" />
     <title>%WEB_TITLE%</title>
+    <script>
+      // A browser may keep a page that was left, for Back, and its open database would shut out the next page.
+      // It lets go of a page that holds a lock which another wants.
+      navigator.locks?.request("diary-page", () => new Promise(() => {}));
+    </script>
     <style>
       html,
       body,

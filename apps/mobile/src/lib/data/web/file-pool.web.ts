@@ -9,6 +9,15 @@ const FILE_CALLS = ["xRead", "xWrite", "xTruncate", "xSync", "xFileSize", "xClos
 const SPARE_FILE_ID = -1;
 /** The diary and its spare copy, each with a journal. As many again are kept free, which is enough for two repairs. */
 const FILES_IN_USE = 4;
+const HANDOVER_MS = 2000;
+
+/** Waits briefly for the previous page's worker to end, and so to close the files. */
+function takeLock(name: string): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const holdForEver = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks.request(name, { signal: AbortSignal.timeout(HANDOVER_MS) }, holdForEver).catch(reject);
+  });
+}
 
 /** SQLite's files in a browser, made safe against failing writes. Metro puts this in the place of expo-sqlite's class. */
 export class AccessHandlePoolVFS extends FilePool {
@@ -27,10 +36,9 @@ export class AccessHandlePoolVFS extends FilePool {
       };
     }
 
+    // Without the lock, the files fail to open too, and their error names the cause.
+    await takeLock(name).catch(() => undefined);
     await pool.isReady();
-    // Firefox keeps a page that was left, for Back, and its open files would shut out the next page. A page
-    // that holds a lock is not kept.
-    void navigator.locks.request(name, () => new Promise(() => undefined));
     const wanted = Math.max(pool.getSize(), FILES_IN_USE) + FILES_IN_USE;
     // With storage full, the diary can still be read.
     await pool.addCapacity(wanted - pool.getCapacity()).catch(() => 0);
