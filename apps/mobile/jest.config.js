@@ -23,7 +23,7 @@ module.exports = {
   moduleNameMapper: {
     "^@/(.*)$": "<rootDir>/src/$1",
     // Its entry for React Native is an .mjs file, which Jest doesn't transform.
-    "^@badrap/valita$": require.resolve("@badrap/valita"),
+    "^@badrap/valita$": "<rootDir>/../../node_modules/@badrap/valita/dist/cjs/index.js",
     "^lucide-react-native/icons/(.*)$":
       "<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js",
     // Expo Router's test helpers would swap in a mock that lacks half of Reanimated.
