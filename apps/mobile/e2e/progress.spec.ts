@@ -1,4 +1,4 @@
-import { expect, test, TODAY, written } from "./app";
+import { expect, test, written } from "./app";
 import { cellsByShade } from "./grid";
 
 /** How many cells each shade has. */

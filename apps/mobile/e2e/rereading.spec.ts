@@ -71,6 +71,11 @@ test("quick typing and deleting ends on the results of the last query", async ({
   const days = inventFullDays(1500, TODAY);
   await app.open(days, "/timeline");
   await app.id("search-field").focus();
+  // As on a busy machine, rows report their sizes after later keys have changed the list.
+  await page.evaluate(() => {
+    const prompt = setTimeout;
+    window.setTimeout = (run, ms) => prompt(run, ms || 40);
+  });
   for (const [delay, query] of ["zantormin", "kettle quixoyu", "bacedi", "soupx", "selzan bread"].entries()) {
     await page.keyboard.type(query, { delay: delay * 5 });
     for (let left = query.length; left > 0; left--) await page.keyboard.press("Backspace");

@@ -20,7 +20,7 @@ const DECOMPOSABLE =
 // Most of lower-case ASCII, Greek and Cyrillic, of Arabic, Asian scripts and emoji, which need no second look.
 const PLAIN =
   "\\0-\\x7fα-ρσ-ωа-я\\u0627\\u0628\\u062a-\\u063f\\u0641-\\u0648\\u064a" +
-  "\\u0902-\\u0928\\u092a-\\u0930\\u0935-\\u093b\\u093d-\\u0965\\u0970-\\u1dff\\u3001-\\u30a0\\u30f7-\\ufaff";
+  "\\u0904-\\u0928\\u092a-\\u0930\\u0935-\\u093b\\u093d-\\u0965\\u0970-\\u1dff\\u3001-\\u30a0\\u30f7-\\ufaff";
 const NARROW_VOICED_KANA = "[\\uff66-\\uff9d][\\uff9e\\uff9f]";
 const STYLED_LETTER = "\\ud835[\\udc00-\\udfff]";
 const VARIANT = new RegExp(`${NARROW_VOICED_KANA}|${STYLED_LETTER}|[^${PLAIN}]`, "g");

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 
 import { naiveAverage } from "../../test/averages";
-import { forRandomDiaries, step, summary, TODAY } from "../../test/diaries";
+import { forRandomDiaries, step, summary } from "../../test/diaries";
 import { bestDaysOf, compareScores, monthScores, scoreShade } from ".";
 
 const scored = (...scores) => scores.map((score, index) => summary(step("2026-03-01", index), { score }));

@@ -1,6 +1,14 @@
 import type { DiaryMonth, SearchTerm } from "@diary/core";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, type ReactNode, useCallback, useLayoutEffect, useMemo, useRef, useState } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+} from "react";
 import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 import { SPACE, THUMB } from "@/theme";

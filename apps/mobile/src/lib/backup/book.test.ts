@@ -49,6 +49,15 @@ it("says so when printing fails", async () => {
   expect(messages()).toEqual(["Couldn't make the book"]);
 });
 
+it("removes a book that reached the cache during Delete all", async () => {
+  const diary = await launch(DAYS);
+  let isCached = false;
+  device.exportFiles.clear.mockImplementation(() => (isCached = false));
+  device.exportFiles.shareBook.mockImplementation(() => diary.deleteAll().then(() => (isCached = true)));
+  expect(await save(diary)).toBeDefined();
+  expect(isCached).toBe(false);
+});
+
 describe("while printing has yet to end", () => {
   async function hang() {
     const diary = await launch(DAYS);

@@ -83,6 +83,8 @@ export function createBookMaker(
       clearTimeout(deadline);
       return job.signal.aborted ? "discard" : "share";
     });
+    // Delete all was already under way when the printing ended.
+    if (!store.getState().settings.onboarded) device.exportFiles.clear();
   }
 
   return {
