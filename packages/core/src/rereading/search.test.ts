@@ -165,8 +165,10 @@ describe("search", () => {
     fc.assert(
       fc.property(text, text, text, fc.constantFrom("", '"'), (before, sought, after, quote) => {
         const whole = before + sought + after;
-        for (const { pattern } of searchTerms(quote + sought + quote))
-          expect(pattern.exec(whole)?.index).toBe(pattern.exec(foldForSearch(whole))?.index);
+        for (const { pattern } of searchTerms(quote + sought + quote)) {
+          const mark = (text) => text.replace(pattern, "<$&>");
+          expect(foldForSearch(mark(whole))).toBe(mark(foldForSearch(whole)));
+        }
       }),
     );
   });
