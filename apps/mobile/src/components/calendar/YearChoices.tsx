@@ -22,17 +22,19 @@ interface YearChoicesProps {
 export function YearChoices({ years, written = years, value, onChange }: YearChoicesProps): ReactNode {
   const { t } = useLingui();
   const scroller = useRef<ScrollView>(null);
-  const topRow = Math.max(0, Math.floor(years.indexOf(value) / COLUMNS) - 1);
-  // The rows in view come first, so that a hundred years open as quickly as a few.
+  const row = Math.max(0, Math.floor(years.indexOf(value) / COLUMNS));
+  // The other rows are drawn while the sheet slides in, so that a hundred years open as quickly as a few.
   const isWhole = useDeferredValue(true, false);
-  const [from, to] = isWhole ? [0, Infinity] : [topRow, topRow + Math.ceil(ROWS_IN_VIEW)];
+  const [from, to] = isWhole ? [0, Infinity] : [row, row + 1];
   const room = { paddingTop: from * THUMB, minHeight: Math.ceil(years.length / COLUMNS) * THUMB };
   return (
     <ScrollView
       ref={scroller}
       nestedScrollEnabled
       alwaysBounceVertical={false}
-      onContentSizeChange={() => scroller.current?.scrollTo({ y: topRow * THUMB, animated: false })}
+      onContentSizeChange={() =>
+        scroller.current?.scrollTo({ y: Math.max(0, row - 1) * THUMB, animated: false })
+      }
       style={styles.window}
     >
       <View role="radiogroup" aria-label={t`Year`} style={[styles.years, room]}>
