@@ -26,7 +26,9 @@ export function dateOfDay(day: number): DiaryDate {
 }
 
 export function isDiaryDate(text: string): boolean {
-  return /^[1-9]\d{3}-\d\d-\d\d$/.test(text) && dateOfDay(dayNumber(text)) === text;
+  if (!/^[1-9]\d{3}-(0[1-9]|1[0-2])-(?!00)\d\d$/.test(text)) return false;
+  // `Date` is slow, and every month has 28 days.
+  return twoDigits(text, 8) <= 28 || dateOfDay(dayNumber(text)) === text;
 }
 
 export function shiftDate(date: DiaryDate, days: number): DiaryDate {

@@ -15,6 +15,14 @@ const INVISIBLE_EDGE = /^[\s\p{Default_Ignorable_Code_Point}]|[\s\p{Default_Igno
 /** A character is what a person sees: a grapheme. */
 export const countCharacters: (text: string) => number = countGraphemes;
 
+/** Whether each code unit is a character, as in most Latin and Cyrillic text. That spares the costly splitting. */
+export const isUnitPerCharacter = (text: string): boolean =>
+  /^[ -\u02ff\u0400-\u0482\u2010-\u2027]*$/.test(text);
+
+export function charactersOf(text: string): string[] {
+  return isUnitPerCharacter(text) ? text.split("") : collectGraphemes(text);
+}
+
 /** A field's text on one line and well formed, which SQLite returns as it was given. */
 export function storable(text: string): string {
   return text.replace(SURROGATES, (units) => (units.length === 2 ? units : "\ufffd")).replace(BREAK_RUN, " ");
@@ -26,7 +34,7 @@ export function storable(text: string): string {
  */
 export function storedText(text: string): string {
   const line = storable(text);
-  if (!INVISIBLE_EDGE.test(line)) return line;
+  if (!INVISIBLE_EDGE.test(line.slice(0, 2) + line.slice(-2))) return line;
   const characters = collectGraphemes(line);
   let start = 0;
   let end = characters.length;
@@ -36,7 +44,7 @@ export function storedText(text: string): string {
 }
 
 export function storedCharacters(text: string): string[] {
-  return collectGraphemes(storedText(text));
+  return charactersOf(storedText(text));
 }
 
 const withoutPunctuation = (text: string): string => text.replace(/[\s\p{P}]/gu, "");

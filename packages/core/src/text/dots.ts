@@ -47,10 +47,12 @@ interface Reading {
 const PART_OF_WORD: Reading = { isEnding: false, isSure: true };
 
 function readDot(before: string, after: string, usesCapitals: boolean): Reading {
-  const token = `${/\S*$/.exec(before)?.[0]}${/^\S*/.exec(after)?.[0]}`;
+  // A pattern that is anchored only at its end is tried from every character, so it gets as few as it needs.
+  const tail = before.slice(before.lastIndexOf(" ") + 1);
+  const token = `${/\S*$/.exec(tail)?.[0]}${/^\S*/.exec(after)?.[0]}`;
   if (/[/@]|\d\.\d/.test(token) && REST_OF_ADDRESS.test(after)) return PART_OF_WORD;
   if (/[.．]$/.test(before) || /^[.．]/.test(after)) return { isEnding: true, isSure: true };
-  const word = WORD_BEFORE.exec(before)?.[0] ?? "";
+  const word = WORD_BEFORE.exec(tail)?.[0] ?? "";
   if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) {
     const lacksSpace =
       /^\p{Lu}\p{Ll}/u.test(after) && word.length > 2 && !isAbbreviation(word, after, usesCapitals);

@@ -1,6 +1,4 @@
-import { collectGraphemes } from "unicode-segmenter/grapheme";
-
-import { MAX_CODE_UNITS, storedCharacters, storedText } from "./characters";
+import { charactersOf, MAX_CODE_UNITS, storedCharacters, storedText } from "./characters";
 
 export const SENTENCE_LIMIT = 140;
 
@@ -29,10 +27,11 @@ export function judgeSentence(text: string): Verdict {
   // Most sentences pass without being split into characters, which is the costly part.
   if (sentence.length <= SENTENCE_LIMIT && !ENDING_MARK.test(sentence.slice(0, -1))) return accepted;
 
-  const characters = collectGraphemes(sentence);
+  const characters = charactersOf(sentence);
   if (characters.length > SENTENCE_LIMIT) return { kind: "too-long" };
 
-  for (let index = 0; index < characters.length - 1; index++) {
+  const first = characters.length === sentence.length ? Math.max(0, sentence.search(ENDING_MARK)) : 0;
+  for (let index = first; index < characters.length - 1; index++) {
     const mark = ENDING_MARK.exec(characters[index] ?? "")?.[0];
     if (!mark) continue;
     const [after = ""] = characters

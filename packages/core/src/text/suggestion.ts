@@ -1,5 +1,5 @@
 import type { KeptText } from "../records";
-import { storedCharacters } from "./characters";
+import { charactersOf, isUnitPerCharacter, storedText } from "./characters";
 import { keepDots, KEPT_DOT } from "./dots";
 import { ENDING_MARKS, type InnerMark, judgeSentence } from "./sentence";
 
@@ -78,11 +78,12 @@ function rewritten(dotted: string): string {
 /** The same words as one valid sentence, or null where no safe rewrite exists (as for the `?` in a link). */
 export function suggestRewrite(text: string, reading: "likely" | "unlikely" = "likely"): Rewrite | null {
   if (judgeSentence(text).kind !== "inner-mark") return null;
-  const characters = storedCharacters(text);
+  const line = storedText(text);
   // Moving such a mark would leave its accent on a neighbouring letter.
-  if (characters.some((character) => MARK_WITH_ACCENT.test(character))) return null;
+  if (!isUnitPerCharacter(line) && charactersOf(line).some((character) => MARK_WITH_ACCENT.test(character)))
+    return null;
 
-  const dotted = keepDots(characters.join(""), reading);
+  const dotted = keepDots(line, reading);
   const verdict = judgeSentence(rewritten(dotted));
   if (verdict.kind !== "accepted" || verdict.sentence === null) return null;
   return { sentence: verdict.sentence, looksTheSame: verdict.sentence === dotted };

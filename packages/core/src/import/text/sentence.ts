@@ -9,6 +9,7 @@ import {
   storable,
   suggestRewrite,
 } from "../../text";
+import { isUnitPerCharacter } from "../../text/characters";
 import { KEPT_DOT } from "../../text/dots";
 import { ENDING_MARKS } from "../../text/sentence";
 
@@ -53,8 +54,7 @@ function asSentence(text: string): Rewrite | null {
 
 /** How many code units the first `count` characters take. */
 function lengthOfFirst(text: string, count: number): number {
-  // Splitting into characters is costly, and in these ranges each is one unit.
-  if (/^[ -\u02ff\u2010-\u2027]*$/.test(text.slice(0, count + 1))) return Math.min(count, text.length);
+  if (isUnitPerCharacter(text.slice(0, count + 1))) return Math.min(count, text.length);
   for (const { index } of graphemeSegments(text)) if (count-- === 0) return index;
   return text.length;
 }
