@@ -1,3 +1,4 @@
+import { ph } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
@@ -5,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { ActionRow } from "@/components/settings/Rows";
 import { AppText } from "@/components/ui/AppText";
 import { Press } from "@/components/ui/Press";
+import { verbatim } from "@/components/ui/wording";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useSheet } from "@/hooks/useSheet";
 import type { Backups } from "@/lib/backup/backups";
@@ -24,7 +26,11 @@ export function BackupRow(): ReactNode {
       <ActionRow
         glyph="clock"
         label={t`Automatic backups`}
-        detail={folder === undefined ? t`Off until you choose a folder.` : t`To the folder “${folder}”`}
+        detail={
+          folder === undefined
+            ? t`Off until you choose a folder.`
+            : t`To the folder “${ph({ folder: verbatim(folder) })}”`
+        }
         testID="backup-folder"
         onPress={() => sheet.open(true)}
       />

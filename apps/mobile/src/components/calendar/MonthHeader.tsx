@@ -42,12 +42,7 @@ export function MonthHeader({
           onPress={onChoose}
           style={styles.title}
         >
-          <AppText
-            face={useIsNarrow() ? "quote" : "title"}
-            weight="strong"
-            role="heading"
-            style={styles.name}
-          >
+          <AppText face={useIsNarrow() ? "smallTitle" : "title"} role="heading" style={styles.name}>
             {withCapital(month)}
           </AppText>
           <View>

@@ -1,4 +1,5 @@
 import { type InnerMark, markToRemove, type Rewrite, suggestRewrites } from "@diary/core";
+import { ph } from "@lingui/core/macro";
 import { Trans, useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
@@ -13,6 +14,7 @@ import { AppText } from "@/components/ui/AppText";
 import { KEEP_FOCUS } from "@/components/ui/keep-focus";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Unfold } from "@/components/ui/Unfold";
+import { verbatim } from "@/components/ui/wording";
 import { CORNER, SPACE, themed } from "@/theme";
 
 import { SaveAsButton } from "./SaveAsButton";
@@ -49,7 +51,7 @@ export function SentenceHint({
     const title = t`One sentence only`;
     if (!stray) return rewrites.length > 0 ? { title, spoken: title } : undefined;
     const words = stray.before + stray.mark + stray.after;
-    const spoken = t`One sentence only. The mark in “${words}” reads as an ending. Remove it, or move it to the end.`;
+    const spoken = t`One sentence only. The mark in “${ph({ words: verbatim(words) })}” reads as an ending. Remove it, or move it to the end.`;
     return { title, detail: <StrayMark {...stray} />, spoken };
   }
 
@@ -107,7 +109,8 @@ function Title({ title, isUrgent }: { title: string; isUrgent: boolean }): React
   );
 }
 
-function StrayMark({ before, mark, after }: InnerMark): ReactNode {
+function StrayMark({ mark, ...around }: InnerMark): ReactNode {
+  const [before, after] = [verbatim(around.before), verbatim(around.after)];
   const styles = useStyles();
   return (
     <Trans>

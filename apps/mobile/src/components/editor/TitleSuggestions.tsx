@@ -1,4 +1,5 @@
 import { type DiaryDate, titlesToOffer, type UsedTitles } from "@diary/core";
+import { ph } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useEffect, useState } from "react";
 import { View } from "react-native";
@@ -7,6 +8,7 @@ import { DiaryText } from "@/components/ui/DiaryText";
 import { KEEP_FOCUS } from "@/components/ui/keep-focus";
 import { Press } from "@/components/ui/Press";
 import { Unfold } from "@/components/ui/Unfold";
+import { verbatim } from "@/components/ui/wording";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { latestDay } from "@/lib/diary/store";
 import { CORNER, SPACE, themed } from "@/theme";
@@ -34,7 +36,7 @@ export function TitleSuggestions({ date, typed, onPick }: TitleSuggestionsProps)
           {titles.map((title) => (
             <Press
               key={title}
-              aria-label={t`Add ${title}`}
+              aria-label={t`Add ${ph({ title: verbatim(title) })}`}
               onPress={() => onPick(title)}
               style={styles.target}
             >

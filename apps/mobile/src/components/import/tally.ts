@@ -5,6 +5,7 @@ import type { MessageDescriptor } from "@lingui/core";
 import { msg, ph, plural } from "@lingui/core/macro";
 
 import type { ImportPlan } from "@/lib/import/import-plan";
+import { verbatim } from "@/components/ui/wording";
 
 /** A message, or words from the file. */
 export type Words = MessageDescriptor | string;
@@ -52,11 +53,11 @@ function nameProblem({ reason, value: written = "" }: LeftOutRow, row: string): 
     case "no-date":
       return msg`${row} has no date`;
     case "bad-date":
-      return msg`${row}: “${value}” isn't a date`;
+      return msg`${row}: “${ph({ value: verbatim(value) })}” isn't a date`;
     case "far-date":
-      return msg`${row}: “${value}” is far from all the other dates`;
+      return msg`${row}: “${ph({ value: verbatim(value) })}” is far from all the other dates`;
     case "bad-score":
-      return msg`${row}: “${value}” isn't a valid score; the rest is imported`;
+      return msg`${row}: “${ph({ value: verbatim(value) })}” isn't a valid score; the rest is imported`;
     case "cut-off":
       return msg`${row} stops short, so the file may be cut off`;
     case "repeated":

@@ -1,3 +1,4 @@
+import { ph } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { type ReactNode, useState } from "react";
 
@@ -5,6 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
 import { ConfirmationSheet } from "@/components/ui/ConfirmationSheet";
 import { Field } from "@/components/ui/Field";
+import { verbatim } from "@/components/ui/wording";
 import { useBusy } from "@/hooks/useBusy";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { CORNER, SPACE, themed } from "@/theme";
@@ -65,7 +67,7 @@ export function DeleteAllSheet({ onClosed }: { onClosed: () => void }): ReactNod
         {t`This erases every entry, task, reminder and setting, and can't be undone.`}
       </AppText>
       {folder !== undefined && (
-        <AppText tone="quiet">{t`Backups stop. The files in the folder “${folder}” stay there.`}</AppText>
+        <AppText tone="quiet">{t`Backups stop. The files in the folder “${ph({ folder: verbatim(folder) })}” stay there.`}</AppText>
       )}
     </ConfirmationSheet>
   );

@@ -4,7 +4,7 @@ import { msg, ph, plural } from "@lingui/core/macro";
 import { BACKUP_TOASTS } from "@/components/backup/toasts";
 import { BOOK_TOASTS } from "@/components/book/toasts";
 import { IMPORT_TOASTS } from "@/components/import/toasts";
-import type { Wording } from "@/components/ui/wording";
+import { verbatim, type Wording } from "@/components/ui/wording";
 import type { Toast } from "@/lib/diary/toasts";
 import type { Undo } from "@/lib/editing/undo";
 
@@ -39,7 +39,7 @@ export const UNDOS: Wording<Undo> = {
   "score-changed": ({ from }) => msg`Score changed from ${from}`,
   "text-discarded": () => msg`Text discarded`,
   "entry-deleted": () => msg`Entry deleted`,
-  "task-deleted": ({ title }) => msg`Deleted “${title}”`,
+  "task-deleted": ({ title }) => msg`Deleted “${ph({ title: verbatim(title) })}”`,
   "reminder-deleted": ({ time }, labels) => msg`Deleted the ${ph({ time: labels.clock(time) })} reminder`,
 
   moved({ to, scoreStayed, tasksStayed: tasks }, labels) {

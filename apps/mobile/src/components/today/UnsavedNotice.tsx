@@ -16,6 +16,7 @@ import { LinkButton } from "@/components/ui/Buttons";
 import { DiaryText } from "@/components/ui/DiaryText";
 import { NoticeLine } from "@/components/ui/NoticeLine";
 import { Press } from "@/components/ui/Press";
+import { verbatim } from "@/components/ui/wording";
 import { useStoredDay } from "@/hooks/useDay";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useGoTo } from "@/hooks/useGoTo";
@@ -64,7 +65,10 @@ export function UnsavedNotice({ date }: { date: DiaryDate }): ReactNode {
           text={rewrite?.sentence ?? startOfText(kept.text)}
         />
         {rewrite && sentence && !holdsWords(rewrite.sentence, sentence) && (
-          <AppText face="small" tone="quiet">{t`In place of “${sentence}”`}</AppText>
+          <AppText
+            face="small"
+            tone="quiet"
+          >{t`In place of “${ph({ sentence: verbatim(sentence) })}”`}</AppText>
         )}
       </Press>
     </NoticeLine>

@@ -13,3 +13,6 @@ export function inWords<Report extends { code: string }>(
 ): MessageDescriptor {
   return wording[report.code as Report["code"]](report, labels);
 }
+
+/** For the diarist's text in a placeholder. Lingui would read `\x64` in it as an escape, so each backslash is escaped. */
+export const verbatim = (text: string): string => text.replaceAll("\\", "\\x5c");

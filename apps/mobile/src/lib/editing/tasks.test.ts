@@ -81,6 +81,12 @@ it("undoes a deletion into the same place, or as text if the day is full", async
   expect(keptBesideFields(diary.store.getState(), TODAY)).toMatchObject([{ kind: "task", text: "Task 1" }]);
 });
 
+it("quotes a deleted title as it was written", async () => {
+  const title = "Clean C:\\x64\\u0041 {tmp}";
+  (await launch([{ date: TODAY, tasks: [title] }])).tasks.remove(TODAY, idOf(title));
+  expect(messages()).toEqual([`Deleted “${title}”`]);
+});
+
 it("retries a score and tasks together", async () => {
   const diary = await launch([]);
   disk.fail();
