@@ -15,19 +15,19 @@ import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
 import { useLifecycle } from "@/hooks/useLifecycle";
 import { useLockLifecycle } from "@/hooks/useLockLifecycle";
 import { device } from "@/lib/device";
-import type { Diary } from "@/lib/diary/diary";
+import { type Diary, openDiary } from "@/lib/diary/diary";
 import { activateLanguage, followLanguage, i18n } from "@/locale";
 import { FONT_FILES } from "@/theme";
 
 import { LiveReducedMotion } from "./LiveReducedMotion";
-import { openOnce } from "./runtime";
+import { runtime } from "./runtime";
 import { Theme } from "./Theme";
 
 type Opening = { diary: Diary } | { error: unknown };
 
 async function openInItsLanguage(): Promise<Opening> {
   try {
-    const diary = await openOnce();
+    const diary = await (runtime.diary ??= openDiary(device, runtime.loading));
     followLanguage(diary.store);
     return { diary };
   } catch (error) {

@@ -15,11 +15,16 @@ export interface Overview {
 export async function readOverview(db: SQLiteDatabase, month: DiaryMonth): Promise<Overview> {
   // A lost row would pass for a new diary with no lock, or for a deleted reminder.
   await checkIntegrity(db, "Settings", "Reminder");
-  return {
-    summaries: await readSummaries(db),
-    unfinishedDates: await readUnfinishedDates(db),
-    days: await readCheckedMonth(db, month),
-    reminders: await readReminders(db),
-    settings: await readSettings(db),
-  };
+  // Asked for together, so that SQLite's thread never waits for this one, which is busy at launch.
+  const reads = [
+    readSummaries(db),
+    readUnfinishedDates(db),
+    readCheckedMonth(db, month),
+    readReminders(db),
+    readSettings(db),
+  ] as const;
+  // A failure closes the file, which must not happen under the other reads.
+  await Promise.allSettled(reads);
+  const [summaries, unfinishedDates, days, reminders, settings] = await Promise.all(reads);
+  return { summaries, unfinishedDates, days, reminders, settings };
 }

@@ -2,7 +2,6 @@ import type { Settings } from "@diary/core";
 import { createNanoEvents } from "nanoevents";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { openDiaryData } from "@/lib/data";
 import type { Device } from "@/lib/device/types";
 
 import { type Backups, createBackups } from "@/lib/backup/backups";
@@ -13,7 +12,7 @@ import { createEditing, type Editing } from "@/lib/editing/editing";
 import { deleteAll } from "./erase";
 import { createExporter, type Exporter } from "@/lib/backup/export";
 import { createImporter, type Importer } from "@/lib/import/import";
-import { readState } from "./loading";
+import { loadDiary } from "./loading";
 import { createLock, type DiaryLock } from "@/lib/lock/lock";
 import { createLookups, type Lookups } from "@/lib/search/lookups";
 import { createMonths, type Months } from "./months";
@@ -46,9 +45,8 @@ export interface Diary extends Editing, Clock, Exporter, BookMaker {
   suspend(): void;
 }
 
-export async function openDiary(device: Device): Promise<Diary> {
-  const data = openDiaryData();
-  const initial = await readState(data, device);
+export async function openDiary(device: Device, loading = loadDiary(device)): Promise<Diary> {
+  const { data, state: initial } = await loading;
   const store = createStore<DiaryState>(() => initial);
   const events: DiaryEvents = createNanoEvents();
   const writes = createRetrier({ code: "save-failed" }, (isSaveFailing) => store.setState({ isSaveFailing }));

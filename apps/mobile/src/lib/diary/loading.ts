@@ -1,6 +1,6 @@
 import { dateInZone, hourInZone, monthOf } from "@diary/core";
 
-import type { DiaryData } from "@/lib/data";
+import { type DiaryData, openDiaryData } from "@/lib/data";
 import type { Device } from "@/lib/device/types";
 
 import type { ActionContext } from "./context";
@@ -14,8 +14,18 @@ export function readTime(device: Device): DeviceTime {
   return { today: dateInZone(now, zone), isSmallHours: hourInZone(now, zone) < MORNING_HOUR };
 }
 
-/** The state of a diary that has just been opened. */
-export async function readState(data: DiaryData, device: Device): Promise<DiaryState> {
+export interface LoadedDiary {
+  data: DiaryData;
+  state: DiaryState;
+}
+
+/** Opens the database and reads what the first screen needs. */
+export async function loadDiary(device: Device): Promise<LoadedDiary> {
+  const data = openDiaryData();
+  return { data, state: await readState(data, device) };
+}
+
+async function readState(data: DiaryData, device: Device): Promise<DiaryState> {
   const blank = blankState(readTime(device), device.region());
   const month = monthOf(blank.today);
   const { days, settings, ...stored } = await data.readOverview(month);
