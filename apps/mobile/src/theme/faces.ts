@@ -49,7 +49,7 @@ const tabular: TextStyle = { fontVariant: ["tabular-nums"] };
 export const FACES = {
   sentence: face(28, 38, "regular", 1.5, { letterSpacing: -0.3 }),
   title: face(26, 32, "strong", 1.5, { letterSpacing: -0.5 }),
-  smallTitle: face(20, 26, { ...WEIGHTS.strong, letterSpacing: -0.3 }, 1.5),
+  smallTitle: face(20, 26, "strong", 1.5, { letterSpacing: -0.3 }),
   display: face(36, 44, "strong", 1.5, { ...tabular, letterSpacing: -0.8 }),
   quote: face(20, 28, "regular", 2),
   body: face(16, 22, "regular"),
@@ -87,6 +87,7 @@ export function scriptStyle(language: string, weight: Weight): TextStyle | undef
       android: { fontFamily: "sans-serif" },
       web: { fontSynthesis: "none" },
     }),
+    ...(onWeb && { lineBreak: "strict" }),
     ...(onWeb && language === "ko" && { wordBreak: "keep-all" }),
   };
 }

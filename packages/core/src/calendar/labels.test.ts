@@ -108,3 +108,15 @@ it("writes a 12-hour clock in the language's words", () => {
   const evening = (tag) => labelsFor(region(tag, null, false)).clock({ hour: 21, minute: 0 });
   expect([evening("ja"), evening("zh-TW")]).toEqual(["午後9:00", expect.stringMatching(/^(下午|晚上)9:00$/)]);
 });
+
+it.each([
+  ["ja", "3日 日曜日"],
+  ["zh-Hant", "3日 星期日"],
+  ["ko", "3일 일요일"],
+])(
+  "keeps a day apart from its weekday in %s, and marks an axis with bare numbers",
+  (languageTag, expected) => {
+    const labels = labelsFor({ languageTag, country: null, uses24HourClock: true, weekStart: 0 });
+    expect([labels.dayOfMonth("2027-01-03"), labels.monthInitial("2027-10")]).toEqual([expected, "10"]);
+  },
+);

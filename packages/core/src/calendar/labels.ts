@@ -89,6 +89,7 @@ function createLabels(region: Region, choice: LanguageChoice): Labels {
   const language =
     choice === "system" ? matchLanguage([region.languageTag, ...(region.otherLanguageTags ?? [])]) : choice;
   const isEnglish = language === "en";
+  const numbersItsMonths = /^(ja|zh|ko)/.test(language);
   const forDates = dateLocales(language, region);
   const forNumbers = numberLocales(language, region);
   const format = dateFormat.bind(null, forDates);
@@ -97,6 +98,7 @@ function createLabels(region: Region, choice: LanguageChoice): Labels {
     short: format({ weekday: "short" }),
     narrow: format({ weekday: "narrow" }),
   };
+  const day = format({ day: "numeric" });
   const numbers: Intl.NumberFormat[] = [];
 
   return {
@@ -105,13 +107,15 @@ function createLabels(region: Region, choice: LanguageChoice): Labels {
     weekday: weekdays.long,
     shortWeekday: weekdays.short,
     weekdayInitial: weekdays.narrow,
-    // The American pattern is "6 Wednesday".
-    dayOfMonth: dateFormat(isEnglish ? ["en-GB"] : forDates, { weekday: "long", day: "numeric" }),
+    // Intl runs the two together in Japanese and Chinese, and its American pattern is "6 Wednesday".
+    dayOfMonth: numbersItsMonths
+      ? (date) => `${day(date)} ${weekdays.long(date)}`
+      : dateFormat(isEnglish ? ["en-GB"] : forDates, { weekday: "long", day: "numeric" }),
     weekdays: (weekStart, width = "long") =>
       Array.from({ length: 7 }, (_, day) => weekdays[width](shiftDate(A_SUNDAY, weekStart + day))),
     monthName: format({ month: "long" }),
     shortMonthName: format({ month: "short" }),
-    monthInitial: format({ month: "narrow" }),
+    monthInitial: numbersItsMonths ? dateFormat(["en"], { month: "numeric" }) : format({ month: "narrow" }),
     shortMonth: format({ year: "numeric", month: "short" }),
     month: format({ year: "numeric", month: "long" }),
     year: format({ year: "numeric" }),

@@ -53,7 +53,8 @@ export function SentenceField({ date, isTab, input }: SentenceFieldProps): React
   const selected = useRef<TextRange>(undefined);
   // Set only when the app has changed the text: a controlled selection at any other time would break composition.
   const [selection, setSelection] = useState<TextRange>();
-  const setCaret = (at: number | null): void => setSelection(at === null ? undefined : { start: at, end: at });
+  const setCaret = (at: number | null): void =>
+    setSelection(at === null ? undefined : { start: at, end: at });
   // What was refused while the field held this text. It is forgotten once the text changes, by any means.
   const [refused, setRefused] = useState<{ text: string; edit?: boolean; returns?: number }>();
   if (refused && refused.text !== text) setRefused(undefined);
@@ -112,7 +113,7 @@ export function SentenceField({ date, isTab, input }: SentenceFieldProps): React
             selected.current = nativeEvent.selection;
             setCaret(null);
           }}
-          onKeyPress={Platform.select({ web: handleBrowserKey })}
+          onKeyPress={Platform.OS === "web" ? handleBrowserKey : undefined}
           onSubmitEditing={handleReturn}
           onFocus={() => setHasFocus(true)}
           onBlur={() => {

@@ -1,6 +1,6 @@
 import type { DiaryDate } from "@diary/core";
-import { type ReactNode, type RefObject, useEffect, useRef, useState } from "react";
-import { Platform, type ScrollView, View } from "react-native";
+import { type ReactNode, type RefObject, useState } from "react";
+import { type ScrollView, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useStore } from "zustand";
 
@@ -27,11 +27,9 @@ export function TaskList({
     tasks.flatMap(({ id }) => (isBeingEdited(state, date, id) ? id : [])).join(),
   );
   const isTyping = useDiaryState(({ editedTask }) => editedTask !== null && edited.includes(editedTask));
-  const list = useRef<View>(null);
-  const [{ grab, swipe, drag, edit }] = useState(() => {
+  const [{ grab, attach, swipe, drag, edit }] = useState(() => {
     const idAt = (index: number): string => latestDay(diary.store.getState(), date).tasks[index]?.id ?? "";
     const gestures = createTaskGestures({
-      list: () => list.current,
       scroller: () => scroller.current,
       onLift: haptics.lifted,
       onMove: (from, to) => diary.tasks.move(date, idAt(from), to),
@@ -42,16 +40,6 @@ export function TaskList({
   });
   const grabbed = useStore(grab);
 
-  useEffect(() => {
-    if (Platform.OS !== "web") return;
-    // A browser would scroll the page with the finger that drags a row.
-    const holdStill = (event: Event): unknown =>
-      grab.getState() && event.cancelable && event.preventDefault();
-    const element = list.current as unknown as HTMLElement;
-    element.addEventListener("touchmove", holdStill, { passive: false });
-    return () => element.removeEventListener("touchmove", holdStill);
-  }, [grab]);
-
   return (
     <View>
       {/* In a field, these gestures select text. */}
@@ -59,7 +47,7 @@ export function TaskList({
         touchAction="pan-y"
         gesture={Gesture.Race(swipe().enabled(!isTyping), drag().enabled(edited === ""))}
       >
-        <View ref={list} collapsable={false}>
+        <View ref={attach} collapsable={false}>
           {tasks.map((task, position) => (
             <EditableTask
               key={task.id}

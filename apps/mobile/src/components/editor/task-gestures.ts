@@ -1,4 +1,4 @@
-import type { HostInstance, ScrollView, View } from "react-native";
+import { type HostInstance, Platform, type ScrollView, type View } from "react-native";
 import { Gesture, type PanGesture } from "react-native-gesture-handler";
 import { makeMutable, type SharedValue, withTiming } from "react-native-reanimated";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -25,7 +25,6 @@ export interface Grab {
 }
 
 interface TaskListHandles {
-  list: () => View | null;
   scroller: () => ScrollView | null;
   onLift: () => void;
   onMove: (from: number, to: number) => void;
@@ -34,26 +33,23 @@ interface TaskListHandles {
 
 interface TaskGestures {
   grab: StoreApi<Grab | null>;
+  /** The `ref` of the view whose children are the rows. */
+  attach: (view: View | null) => void;
   swipe: () => PanGesture;
   drag: () => PanGesture;
 }
 
 /** One swipe and one drag serve the whole list, and find their row when they start. A pair per row makes a day slow to open. */
-export function createTaskGestures({
-  list,
-  scroller,
-  onLift,
-  onMove,
-  onDelete,
-}: TaskListHandles): TaskGestures {
+export function createTaskGestures({ scroller, onLift, onMove, onDelete }: TaskListHandles): TaskGestures {
   const grab = createStore<Grab | null>(() => null);
-  const listTop = (): number => list()?.getBoundingClientRect().top ?? 0;
+  let list: View | null = null;
+  const listTop = (): number => list?.getBoundingClientRect().top ?? 0;
   let held: Grab | undefined;
   let finger = { startY: 0, movedY: 0, listTop: 0 };
 
   function take(): void {
     finger.listTop = listTop();
-    const rows = Array.from(list()?.children ?? [], (row) => {
+    const rows = Array.from(list?.children ?? [], (row) => {
       const { top, height } = row.getBoundingClientRect();
       return { top: top - finger.listTop, height };
     });
@@ -93,6 +89,11 @@ export function createTaskGestures({
     requestAnimationFrame(() => scrollWhileHeld(row));
   }
 
+  /** A browser would scroll the page with the finger that drags a row. */
+  function holdPageStill(event: Event): void {
+    if (held && event.cancelable) event.preventDefault();
+  }
+
   const pan = (): PanGesture =>
     Gesture.Pan()
       .runOnJS(true)
@@ -101,6 +102,12 @@ export function createTaskGestures({
 
   return {
     grab,
+
+    attach(view) {
+      list = view;
+      if (Platform.OS === "web")
+        (view as HTMLElement | null)?.addEventListener("touchmove", holdPageStill, { passive: false });
+    },
 
     swipe: () =>
       pan()
@@ -111,7 +118,7 @@ export function createTaskGestures({
         .onEnd(({ translationX, velocityX }, wasLifted) =>
           letGo(({ index, rows, x, target }) => {
             const isDeleted = wasLifted && translationX + velocityX * GLIDE_SECONDS < -DELETE_DISTANCE;
-            x.set(withTiming(isDeleted ? -(list()?.getBoundingClientRect().width ?? 0) : 0, EASE));
+            x.set(withTiming(isDeleted ? -(list?.getBoundingClientRect().width ?? 0) : 0, EASE));
             if (!isDeleted) return;
             target.set(rows.length);
             onDelete(index);
