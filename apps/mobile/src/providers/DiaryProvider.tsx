@@ -44,7 +44,7 @@ export function DiaryProvider({ children }: { children: ReactNode }): ReactNode 
   useEffect(() => {
     void openInItsLanguage().then(setOpening);
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- This thread is idle while SQLite opens.
-    require("./screen-libraries");
+    require("./first-screen");
   }, []);
 
   if (!opening || !(fontsLoaded || fontError)) return null;

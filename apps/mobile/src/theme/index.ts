@@ -22,15 +22,14 @@ export function usePalette(): Palette {
   return useContext(PaletteContext);
 }
 
-/** Builds a style sheet for each palette once, and returns the hook that picks the current one. */
+/** Builds a style sheet once for each palette that is used, and returns the hook that picks the current one. */
 export function themed<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,
 ): () => Styles {
-  const sheets = {
-    light: StyleSheet.create(build(PALETTES.light)),
-    dark: StyleSheet.create(build(PALETTES.dark)),
-  };
+  const sheets: Partial<Record<Palette["scheme"], Styles>> = {};
+  const sheetFor = (palette: Palette): Styles =>
+    (sheets[palette.scheme] ??= StyleSheet.create(build(palette)));
   return function useStyles() {
-    return sheets[usePalette().scheme];
+    return sheetFor(usePalette());
   };
 }

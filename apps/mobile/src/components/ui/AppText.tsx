@@ -1,8 +1,8 @@
 import { useLingui } from "@lingui/react";
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native";
+import { StyleSheet, Text, type TextProps } from "react-native";
 
-import { FACES, usePalette, WEIGHTS } from "@/theme";
+import { FACES, themed, WEIGHTS } from "@/theme";
 import { scriptStyle } from "@/theme/faces";
 
 interface AppTextProps extends TextProps {
@@ -13,14 +13,26 @@ interface AppTextProps extends TextProps {
 
 /** All text in the app. */
 export function AppText({ face = "body", weight, tone, style, ...rest }: AppTextProps): ReactNode {
-  const color = usePalette()[tone ?? (face === "eyebrow" ? "quiet" : "ink")];
+  const color = useTones()[tone ?? (face === "eyebrow" ? "quiet" : "ink")];
   const script = scriptStyle(useLingui().i18n.locale, weight ?? FACES[face].weight);
   return (
     <Text
       maxFontSizeMultiplier={FACES[face].maxScale}
       lineBreakStrategyIOS="hangul-word"
-      style={[FACES[face].style, weight && WEIGHTS[weight], script, { color }, style]}
+      style={[faces[face], weight && weights[weight], script, color, style]}
       {...rest}
     />
   );
 }
+
+// In a browser, a sheet's styles are worked out once, and any other for each text.
+const faces = StyleSheet.create(
+  Object.fromEntries(Object.entries(FACES).map(([name, { style }]) => [name, style])),
+);
+const weights = StyleSheet.create(WEIGHTS);
+const useTones = themed(({ ink, quiet, paper, limit }) => ({
+  ink: { color: ink },
+  quiet: { color: quiet },
+  paper: { color: paper },
+  limit: { color: limit },
+}));
