@@ -69,7 +69,7 @@ function Option({ label, detail, isChosen, choose }: ListOption): ReactNode {
     close();
   }
   return (
-    <Press role="radio" aria-checked={isChosen} style={[styles.row, styles.option]} onPress={onPress}>
+    <Press role="radio" aria-checked={isChosen} style={styles.row} onPress={onPress}>
       <View style={styles.words}>
         <AppText weight="medium">{label}</AppText>
         {detail ? (
@@ -84,8 +84,7 @@ function Option({ label, detail, isChosen, choose }: ListOption): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm },
-  option: { paddingVertical: SPACE.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACE.sm, paddingVertical: SPACE.sm },
   words: { flex: 1 },
   shrinks: { flexShrink: 1 },
 });

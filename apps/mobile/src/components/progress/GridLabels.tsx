@@ -59,6 +59,7 @@ function MonthNames({ grid, layout, band }: BandLabelsProps): ReactNode {
             tone="quiet"
             style={[
               styles.month,
+              withYear && styles.withYear,
               withYear || span < ROOMY_SPAN ? { minWidth: width } : { width, flexShrink: 1 },
             ]}
           >
@@ -74,4 +75,5 @@ const styles = StyleSheet.create({
   weekday: { position: "absolute", justifyContent: "center" },
   months: { flexDirection: "row", alignItems: "flex-end", paddingLeft: WEEKDAY_WIDTH },
   month: { flexShrink: 0, padding: 2 },
+  withYear: { paddingRight: 8 },
 });
