@@ -27,12 +27,15 @@ export function keptLines(kept: readonly KeptWords[]): string {
 }
 
 export function toSearchable({ date, sentence, score, tasks, kept }: DayWords): SearchableDay {
-  const matchable = matchableText(`${sentence}\n${tasks}\n${keptLines(kept)}`);
-  return { date, sentence, score, tasks, kept, matchable };
+  let words = `${sentence}\n${tasks}`;
+  for (const { text } of kept) words += `\n${text}`;
+  return { date, sentence, score, tasks, kept, matchable: matchableText(words) };
 }
 
 /** The days that hold every term, in the order given. */
 export function daysWithTerms(days: readonly SearchableDay[], terms: readonly SearchTerm[]): SearchableDay[] {
-  if (terms.length === 0) return [];
-  return days.filter(({ matchable }) => terms.every(({ pattern }) => pattern.test(matchable)));
+  const [first, ...rest] = terms;
+  if (!first) return [];
+  const found = days.filter(({ matchable }) => first.pattern.test(matchable));
+  return rest.length > 0 ? daysWithTerms(found, rest) : found;
 }
