@@ -111,8 +111,13 @@ for (const [how, query, sentence] of [
       "/timeline",
     );
     await app.id("search-field").fill(query);
+    // A jump has to land on a slow phone too.
+    const cdp = await page.context().newCDPSession(page);
+    await cdp.send("Emulation.setCPUThrottlingRate", { rate: 6 });
     await jumpTo(app, "April 2022");
+    await page.waitForTimeout(2000);
     await expect(app.id("running-head")).toHaveText("April 2022");
+    await cdp.send("Emulation.setCPUThrottlingRate", { rate: 1 });
     await app.id("timeline-card-2022-04-10").tap();
     await app.write(sentence);
     await app.button("Back").tap();

@@ -17,6 +17,7 @@ import { EntryCard } from "./EntryCard";
 import { MonthHeading } from "./MonthHeading";
 import { ResultCard } from "./ResultCard";
 import { type ListedDay, monthOfRow, type MonthOrDay, withHeadings } from "./rows";
+import { useLanding } from "./useLanding";
 
 const DAYS_PER_STEP = 120;
 
@@ -61,6 +62,7 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
   const { count } = reach;
   const rows = useMemo(() => withHeadings(days.slice(0, count)), [days, count]);
   const [firstRow] = useState(() => (openAt ? rows.indexOf(openAt) : undefined));
+  const holdLanding = useLanding(list, firstRow);
 
   const renderRow = useCallback(
     ({ item }: { item: MonthOrDay }) => {
@@ -99,7 +101,10 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
       onEndReachedThreshold={3}
       onScroll={reportMonth}
       // A card that comes or goes moves the others without a scroll.
-      onCommitLayoutEffect={reportMonth}
+      onCommitLayoutEffect={() => {
+        holdLanding();
+        reportMonth();
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode={KEYBOARD_DISMISS}
       contentContainerStyle={styles.content}
