@@ -1,10 +1,9 @@
 import type { Language } from "@diary/core";
 import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Platform, type TextStyle } from "react-native";
 
-export const FONT_FILES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold };
+export const FONT_FILES = { Inter_400Regular, Inter_600SemiBold };
 
 const onWeb = Platform.OS === "web";
 const family = (name: keyof typeof FONT_FILES): TextStyle => ({
@@ -13,7 +12,6 @@ const family = (name: keyof typeof FONT_FILES): TextStyle => ({
 
 export const WEIGHTS = {
   regular: family("Inter_400Regular"),
-  medium: family("Inter_500Medium"),
   strong: family("Inter_600SemiBold"),
 };
 
@@ -57,7 +55,7 @@ export const FACES = {
   eyebrow: face(11, 16, "strong", 3, { letterSpacing: 0.7, textTransform: "uppercase" }),
   // These sit in fixed columns (tabs, chart axes, calendar days, months), which cannot grow with the text.
   label: face(11, 14, "regular", 1.3),
-  choice: face(14, 20, "medium", 1.2),
+  choice: face(14, 20, "regular", 1.2),
   numeral: face(16, 22, "regular", 1.4, tabular),
 };
 
@@ -71,7 +69,7 @@ const IOS_FONTS: Partial<Record<Language, string>> = {
   "zh-Hant": "PingFang TC",
   ko: "Apple SD Gothic Neo",
 };
-const FONT_WEIGHTS = { regular: "400", medium: "500", strong: "600" } as const;
+const FONT_WEIGHTS = { regular: "400", strong: "600" } as const;
 
 /** What Japanese, Chinese and Korean change in a face. Its spacing and capitals are for alphabets. */
 export function scriptStyle(language: string, weight: Weight): TextStyle | undefined {

@@ -21,7 +21,6 @@ export function Choice({ text, columns, chosen, faint, ...rest }: ChoiceProps): 
     <Press style={[styles.choice, chosen && styles.chosen, { width: `${99.9 / columns}%` }]} {...rest}>
       <AppText
         face="choice"
-        weight={faint ? "regular" : "medium"}
         tone={chosen ? "paper" : faint ? "quiet" : "ink"}
         style={rest.disabled && styles.disabled}
       >

@@ -87,7 +87,7 @@ function More({
     : t`${plural(count, { one: "# more day", other: "# more days" })}`;
   return (
     <Press testID="on-this-day-more" aria-expanded={isUnfolded} onPress={onPress} style={styles.more}>
-      <AppText face="choice" weight="regular" tone="quiet">
+      <AppText face="choice" tone="quiet">
         {isUnfolded ? t`Show less` : offer}
       </AppText>
     </Press>

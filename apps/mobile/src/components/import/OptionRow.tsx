@@ -71,7 +71,7 @@ function Option({ label, detail, isChosen, choose }: ListOption): ReactNode {
   return (
     <Press role="radio" aria-checked={isChosen} style={styles.row} onPress={onPress}>
       <View style={styles.words}>
-        <AppText weight="medium">{label}</AppText>
+        <AppText>{label}</AppText>
         {detail ? (
           <AppText face="small" tone="quiet" numberOfLines={1}>
             {detail}

@@ -43,7 +43,7 @@ export function DeleteAllSheet({ onClosed }: { onClosed: () => void }): ReactNod
       onClosed={onClosed}
       controls={
         <>
-          <AppText face="small" weight="medium">{t`Type “${word}” to confirm`}</AppText>
+          <AppText face="small">{t`Type “${word}” to confirm`}</AppText>
           <Field
             aria-label={t`Type ${word} to confirm`}
             testID="delete-all-word"

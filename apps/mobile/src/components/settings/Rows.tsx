@@ -51,7 +51,7 @@ export function TextRow({ children }: { children: ReactNode }): ReactNode {
 function Name({ label, detail }: Named): ReactNode {
   return (
     <View style={styles.name}>
-      <AppText weight="medium">{label}</AppText>
+      <AppText>{label}</AppText>
       {detail && (
         <AppText face="small" tone="quiet">
           {detail}

@@ -25,7 +25,7 @@ export function TextButton({
     <View style={[look === "pill" && styles.hug, rest.disabled && styles.disabled]}>
       <Press style={[styles.button, styles[look]]} {...rest}>
         <AppText
-          weight={look === "solid" ? "strong" : "medium"}
+          weight={look === "solid" ? "strong" : "regular"}
           tone={look === "solid" ? "paper" : "ink"}
           face={look === "pill" ? "small" : "body"}
           style={styles.label}

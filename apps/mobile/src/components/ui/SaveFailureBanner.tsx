@@ -14,7 +14,7 @@ export function SaveFailureBanner(): ReactNode {
   return (
     <Unfold>
       {useDiaryState((state) => state.isSaveFailing) && (
-        <AppText testID="save-failure" face="small" tone="paper" weight="medium" style={styles.banner}>
+        <AppText testID="save-failure" face="small" tone="paper" style={styles.banner}>
           {t`Changes aren't saved yet. Still trying; is storage full?`}
         </AppText>
       )}

@@ -47,7 +47,7 @@ export function Segments<Value>({
         >
           <AppText
             face={compact ? "small" : "body"}
-            weight="medium"
+
             tone={box && index === chosen ? "paper" : "ink"}
           >
             {option.label}
