@@ -1,6 +1,7 @@
 import type { DaySummaries, DiaryDate, DiaryMonth, MonthOfDays, Reminder, Settings } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import { together } from "./json";
 import { checkIntegrity, readCheckedMonth } from "./recovery/checks";
 import { readReminders, readSettings, readSummaries, readUnfinishedDates } from "./reads";
 
@@ -15,16 +16,12 @@ export interface Overview {
 export async function readOverview(db: SQLiteDatabase, month: DiaryMonth): Promise<Overview> {
   // A lost row would pass for a new diary with no lock, or for a deleted reminder.
   await checkIntegrity(db, "Settings", "Reminder");
-  // Asked for together, so that SQLite's thread never waits for this one, which is busy at launch.
-  const reads = [
+  const [summaries, unfinishedDates, days, reminders, settings] = await together([
     readSummaries(db),
     readUnfinishedDates(db),
     readCheckedMonth(db, month),
     readReminders(db),
     readSettings(db),
-  ] as const;
-  // A failure closes the file, which must not happen under the other reads.
-  await Promise.allSettled(reads);
-  const [summaries, unfinishedDates, days, reminders, settings] = await Promise.all(reads);
+  ]);
   return { summaries, unfinishedDates, days, reminders, settings };
 }

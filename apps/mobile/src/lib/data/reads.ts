@@ -15,7 +15,7 @@ import {
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import { assertUndamaged } from "./recovery/problems";
-import { readJson } from "./json";
+import { readJson, together } from "./json";
 
 const DATE_LENGTH = "YYYY-MM-DD".length;
 
@@ -51,21 +51,23 @@ export async function readSummaries(db: SQLiteDatabase): Promise<DaySummaries> {
 
 export async function readMonth(db: SQLiteDatabase, month: DiaryMonth): Promise<MonthOfDays> {
   const range = [month, shiftMonth(month, 1)];
-  const days = await readJson<Record<DiaryDate, Day>>(
-    db,
-    `SELECT json_group_object(date, json_object('sentence', sentence, 'score', score, 'kept', json('[]'), 'tasks', json((
+  const [days, kept] = await together([
+    readJson<Record<DiaryDate, Day>>(
+      db,
+      `SELECT json_group_object(date, json_object('sentence', sentence, 'score', score, 'kept', json('[]'), 'tasks', json((
        SELECT json_group_array(json_object('id', id, 'title', title, 'createdAt', createdAt))
        FROM (SELECT * FROM Task WHERE Task.date = DayEntry.date ORDER BY position)))))
      FROM DayEntry WHERE date >= ? AND date < ?`,
-    ...range,
-  );
-  const kept = await readJson<[DiaryDate, KeptText][]>(
-    db,
-    `SELECT json_group_array(json_array(date,
+      ...range,
+    ),
+    readJson<[DiaryDate, KeptText][]>(
+      db,
+      `SELECT json_group_array(json_array(date,
        json_object('id', id, 'kind', kind, 'text', text, 'taskId', taskId, 'createdAt', createdAt)))
      FROM (SELECT * FROM KeptText WHERE date >= ? AND date < ? ORDER BY date, position)`,
-    ...range,
-  );
+      ...range,
+    ),
+  ]);
   for (const [date, text] of kept) {
     const day = days[date] ?? EMPTY_DAY;
     days[date] = { ...day, kept: [...day.kept, text] };

@@ -3,7 +3,7 @@ import { type DiaryDate, type DiaryMonth, isEntry, type MonthOfDays, shiftMonth 
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import { assertUndamaged } from "./problems";
-import { readJson } from "@/lib/data/json";
+import { readJson, together } from "@/lib/data/json";
 import { readMonth } from "@/lib/data/reads";
 
 /** About 8 MB: decades of an ordinary diary. */
@@ -20,14 +20,16 @@ export async function checkIntegrity(db: SQLiteDatabase, ...tables: string[]): P
 
 /** The DaySummary index is a second record of what each day should hold. */
 export async function readCheckedMonth(db: SQLiteDatabase, month: DiaryMonth): Promise<MonthOfDays> {
-  const days = await readMonth(db, month);
-  const expected = await readJson<[DiaryDate, number][]>(
-    db,
-    `SELECT json_group_array(json_array(date, taskCount))
+  const [days, expected] = await together([
+    readMonth(db, month),
+    readJson<[DiaryDate, number][]>(
+      db,
+      `SELECT json_group_array(json_array(date, taskCount))
      FROM DayEntry INDEXED BY DaySummary WHERE date >= ? AND date < ?`,
-    month,
-    shiftMonth(month, 1),
-  );
+      month,
+      shiftMonth(month, 1),
+    ),
+  ]);
   for (const [date, taskCount] of expected) {
     const day = days[date];
     assertUndamaged(day !== undefined && isEntry(day) && day.tasks.length >= taskCount);
