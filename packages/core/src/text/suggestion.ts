@@ -32,11 +32,11 @@ const IN_NAME =
   /[A-Za-z][!！][\u30a1-\u30ff]|Yahoo[!！](?:[\u3400-\u9fff]| ?(?:News|Mail|Finance|Japan))|Panic! at/gi;
 // Never between digits, where a comma would make one number of two.
 const CJK_BREAK = pattern(
-  `(?!\\p{Nd}.\\s*\\p{Nd})(.)(?:[。．！？]|[.!?](?=\\s*[${CJK}]))(${CLOSERS})\\s*(?=.)`,
+  `(?:[。．！？]|[.!?](?=\\s*[${CJK}]))(?<=..)(?!(?<=\\p{Nd}.)\\s*\\p{Nd})(${CLOSERS})\\s*(?=.)`,
 );
 const SPACED_BREAK = pattern(`(\\S)\\s*${MARK}(${CLOSERS})[,;:]?\\s+(?:[—–-]\\s+)?`);
 // A space that was left out, as in "Tired.Slept". Korean has no capitals to go by.
-const TIGHT_BREAK = pattern(`(\\p{L}{2}(?=.\\p{Lu}\\p{Ll})|[가-힣](?=.[가-힣]))${MARK}`);
+const TIGHT_BREAK = pattern(`${MARK}(?:(?=\\p{Lu}\\p{Ll})(?<=\\p{L}{2}.)|(?=[가-힣])(?<=[가-힣].))`);
 const MARK_WITH_ACCENT = new RegExp(`^${MARK}.|.${MARK}`);
 const HAS_KANA = new RegExp(`[${KANA}]`);
 
@@ -53,10 +53,7 @@ function tidyMarks(text: string): string {
 function joinSentences(text: string, dash: string): string {
   const comma = HAS_KANA.test(text) ? "、" : "，";
   const join = (part: string): string =>
-    part
-      .replace(CJK_BREAK, `$1$2${comma}`)
-      .replace(SPACED_BREAK, `$1$2${dash}`)
-      .replace(TIGHT_BREAK, `$1${dash}`);
+    part.replace(CJK_BREAK, `$1${comma}`).replace(SPACED_BREAK, `$1$2${dash}`).replace(TIGHT_BREAK, dash);
   let joined = "";
   let from = 0;
   for (const { 0: name, index } of text.matchAll(IN_NAME)) {
