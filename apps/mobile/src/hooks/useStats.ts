@@ -13,6 +13,15 @@ export function useStat<Stat>(
   return useMemo(() => derive(summaries, today, weekStart), [derive, summaries, today, weekStart]);
 }
 
+/** Each open screen shows the streak, and counting it visits every entry, so they share one count. */
+const counted = new WeakMap<DaySummaries, Record<DiaryDate, Streaks>>();
+
+function countOnce(summaries: DaySummaries, today: DiaryDate): Streaks {
+  const streaks = counted.get(summaries)?.[today] ?? countStreaks(summaries, today);
+  counted.set(summaries, { [today]: streaks });
+  return streaks;
+}
+
 export function useStreaks(): Streaks {
-  return useStat(countStreaks);
+  return useStat(countOnce);
 }
