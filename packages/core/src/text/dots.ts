@@ -62,7 +62,7 @@ function readDot(before: string, after: string, usesCapitals: boolean): Reading 
   const next = after.trimStart();
   if (!isAbbreviation(word, after, usesCapitals)) {
     // No list has every abbreviation. A short word with a capital, inside the sentence, may be one.
-    return { isEnding: true, isSure: !/[\p{L},] \p{Lu}\p{L}{1,5}$/u.test(before) };
+    return { isEnding: true, isSure: !/[\p{L},] \p{Lu}\p{L}{1,5}$/u.test(before.slice(-8)) };
   }
   if (OPENER.test(next)) return { isEnding: true, isSure: false };
   if (TITLE.test(word) || (usesCapitals && !/^\p{Lu}/u.test(next) && !(/\d/.test(word) && /^\d/.test(next))))
