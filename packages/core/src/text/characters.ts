@@ -9,15 +9,20 @@ export const LINE_BREAKS = "\\r\\n\\u0085\\u2028\\u2029";
 const BREAK_RUN = new RegExp(`[${LINE_BREAKS}\\0]+`, "g");
 // Pairs are matched too: with the u flag, Babel's rewrite would take the character before a lone half.
 const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+const BREAK_OR_SURROGATE = new RegExp(`[${LINE_BREAKS}\\0\\ud800-\\udfff]`);
 const INVISIBLE = /^[\s\p{Default_Ignorable_Code_Point}]+$/u;
 const INVISIBLE_EDGE = /^[\s\p{Default_Ignorable_Code_Point}]|[\s\p{Default_Ignorable_Code_Point}]$/u;
-
-/** A character is what a person sees: a grapheme. */
-export const countCharacters: (text: string) => number = countGraphemes;
+/** An import tidies every title and sentence, and most need only this one look. */
+const TIDY_LATIN = /^(?! )[ -~\u00c0-\u02ff]*[!-~\u00c0-\u02ff]$/;
 
 /** Whether each code unit is a character, as in most Latin and Cyrillic text. That spares the costly splitting. */
 export const isUnitPerCharacter = (text: string): boolean =>
   /^[ -\u02ff\u0400-\u0482\u2010-\u2027]*$/.test(text);
+
+/** A character is what a person sees: a grapheme. */
+export function countCharacters(text: string): number {
+  return isUnitPerCharacter(text) ? text.length : countGraphemes(text);
+}
 
 export function charactersOf(text: string): string[] {
   return isUnitPerCharacter(text) ? text.split("") : collectGraphemes(text);
@@ -25,6 +30,7 @@ export function charactersOf(text: string): string[] {
 
 /** A field's text on one line and well formed, which SQLite returns as it was given. */
 export function storable(text: string): string {
+  if (!BREAK_OR_SURROGATE.test(text)) return text;
   return text.replace(SURROGATES, (units) => (units.length === 2 ? units : "\ufffd")).replace(BREAK_RUN, " ");
 }
 
@@ -33,6 +39,7 @@ export function storable(text: string): string {
  * Trimming takes whole characters, so an emoji or a word keeps its own trailing joiner or selector.
  */
 export function storedText(text: string): string {
+  if (TIDY_LATIN.test(text)) return text;
   const line = storable(text);
   if (!INVISIBLE_EDGE.test(line.slice(0, 2) + line.slice(-2))) return line;
   const characters = collectGraphemes(line);

@@ -46,11 +46,15 @@ interface Reading {
 
 const PART_OF_WORD: Reading = { isEnding: false, isSure: true };
 
+/** An address, or a number that has other dots. */
+function isInAddress(before: string, after: string): boolean {
+  return /[/@]|\d\.\d/.test(`${/\S*$/.exec(before)?.[0]}${/^\S*/.exec(after)?.[0]}`);
+}
+
 function readDot(before: string, after: string, usesCapitals: boolean): Reading {
   // A pattern that is anchored only at its end is tried from every character, so it gets as few as it needs.
   const tail = before.slice(before.lastIndexOf(" ") + 1);
-  const token = `${/\S*$/.exec(tail)?.[0]}${/^\S*/.exec(after)?.[0]}`;
-  if (/[/@]|\d\.\d/.test(token) && REST_OF_ADDRESS.test(after)) return PART_OF_WORD;
+  if (REST_OF_ADDRESS.test(after) && isInAddress(tail, after)) return PART_OF_WORD;
   if (/[.．]$/.test(before) || /^[.．]/.test(after)) return { isEnding: true, isSure: true };
   const word = WORD_BEFORE.exec(tail)?.[0] ?? "";
   if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) {

@@ -1,7 +1,7 @@
 import type { KeptText } from "../records";
 import { charactersOf, isUnitPerCharacter, storedText } from "./characters";
 import { keepDots, KEPT_DOT } from "./dots";
-import { ENDING_MARKS, type InnerMark, judgeSentence } from "./sentence";
+import { ENDING_MARKS, findInnerMark, type InnerMark, judgeSentence } from "./sentence";
 
 export interface Rewrite {
   sentence: string;
@@ -38,6 +38,7 @@ const SPACED_BREAK = pattern(`(\\S)\\s*${MARK}(${CLOSERS})[,;:]?\\s+(?:[—–-]
 // A space that was left out, as in "Tired.Slept". Korean has no capitals to go by.
 const TIGHT_BREAK = pattern(`${MARK}(?:(?=\\p{Lu}\\p{Ll})(?<=\\p{L}{2}.)|(?=[가-힣])(?<=[가-힣].))`);
 const MARK_WITH_ACCENT = new RegExp(`^${MARK}.|.${MARK}`);
+const EXCLAMATION = /[!！]/;
 const HAS_KANA = new RegExp(`[${KANA}]`);
 
 function tidyMarks(text: string): string {
@@ -50,18 +51,23 @@ function tidyMarks(text: string): string {
     .replace(BEFORE_EMOJI, "$2$1 ");
 }
 
+function joinBreaks(text: string, dash: string, comma: string): string {
+  return text
+    .replace(CJK_BREAK, `$1${comma}`)
+    .replace(SPACED_BREAK, `$1$2${dash}`)
+    .replace(TIGHT_BREAK, dash);
+}
+
 function joinSentences(text: string, dash: string): string {
   const comma = HAS_KANA.test(text) ? "、" : "，";
-  const join = (part: string): string =>
-    part.replace(CJK_BREAK, `$1${comma}`).replace(SPACED_BREAK, `$1$2${dash}`).replace(TIGHT_BREAK, dash);
   let joined = "";
   let from = 0;
-  for (const { 0: name, index } of text.matchAll(IN_NAME)) {
-    const mark = index + name.search(/[!！]/);
-    joined += join(text.slice(from, mark)) + text.charAt(mark);
+  for (const { 0: name, index } of EXCLAMATION.test(text) ? text.matchAll(IN_NAME) : []) {
+    const mark = index + name.search(EXCLAMATION);
+    joined += joinBreaks(text.slice(from, mark), dash, comma) + text.charAt(mark);
     from = mark + 1;
   }
-  return joined + join(text.slice(from));
+  return joined + joinBreaks(text.slice(from), dash, comma);
 }
 
 /** The text with every mark gone that can safely go. */
@@ -104,10 +110,10 @@ export function sentenceFromKept({ kind, text }: KeptText): Rewrite | null {
 
 /** The mark that the diarist has to remove, as no rewrite can. Null for text that is valid or has a rewrite. */
 export function markToRemove(text: string): InnerMark | null {
-  const first = judgeSentence(text);
-  if (first.kind !== "inner-mark" || suggestRewrite(text)) return null;
-  const left = judgeSentence(rewritten(keepDots(text.trim())));
-  if (left.kind !== "inner-mark") return first;
+  const first = findInnerMark(text);
+  if (!first || suggestRewrite(text)) return null;
+  const left = findInnerMark(rewritten(keepDots(text.trim())));
+  if (!left) return first;
   return {
     ...left,
     before: left.before.replaceAll(KEPT_DOT, "."),
