@@ -27,8 +27,9 @@ export function dateOfDay(day: number): DiaryDate {
 
 export function isDiaryDate(text: string): boolean {
   if (!/^[1-9]\d{3}-(0[1-9]|1[0-2])-(?!00)\d\d$/.test(text)) return false;
-  // `Date` is slow, and every month has 28 days.
-  return twoDigits(text, 8) <= 28 || dateOfDay(dayNumber(text)) === text;
+  const [month, day] = [twoDigits(text, 5), twoDigits(text, 8)];
+  // `Date` is slow, so it is asked only about a month's last days.
+  return day <= (month === 2 ? 28 : 30) || dateOfDay(dayNumber(text)) === text;
 }
 
 export function shiftDate(date: DiaryDate, days: number): DiaryDate {
@@ -53,40 +54,43 @@ export function startOfLastWeeks(today: DiaryDate, weeks: number, weekStart: Wee
 /** A phone that is set to a bare offset names its zone "GMT+08:00" or "GMT+0800", which Hermes refuses. */
 const BARE_OFFSET = /^(?:GMT|UTC)?([+-])(\d\d?):?(\d\d)?$/;
 
-/** Building one costs far more than using it, and an import dates thousands of entries. */
-const formatters = new Map<string, Intl.DateTimeFormat>();
+const FORMATS = {
+  date: { year: "numeric", month: "2-digit", day: "2-digit" },
+  hour: { hour: "numeric", hourCycle: "h23" },
+} as const;
 
-function formatInZone(
-  epochMs: number,
-  timeZone: string | undefined,
-  options: Intl.DateTimeFormatOptions,
-): string {
+/** By zone. Building one costs far more than using it, and an import dates thousands of entries. */
+const formatters = {
+  date: new Map<unknown, Intl.DateTimeFormat>(),
+  hour: new Map<unknown, Intl.DateTimeFormat>(),
+};
+
+function formatInZone(epochMs: number, timeZone: string | undefined, part: keyof typeof FORMATS): string {
   const [, sign, hours, minutes = 0] = BARE_OFFSET.exec(timeZone ?? "") ?? [];
   if (sign) {
     const offsetMs = (Number(hours) * 60 + Number(minutes)) * 60_000;
-    return formatInZone(sign === "+" ? epochMs + offsetMs : epochMs - offsetMs, "UTC", options);
+    return formatInZone(sign === "+" ? epochMs + offsetMs : epochMs - offsetMs, "UTC", part);
   }
   try {
-    const key = JSON.stringify([timeZone, options]);
-    const formatter = formatters.get(key) ?? new Intl.DateTimeFormat("en-US", { ...options, timeZone });
+    const formatter =
+      formatters[part].get(timeZone) ?? new Intl.DateTimeFormat("en-US", { ...FORMATS[part], timeZone });
     // The system's own zone can change.
-    if (timeZone) formatters.set(key, formatter);
+    if (timeZone) formatters[part].set(timeZone, formatter);
     return formatter.format(epochMs);
   } catch {
     // On iOS, Hermes knows some zones only as the system's own, and not by name.
-    return new Intl.DateTimeFormat("en-US", options).format(epochMs);
+    return new Intl.DateTimeFormat("en-US", FORMATS[part]).format(epochMs);
   }
 }
 
 /** The date on a wall calendar in `timeZone` at the instant `epochMs`. */
 export function dateInZone(epochMs: number, timeZone: string | undefined): DiaryDate {
-  const options = { year: "numeric", month: "2-digit", day: "2-digit" } as const;
-  const [month, day, year] = formatInZone(epochMs, timeZone, options).split("/");
+  const [month, day, year] = formatInZone(epochMs, timeZone, "date").split("/");
   return `${year}-${month}-${day}`;
 }
 
 /** The hour on a wall clock there, from 0 to 23. */
 export function hourInZone(epochMs: number, timeZone: string | undefined): number {
   // Hermes on Android can write midnight as 24.
-  return parseInt(formatInZone(epochMs, timeZone, { hour: "numeric", hourCycle: "h23" }), 10) % 24;
+  return parseInt(formatInZone(epochMs, timeZone, "hour"), 10) % 24;
 }

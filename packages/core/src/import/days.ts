@@ -24,7 +24,7 @@ export function storableLines(text: string): string {
 
 /** The texts that say something, ready to store. */
 export const tidyTexts = (texts: readonly string[]): string[] =>
-  texts.map((text) => text && storableLines(text).trim()).filter(isVisible);
+  texts.map((text) => text && storableLines(text).trim()).filter((text) => text && isVisible(text));
 
 /** Gives the day its sentence from tidy texts, and keeps them whole if the sentence doesn't. */
 export function setNotes(day: ImportedDay, notes: string[]): void {

@@ -43,6 +43,12 @@ const FAR_DAYS = 50 * 365;
 /** More days than this are a diary from another time, and no slips of the hand. */
 const MOST_STRAYS = 3;
 
+/** A note that says something, with its texts and activities tidied. */
+interface TidyNote extends Required<Pick<DatedNote, "time" | "texts" | "scores" | "activities" | "asides">> {
+  /** That of its row. */
+  number: number;
+}
+
 /** Of dates in order, the few that lie a lifetime from all the others. */
 function strayDates(dates: readonly DiaryDate[]): Set<DiaryDate> {
   const groups: DiaryDate[][] = [];
@@ -56,20 +62,26 @@ function strayDates(dates: readonly DiaryDate[]): Set<DiaryDate> {
   return new Set(smaller.filter(({ length }) => length <= MOST_STRAYS).flat());
 }
 
-function dayOf(date: DiaryDate, notes: DatedNote[]): ImportedDay {
-  const [texts, asides, titles]: [string[], string[], Set<string>] = [[], [], new Set()];
-  const scores: number[] = [];
-  for (const note of notes.sort((a, b) => (a.time ?? 0) - (b.time ?? 0))) {
-    note.texts.forEach((text) => texts.push(text));
-    note.asides?.forEach((text) => asides.push(text));
-    note.activities?.forEach((title) => titles.add(title));
-    note.scores?.forEach((score) => score !== null && scores.push(score));
-  }
+/** A day's notes as one, in the order of their times. */
+function joined(notes: TidyNote[]): Omit<TidyNote, "time" | "number"> {
+  if (notes.length === 1) return notes[0]!;
+  notes.sort((a, b) => a.time - b.time);
+  return {
+    texts: notes.flatMap(({ texts }) => texts),
+    scores: notes.flatMap(({ scores }) => scores),
+    activities: notes.flatMap(({ activities }) => activities),
+    asides: notes.flatMap(({ asides }) => asides),
+  };
+}
+
+function dayOf(date: DiaryDate, notes: TidyNote[]): ImportedDay {
+  const { texts, scores, activities, asides } = joined(notes);
   const day = blankDay(date);
   setNotes(day, texts);
   keepText(day, asides.join("\n"));
-  for (const title of titles) addTask(day, { title });
-  if (scores.length > 0) day.score = Math.round(scores.reduce((sum, score) => sum + score) / scores.length);
+  for (const title of new Set(activities)) addTask(day, { title });
+  const placed = scores.filter((score) => score !== null);
+  if (placed.length > 0) day.score = Math.round(placed.reduce((sum, score) => sum + score) / placed.length);
   return day;
 }
 
@@ -79,13 +91,13 @@ export async function gatherNotes<Row>(
   readRow: (row: Row, index: number) => DatedNote | RowProblem | null,
   { today, answers, onProgress }: ReadOptions,
 ): Promise<ImportedDiary> {
-  const byDate = new Map<DiaryDate, { notes: DatedNote[]; numbers: number[] }>();
+  const byDate = new Map<DiaryDate, TidyNote[]>();
   const leftOut: LeftOutRow[] = [];
   const unused = new Set<UnusedPart>();
   let hasActivities = false;
 
   function take(note: DatedNote, number: number): RowProblem | undefined {
-    const { date, time, scores = [], problem } = note;
+    const { date, time = 0, scores = [], problem } = note;
     if (!isDiaryDate(date)) return { reason: "bad-date", value: date };
     if (date > today)
       return { reason: dayNumber(date) - dayNumber(today) > FAR_DAYS ? "far-date" : "future", value: date };
@@ -96,17 +108,10 @@ export async function gatherNotes<Row>(
     if (texts.length + scores.length + asides.length + listed.length === 0)
       return problem ?? { reason: "empty" };
 
-    const found = byDate.get(date) ?? { notes: [], numbers: [] };
-    found.notes.push({
-      date,
-      time,
-      texts,
-      asides,
-      scores,
-      activities: answers.withoutActivities ? [] : listed,
-    });
-    found.numbers.push(number);
-    byDate.set(date, found);
+    const tidy = { number, time, texts, scores, activities: answers.withoutActivities ? [] : listed, asides };
+    const others = byDate.get(date);
+    if (others) others.push(tidy);
+    else byDate.set(date, [tidy]);
     return problem;
   }
 
@@ -121,9 +126,9 @@ export async function gatherNotes<Row>(
   const strays = strayDates(dates);
   const days: ImportedDay[] = [];
   await forEachWithProgress(dates, progressOfStep(onProgress, 0.5, 1), (date) => {
-    const { notes = [], numbers = [] } = byDate.get(date) ?? {};
+    const notes = byDate.get(date) ?? [];
     if (!strays.has(date)) days.push(dayOf(date, notes));
-    else numbers.forEach((number) => leftOut.push({ reason: "far-date", value: date, list, number }));
+    else for (const { number } of notes) leftOut.push({ reason: "far-date", value: date, list, number });
   });
   return { source, days, leftOut, unused: [...unused], questions: { open: [], hasActivities } };
 }
@@ -144,7 +149,9 @@ export async function gatherSpeltNotes<Row>(
     const value = written[index] ?? null;
     if (typeof value !== "string") return value;
     const date = readDate(value, answers.dateOrder ?? order);
-    return date ? { date, time: readTime(value), ...readRow(row, index) } : { reason: "bad-date", value };
+    if (!date) return { reason: "bad-date", value };
+    const note = readRow(row, index);
+    return Object.assign(note, { date, time: note.time ?? readTime(value) });
   }
   const diary = await gatherNotes(file, readNote, {
     ...options,

@@ -8,9 +8,9 @@ export async function forEachWithProgress<Item>(
   onProgress: ProgressCallback,
   visit: (item: Item, index: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < items.length; start += ITEMS_PER_PAUSE) {
-    await onProgress(start / items.length);
-    items.slice(start, start + ITEMS_PER_PAUSE).forEach((item, offset) => visit(item, start + offset));
+  for (let index = 0; index < items.length; index++) {
+    if (index % ITEMS_PER_PAUSE === 0) await onProgress(index / items.length);
+    visit(items[index] as Item, index);
   }
 }
 

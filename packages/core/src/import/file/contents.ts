@@ -15,6 +15,8 @@ import {
 import { openZip, type ZipMember } from "./zip";
 
 const HEAD_BYTES = 4096;
+/** A file up to this size is read in one go. */
+const READ_AT_ONCE = 16 * MB;
 const OUR_EXPORT = new RegExp(`^\\{\\s*"format":\\s*"${EXPORT_FORMAT.format}"`);
 const HIDDEN_OR_MEDIA = /(^|\/)(\.[^/]|(photos|videos|audios|pdfs|assets)\/)/;
 /** A part of an OpenDocument, Numbers, Word or binary Excel file. */
@@ -64,7 +66,8 @@ async function zipContents(file: ByteSource, onProgress: ProgressCallback): Prom
 }
 
 /** Whatever is past a limit is refused before it is read. */
-export async function openContents(file: ByteSource, onProgress: ProgressCallback): Promise<Contents> {
+export async function openContents(source: ByteSource, onProgress: ProgressCallback): Promise<Contents> {
+  const file = source.size <= READ_AT_ONCE ? sourceOf(await readRange(source, 0, source.size)) : source;
   const head = await readRange(file, 0, HEAD_BYTES);
   if (/^PK[^ -~]/.test(looseText(head))) return zipContents(file, onProgress);
   if (OLD_OFFICE.every((byte, at) => head[at] === byte)) throw new Refusal("other-document");

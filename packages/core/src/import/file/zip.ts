@@ -55,7 +55,7 @@ function readerOf(file: ByteSource): Read {
       held = await readRange(file, offset, Math.max(length, READ_AHEAD_BYTES));
       start = offset;
     }
-    return new DataView(held.buffer, offset - start, length);
+    return new DataView(held.buffer, held.byteOffset + offset - start, length);
   };
 }
 

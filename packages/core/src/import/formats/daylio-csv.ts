@@ -18,20 +18,23 @@ export const daylioCsv: FileFormat = async ({ texts, onProgress }) => {
   const names = table.header.map((name) => name.toLowerCase().replace(/[^a-z]/g, ""));
   if (!["fulldate", "mood", "activities"].every((name) => names.includes(name))) return null;
 
+  const cell = (row: string[], name: string): string =>
+    (names.includes(name) && row[names.indexOf(name)]) || "";
+
   return (options) =>
     gatherTable(
       "daylio",
       { ...table, dateColumn: names.indexOf("fulldate") },
       (row, moods) => {
-        const cell = (name: string): string => (names.includes(name) && row[names.indexOf(name)]) || "";
         // In a row that is a cell short or long, the words are beside their columns.
-        const hasScales = /: *-?\d/.test(cell("scales"));
-        const note = [cell("note"), ...row.slice(names.length)].filter(Boolean).join(table.separator);
+        const scales = cell(row, "scales");
+        const hasScales = /: *-?\d/.test(scales);
+        const note = [cell(row, "note"), ...row.slice(names.length)].filter(Boolean).join(table.separator);
         return {
-          time: readTime(cell("time")),
-          texts: [hasScales ? "" : cell("scales"), cell("notetitle"), textOfHtml(note)],
-          scores: moods.scoresOf(cell("mood")),
-          activities: cell("activities").split(/\s\|\s/),
+          time: readTime(cell(row, "time")),
+          texts: [hasScales ? "" : scales, cell(row, "notetitle"), textOfHtml(note)],
+          scores: moods.scoresOf(cell(row, "mood")),
+          activities: cell(row, "activities").split(/\s\|\s/),
           unused: hasScales ? ["scales"] : [],
         };
       },

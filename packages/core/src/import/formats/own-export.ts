@@ -8,17 +8,23 @@ import { addTask, blankDay, setNotes, storableLines, tidyTexts } from "../days";
 import { forEachWithProgress, type ProgressCallback, progressOfStep } from "../progress";
 import { Refusal } from "../refusal";
 import type { FileFormat, ImportedDay, ImportedDiary, LeftOutRow, RowProblem } from "../types";
-import { anyList, lenient, matching, rowProblemOf } from "./schemas";
+import { anyList, lenient, matching } from "./schemas";
+
+const LONGEST_TOKEN = 200;
+const UNREADABLE: RowProblem = { reason: "unreadable" };
 
 const isUpTo = (most: number, found: unknown): found is number =>
   typeof found === "number" && Number.isInteger(found) && found >= 0 && found <= most;
 
 /** An id or a timestamp. The merge replaces one that is damaged, so that it doesn't cost the row its words. */
 const tokenOf = (found: unknown): string | undefined =>
-  typeof found === "string" && /^[ -~]{1,200}$/.test(found) ? found : undefined;
+  typeof found === "string" && found.length <= LONGEST_TOKEN && /^[ -~]+$/.test(found) ? found : undefined;
 
-const unchecked = v.unknown().optional();
-const dated = { id: unchecked, date: v.string(), position: unchecked, createdAt: unchecked };
+/** A row as the file has it. There can be a million, so each field is checked where it is taken, without a schema. */
+type Fields = Partial<Record<string, unknown>>;
+
+const fieldsOf = (row: unknown): Fields | null =>
+  typeof row === "object" && !Array.isArray(row) ? (row as Fields | null) : null;
 
 const header = v.object({ format: v.literal(EXPORT_FORMAT.format), version: v.number() });
 const body = v.object({
@@ -31,15 +37,6 @@ const body = v.object({
   reminders: anyList.optional((): unknown[] => []),
   settings: lenient((found) => exportedSettings(validSettings(found))),
 });
-const entryRow = v.object({
-  date: v.string(),
-  sentence: v.string().nullable(),
-  score: unchecked,
-  createdAt: unchecked,
-  updatedAt: unchecked,
-});
-const taskRow = v.object({ ...dated, title: v.string() });
-const keptRow = v.object({ ...dated, kind: unchecked, text: v.string().assert(Boolean), taskId: unchecked });
 const reminderRow = v.object({
   id: v.string().assert((id) => tokenOf(id) !== undefined),
   hour: v.number().assert((hour) => isUpTo(23, hour)),
@@ -47,8 +44,9 @@ const reminderRow = v.object({
   enabled: v.boolean(),
 });
 
-function takeEntry(day: ImportedDay, row: v.Infer<typeof entryRow>): RowProblem | void {
+function takeEntry(day: ImportedDay, row: Fields): RowProblem | void {
   const { sentence, score = null } = row;
+  if (sentence !== null && typeof sentence !== "string") return UNREADABLE;
   day.createdAt = tokenOf(row.createdAt);
   day.updatedAt = tokenOf(row.updatedAt);
   const verdict = judgeSentence(sentence ?? "");
@@ -58,11 +56,13 @@ function takeEntry(day: ImportedDay, row: v.Infer<typeof entryRow>): RowProblem 
   day.score = score;
 }
 
-function takeTask(day: ImportedDay, { id, title, createdAt }: v.Infer<typeof taskRow>): void {
+function takeTask(day: ImportedDay, { id, title, createdAt }: Fields): RowProblem | void {
+  if (typeof title !== "string") return UNREADABLE;
   addTask(day, { id: tokenOf(id), title, createdAt: tokenOf(createdAt) });
 }
 
-function takeKept(day: ImportedDay, { id, kind, text, taskId, createdAt }: v.Infer<typeof keptRow>): void {
+function takeKept(day: ImportedDay, { id, kind, text, taskId, createdAt }: Fields): RowProblem | void {
+  if (typeof text !== "string" || text === "") return UNREADABLE;
   day.kept.push({
     id: tokenOf(id),
     kind: KEPT_KINDS.find((each) => each === kind) ?? "imported",
@@ -72,66 +72,71 @@ function takeKept(day: ImportedDay, { id, kind, text, taskId, createdAt }: v.Inf
   });
 }
 
+function positionOf(row: unknown): number {
+  const position = fieldsOf(row)?.position;
+  return typeof position === "number" ? position : 0;
+}
+
 /** The indexes of rows, in an order in which each day's come by their position. An export has them so already. */
 function inPosition(rows: unknown[]): number[] {
-  const field = (index: number, name: string): unknown =>
-    (rows[index] as Record<string, unknown> | null)?.[name];
-  const position = (index: number): number => {
-    const found = field(index, "position");
-    return typeof found === "number" ? found : 0;
-  };
-  const follows = (index: number): boolean =>
-    position(index) ===
-    (index > 0 && field(index, "date") === field(index - 1, "date") ? position(index - 1) + 1 : 0);
+  function follows(row: unknown, index: number): boolean {
+    const isSameDay = index > 0 && fieldsOf(row)?.date === fieldsOf(rows[index - 1])?.date;
+    return positionOf(row) === (isSameDay ? positionOf(rows[index - 1]) + 1 : 0);
+  }
   const indexes = rows.map((_, index) => index);
-  return indexes.every(follows) ? indexes : indexes.sort((a, b) => position(a) - position(b));
+  return rows.every(follows) ? indexes : indexes.sort((a, b) => positionOf(rows[a]) - positionOf(rows[b]));
+}
+
+function takeReminder(reminders: Reminder[], fields: Fields): RowProblem | void {
+  const row = matching(reminderRow, fields);
+  if (!row) return UNREADABLE;
+  const { id, hour, minute, enabled } = row;
+  if (reminders.some((other) => other.id === id || (other.hour === hour && other.minute === minute)))
+    return { reason: "repeated" };
+  if (reminders.length === MOST_REMINDERS) return UNREADABLE;
+  reminders.push({ id, hour, minute, enabled, notificationId: null });
 }
 
 async function readExport(file: v.Infer<typeof body>, onProgress: ProgressCallback): Promise<ImportedDiary> {
   const days = new Map<DiaryDate, ImportedDay>();
-  const entryDates = new Set<DiaryDate>();
+  const withEntry = new Set<ImportedDay>();
   const leftOut: LeftOutRow[] = [];
   const reminders: Reminder[] = [];
 
-  const readRows = <Row>(
+  const readRows = (
     list: LeftOutRow["list"],
     rows: unknown[],
-    schema: v.Type<Row>,
     [from, to]: [number, number],
-    take: (row: Row) => RowProblem | void,
+    take: (row: Fields) => RowProblem | void,
   ): Promise<void> =>
     forEachWithProgress(inPosition(rows), progressOfStep(onProgress, from, to), (index) => {
-      const row = matching(schema, rows[index]);
-      const problem = row ? take(row) : rowProblemOf(schema, rows[index], "date");
+      const row = fieldsOf(rows[index]);
+      const problem = row ? take(row) : UNREADABLE;
       if (problem) leftOut.push({ ...problem, list, number: index + 1 });
     });
 
-  // Any row can begin a day: an export from a damaged diary may hold tasks without their entry.
   const onItsDay =
-    <Row extends { date: string }>(take: (day: ImportedDay, row: Row) => RowProblem | void) =>
-    (row: Row): RowProblem | void => {
-      if (!days.has(row.date) && isDiaryDate(row.date)) days.set(row.date, blankDay(row.date));
-      const day = days.get(row.date);
-      return day ? take(day, row) : { reason: "bad-date", value: row.date };
+    (take: typeof takeEntry) =>
+    (row: Fields): RowProblem | void => {
+      const { date } = row;
+      if (typeof date !== "string") return { reason: "no-date" };
+      let day = days.get(date);
+      // Any row can begin a day: an export from a damaged diary may hold tasks without their entry.
+      if (!day && isDiaryDate(date)) days.set(date, (day = blankDay(date)));
+      return day ? take(day, row) : { reason: "bad-date", value: date };
     };
 
   const takeNewEntry: typeof takeEntry = (day, row) => {
-    if (entryDates.has(day.date)) return { reason: "repeated" };
-    entryDates.add(day.date);
-    return takeEntry(day, row);
+    if (withEntry.has(day)) return { reason: "repeated" };
+    const problem = takeEntry(day, row);
+    if (problem !== UNREADABLE) withEntry.add(day);
+    return problem;
   };
 
-  await readRows("entry", file.dayEntries, entryRow, [0, 0.3], onItsDay(takeNewEntry));
-  await readRows("task", file.tasks, taskRow, [0.3, 0.9], onItsDay(takeTask));
-  await readRows("kept", file.keptTexts, keptRow, [0.9, 1], onItsDay(takeKept));
-  await readRows("reminder", file.reminders, reminderRow, [1, 1], (row) => {
-    const isTwin = ({ id, hour, minute }: Reminder): boolean =>
-      id === row.id || (hour === row.hour && minute === row.minute);
-    if (reminders.some(isTwin)) return { reason: "repeated" };
-    if (reminders.length === MOST_REMINDERS) return { reason: "unreadable" };
-    const { id, hour, minute, enabled } = row;
-    reminders.push({ id, hour, minute, enabled, notificationId: null });
-  });
+  await readRows("entry", file.dayEntries, [0, 0.3], onItsDay(takeNewEntry));
+  await readRows("task", file.tasks, [0.3, 0.9], onItsDay(takeTask));
+  await readRows("kept", file.keptTexts, [0.9, 1], onItsDay(takeKept));
+  await readRows("reminder", file.reminders, [1, 1], (row) => takeReminder(reminders, row));
 
   return {
     source: "export",

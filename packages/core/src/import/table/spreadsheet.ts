@@ -1,6 +1,5 @@
-import { MOST_COLUMNS } from "../limits";
-
 import { readTime } from "../dates/spellings";
+import { MOST_COLUMNS } from "../limits";
 import type { Reader, TableColumn } from "../types";
 import { chooseColumns, type Column, describeColumns, isTitle, isWords } from "./columns";
 import { findRange, readScore } from "./scores";
@@ -43,7 +42,7 @@ export function spreadsheetReader(table: Table): Reader {
       "spreadsheet",
       { ...table, dateColumn: chosen.date },
       (row, moods) => ({
-        time: readTime(cellOf(row, time?.index ?? chosen.date)),
+        time: time && readTime(cellOf(row, time.index)),
         texts: [cellOf(row, title?.index), cellOf(row, chosen.text)],
         asides: asidesOf(row),
         ...readScore(cellOf(row, chosen.score), range, moods),

@@ -1,5 +1,5 @@
 import { decodeHTMLStrict } from "entities/decode";
-import { Parser } from "htmlparser2";
+import { type Handler, Parser } from "htmlparser2";
 
 const LINE_TAGS = "br hr p div ul ol li tr table pre blockquote h1 h2 h3 h4 h5 h6".split(" ");
 const OTHER_TAGS = "a b i u s em strong strike del span font mark sub sup code img td th thead tbody".split(
@@ -17,43 +17,49 @@ export function addressAfter(text: string, address: string): string {
   return text.trim() === "" ? address : ` (${address})`;
 }
 
+/** Collects the text of the tags that the parser meets. */
+class TextWriter implements Partial<Handler> {
+  readonly parts: string[] = [];
+  /** The number of each open list's next item, or NaN where it has bullets. */
+  private readonly lists: number[] = [];
+  private itemStart = -1;
+  private link = { address: "", start: 0 };
+
+  ontext(text: string): void {
+    if (text) this.parts.push(text);
+  }
+
+  onopentag(name: string, { href = "", src = "", alt = "" }: Record<string, string>): void {
+    if (name === "br") this.ontext("\n");
+    else if (LINE_TAGS.includes(name) && this.parts.length !== this.itemStart) this.endLine();
+    if (name === "a") this.link = { address: href, start: this.parts.length };
+    if (name === "img") this.ontext(alt + addressAfter(alt, src.startsWith("data:") ? "" : src));
+    if (name === "ul" || name === "ol") this.lists.push(name === "ol" ? 1 : NaN);
+    if (name !== "li") return;
+    const number = this.lists.pop() ?? NaN;
+    this.lists.push(number + 1);
+    this.itemStart = this.parts.push(number ? `${number}. ` : "• ");
+  }
+
+  onclosetag(name: string): void {
+    if (name === "a" && this.link.address) {
+      this.ontext(addressAfter(this.parts.slice(this.link.start).join(""), this.link.address));
+      this.link.address = "";
+    }
+    if (name === "ul" || name === "ol") this.lists.pop();
+    if (name === "td" || name === "th") this.ontext(" ");
+    if (LINE_TAGS.includes(name)) this.endLine();
+  }
+
+  private endLine(): void {
+    if (this.parts.at(-1)?.endsWith("\n") === false) this.ontext("\n");
+  }
+}
+
 export function textOfHtml(html: string): string {
   if (!/[<&]/.test(html)) return html;
-  const parts: string[] = [];
-  const add = (text: string): void => void (text && parts.push(text));
-  const endLine = (): void => add(parts.at(-1)?.endsWith("\n") === false ? "\n" : "");
-  /** The number of each open list's next item, or NaN where it has bullets. */
-  const lists: number[] = [];
-  let itemStart = -1;
-  let link = { address: "", start: 0 };
-
-  const parser = new Parser(
-    {
-      ontext: add,
-      onopentag(name, { href = "", src = "", alt = "" }) {
-        if (name === "br") add("\n");
-        else if (LINE_TAGS.includes(name) && parts.length !== itemStart) endLine();
-        if (name === "a") link = { address: href, start: parts.length };
-        if (name === "img") add(alt + addressAfter(alt, src.startsWith("data:") ? "" : src));
-        if (name === "ul" || name === "ol") lists.push(name === "ol" ? 1 : NaN);
-        if (name !== "li") return;
-        const number = lists.pop() ?? NaN;
-        lists.push(number + 1);
-        itemStart = parts.push(number ? `${number}. ` : "• ");
-      },
-      onclosetag(name) {
-        if (name === "a" && link.address) {
-          add(addressAfter(parts.slice(link.start).join(""), link.address));
-          link.address = "";
-        }
-        if (name === "ul" || name === "ol") lists.pop();
-        if (name === "td" || name === "th") add(" ");
-        if (LINE_TAGS.includes(name)) endLine();
-      },
-    },
-    // Its own decoding takes "&copy" without a semicolon too, which would spoil an address.
-    { decodeEntities: false },
-  );
-  parser.end(html.replace(NO_TAG, "&lt;"));
-  return decodeHTMLStrict(parts.join(""));
+  const writer = new TextWriter();
+  // Its own decoding takes "&copy" without a semicolon too, which would spoil an address.
+  new Parser(writer, { decodeEntities: false }).end(html.replace(NO_TAG, "&lt;"));
+  return decodeHTMLStrict(writer.parts.join(""));
 }

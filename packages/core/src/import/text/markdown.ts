@@ -10,7 +10,7 @@ const PIECE_LENGTH = 4000;
 const TOO_DEEP = /(?:(?:>|[-*+] |\d[.)] ) *){20}/;
 const MAY_BE_MARKUP = /[\\*_`[<>&~=#|]|^[ \t]*(?:[-+]|\d+[.)])/m;
 /** Day One escapes these everywhere. In the midst of prose they mean nothing, and each would cost a token. */
-const NEEDLESS_ESCAPE = /([^\\\d])\\([.,]|!(?!\[))|(\d)\\(\.\d)/g;
+const NEEDLESS_ESCAPE = /\\(?:(?<=[^\\\d]\\)(?=[.,]|!(?!\[))|(?<=\d\\)(?=\.\d))/g;
 const SIGN_OF_MARKDOWN = /^#{1,6} |^ *[-*] \[[ x]\] |\*\*\S|\]\(/m;
 const HIGHLIGHT = /(^|[^\w=])==([^\s=](?:[^=\n]*[^\s=])?)==/g;
 const WIKI_LINK = /!?\[\[([^[\]|\n]+)(?:\|([^[\]\n]+))?\]\]/g;
@@ -86,7 +86,7 @@ export const isMarkdown = ({ name, text }: NamedText): boolean =>
   /\.(md|markdown)$/i.test(name) || SIGN_OF_MARKDOWN.test(text);
 
 export function textOfMarkdown(written: string): string {
-  const markdown = written.replaceAll("\u200b", "").replace(NEEDLESS_ESCAPE, "$1$2$3$4");
+  const markdown = written.replaceAll("\u200b", "").replace(NEEDLESS_ESCAPE, "");
   if (!MAY_BE_MARKUP.test(markdown)) return markdown;
   let html = "";
   for (let at = 0; at < markdown.length;) {
