@@ -111,11 +111,16 @@ class NativeDatabase {
 }
 
 class NativeStatement {
-  async runAsync({ db }, params, _blobs, asArray) {
-    await send(this.sql, Object.values(params));
-    const rows = db.all(this.sql, asArray ? Object.values(params) : params);
+  async runAsync({ db }, texts, blobs) {
+    const params = Object.values({ ...texts, ...blobs });
+    await send(
+      this.sql,
+      params.map((param) => (ArrayBuffer.isView(param) ? Buffer.from(param).toString() : param)),
+    );
+    const rows = db.all(this.sql, params);
     this.columns = Object.keys(rows[0] ?? {});
-    return { lastInsertRowId: 0, changes: 0, firstRowValues: rows[0] && Object.values(rows[0]) };
+    const changes = this.sql.startsWith("INSERT") ? db.get("SELECT changes() AS count").count : 0;
+    return { lastInsertRowId: 0, changes, firstRowValues: rows[0] && Object.values(rows[0]) };
   }
   async stepAsync() {
     return null;

@@ -11,7 +11,7 @@ const daylio = (...rows) =>
 /** The texts that a file adds to a day with this sentence and original. */
 async function added(file, sentence, original) {
   const kept = original ? [{ id: "k", kind: "original", text: original }] : [];
-  const stored = { days: { [DATE]: { sentence, score: null, tasks: [], kept } }, taskIds: [] };
+  const stored = { [DATE]: { sentence, score: null, tasks: [], kept } };
   const merge = await mergeDays((await read(file)).days, stored, { now: "", newId: () => "id" }, noPause);
   return [...merge.dayEntries.map((entry) => entry.sentence), ...merge.keptTexts.map(({ text }) => text)];
 }

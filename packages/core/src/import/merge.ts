@@ -2,7 +2,6 @@ import type { DiaryDate } from "../calendar";
 import {
   type ByDate,
   type Day,
-  type DoneTask,
   EMPTY_DAY,
   hasContent,
   isEntry,
@@ -16,46 +15,29 @@ import { forEachWithProgress, type ProgressCallback } from "./progress";
 import { isMadeFrom } from "./text/same-note";
 import type { ImportedDay } from "./types";
 
-/** What the diary holds that a file could run into. */
-export interface StoredDays {
-  days: ByDate<Day>;
-  /** Those of the file's task ids that are in use, on any day. */
-  taskIds: readonly string[];
-}
+/** A day with what a file adds to it. The file's tasks get their final ids as they are written. */
+export type MergedDay = Omit<Day, "tasks"> & { tasks: readonly OfferedTask[] };
 
-/** The rows that an import writes. Tasks and kept texts are new; an entry may be one with its gaps filled. */
-export interface Merge extends Pick<Snapshot, "tasks" | "keptTexts"> {
+/** What an import writes. Kept texts are new; an entry may be one with its gaps filled. */
+export interface Merge extends Pick<Snapshot, "keptTexts"> {
   dayEntries: (Snapshot["dayEntries"][number] & { taskCount: number })[];
-  /** The days that those rows change, oldest first. */
-  changed: { date: DiaryDate; before: Day; after: Day }[];
+  /** The days that the import changes, oldest first. */
+  changed: { date: DiaryDate; before: Day; after: MergedDay }[];
   /** Of the file's days, each is new, added to, the same or blank. */
   counts: Record<"new" | "addedTo" | "same" | "blank" | "otherSentence" | "otherScore", number>;
 }
 
+type OfferedTask = ImportedDay["tasks"][number];
 type OfferedText = ImportedDay["kept"][number];
 
 const fromImport = (text: string): OfferedText => ({ kind: "imported", text, taskId: null });
 
 /** Adds the tasks that the day lacks. Returns all that it then has, and the titles that found no room. */
-function mergeTasks(
-  merge: Merge,
-  { date, tasks: theirs }: ImportedDay,
-  ours: Day,
-  usedIds: Set<string>,
-  { now, newId }: Stamps,
-): { tasks: DoneTask[]; surplus: string[] } {
-  const isOurs = (task: ImportedDay["tasks"][number]): boolean =>
-    ours.tasks.some(({ id, title }) => id === task.id || title === task.title);
-  const tasks = [...ours.tasks];
-  const lacking = theirs.filter((task) => !isOurs(task));
-  for (const { id: given, title, createdAt = now } of lacking.splice(0, TASKS_PER_DAY - tasks.length)) {
-    const id = given === undefined || usedIds.has(given) ? newId() : given;
-    const row = { id, date, title, position: tasks.length, createdAt };
-    usedIds.add(id);
-    tasks.push(row);
-    merge.tasks.push(row);
-  }
-
+function mergeTasks(theirs: readonly OfferedTask[], ours: Day): { tasks: OfferedTask[]; surplus: string[] } {
+  const lacking = theirs.filter(
+    (task) => !ours.tasks.some(({ id, title }) => id === task.id || title === task.title),
+  );
+  const tasks = [...ours.tasks, ...lacking.splice(0, TASKS_PER_DAY - ours.tasks.length)];
   if (lacking.length === 0) return { tasks, surplus: [] };
   const surplus = new Set(lacking.map(({ title }) => title));
   for (const { title } of tasks) surplus.delete(title);
@@ -94,12 +76,12 @@ function textsOf({ sentence, kept }: Day): string[] {
   return sentence === null ? texts : [sentence, ...texts];
 }
 
-function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, usedIds: Set<string>, stamps: Stamps): void {
+function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, stamps: Stamps): void {
   if (!hasContent(theirs)) return void merge.counts.blank++;
   const { date, notes, createdAt = stamps.now } = theirs;
   const sentence = ours.sentence ?? theirs.sentence;
   const score = ours.score ?? theirs.score;
-  const { tasks, surplus } = mergeTasks(merge, theirs, ours, usedIds, stamps);
+  const { tasks, surplus } = mergeTasks(theirs.tasks, ours);
 
   const isFilled = sentence !== ours.sentence || score !== ours.score || tasks.length > ours.tasks.length;
   const updatedAt = isEntry(ours) ? stamps.now : (theirs.updatedAt ?? stamps.now);
@@ -126,15 +108,14 @@ function mergeDay(merge: Merge, theirs: ImportedDay, ours: Day, usedIds: Set<str
 /** Works out what a file adds to the diary. Nothing stored is replaced, and merging again adds nothing. */
 export async function mergeDays(
   days: readonly ImportedDay[],
-  stored: StoredDays,
+  stored: ByDate<Day>,
   stamps: Stamps,
   onProgress: ProgressCallback,
 ): Promise<Merge> {
   const counts = { new: 0, addedTo: 0, same: 0, blank: 0, otherSentence: 0, otherScore: 0 };
-  const merge: Merge = { dayEntries: [], tasks: [], keptTexts: [], changed: [], counts };
-  const usedIds = new Set(stored.taskIds);
+  const merge: Merge = { dayEntries: [], keptTexts: [], changed: [], counts };
   await forEachWithProgress(days, onProgress, (day) =>
-    mergeDay(merge, day, stored.days[day.date] ?? EMPTY_DAY, usedIds, stamps),
+    mergeDay(merge, day, stored[day.date] ?? EMPTY_DAY, stamps),
   );
   return merge;
 }

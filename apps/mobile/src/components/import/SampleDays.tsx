@@ -1,5 +1,5 @@
-import { type Day, type DiaryDate, startOfText } from "@diary/core";
-import type { Merge } from "@diary/core/import";
+import { type DiaryDate, startOfText } from "@diary/core";
+import type { Merge, MergedDay } from "@diary/core/import";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
@@ -31,7 +31,7 @@ export function SampleDays({ title, merge }: { title: string; merge: Merge }): R
   );
 }
 
-function SampleDay({ date, day }: { date: DiaryDate; day: Day }): ReactNode {
+function SampleDay({ date, day }: { date: DiaryDate; day: MergedDay }): ReactNode {
   const { t } = useLingui();
   const labels = useLabels();
   const { sentence, score, kept } = day;

@@ -26,6 +26,8 @@ export interface Connection {
   read: Access;
   /** The same, as one transaction. */
   transact: Access;
+  /** A transaction for very many rows. It doesn't check that each task has its entry. */
+  transactInBulk: Access;
   /** A transaction for which the spare copy gives up its space. */
   save: Access;
   /** Reads the file as it is, whatever its version or state. */
@@ -36,7 +38,10 @@ export interface Connection {
 }
 
 // With the default rollback journal, secure_delete leaves no copy of deleted words; a WAL file would.
-const FOR_USE = "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cell_size_check = ON;";
+const FOR_USE =
+  "PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON; PRAGMA cell_size_check = ON; PRAGMA cache_size = -2000;";
+// Random ids land all over their index, whose pages the usual 2 MB of cache would write out again and again.
+const FOR_BULK = "PRAGMA foreign_keys = OFF; PRAGMA cache_size = -64000;";
 
 export function createConnection(): Connection {
   const queue = createQueue();
@@ -81,6 +86,15 @@ export function createConnection(): Connection {
     problem,
     read,
     transact: (work) => read((db) => inTransaction(db, work)),
+
+    transactInBulk: (work) =>
+      read(async (db) => {
+        await db.execAsync(FOR_BULK);
+        const result = await inTransaction(db, work);
+        // It is committed, so from here on nothing may report it as failed.
+        await db.execAsync(FOR_USE).catch(close);
+        return result;
+      }),
 
     save: (work) =>
       read((db) =>

@@ -6,19 +6,21 @@ import {
   monthOf,
   type Reminder,
   type Settings,
+  type Stamps,
 } from "@diary/core";
-import type { ImportedDay, Merge, ProgressCallback, StoredDays } from "@diary/core/import";
+import type { Merge, ProgressCallback } from "@diary/core/import";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import type { Connection } from "./connection";
+import { insertRows } from "./insert";
 import { readJson } from "./json";
 import { readMonth } from "./reads";
-import type { Source } from "./rows";
-import { insertSql, packRows, TABLES, writeReminders, writeSettings } from "./writes";
+import type { DayRows } from "./rows";
+import { TABLES, writeReminders, writeSettings } from "./writes";
 
-const ROWS_PER_STATEMENT = 4000;
-
-interface ImportRows extends Omit<Merge, "counts"> {
+interface Imported {
+  merge: Merge;
+  stamps: Stamps;
   settings: Settings;
   reminders: readonly Reminder[];
 }
@@ -26,15 +28,13 @@ interface ImportRows extends Omit<Merge, "counts"> {
 export interface ImportQueries {
   /** The stored days of every month that one of `dates` is in. */
   readDays(dates: readonly DiaryDate[], onProgress: ProgressCallback): Promise<ByDate<Day>>;
-  readOverlap(imported: readonly ImportedDay[], onProgress: ProgressCallback): Promise<StoredDays>;
-  writeImport(rows: ImportRows, onProgress: ProgressCallback): Promise<void>;
+  writeImport(imported: Imported, onProgress: ProgressCallback): Promise<void>;
 }
 
-export function importQueries({ transact }: Connection): ImportQueries {
+export function importQueries({ transact, transactInBulk }: Connection): ImportQueries {
   return {
     readDays: (dates, onProgress) => transact((db) => readDays(db, dates, onProgress)),
-    readOverlap: (imported, onProgress) => transact((db) => readOverlap(db, imported, onProgress)),
-    writeImport: (rows, onProgress) => transact((db) => writeImport(db, rows, onProgress)),
+    writeImport: (imported, onProgress) => transactInBulk((db) => writeImport(db, imported, onProgress)),
   };
 }
 
@@ -58,61 +58,43 @@ async function readDays(
   return days;
 }
 
-async function readOverlap(
-  db: SQLiteDatabase,
-  imported: readonly ImportedDay[],
-  onProgress: ProgressCallback,
-): Promise<StoredDays> {
-  const dates = imported.map(({ date }) => date);
-  const days = await readDays(db, dates, onProgress);
-  if (!(await db.getFirstAsync("SELECT 1 FROM Task"))) return { days, taskIds: [] };
-  const taskIds = await readJson<string[]>(
-    db,
-    "SELECT json_group_array(id) FROM Task WHERE id IN (SELECT value FROM json_each(?))",
-    JSON.stringify(imported.flatMap(({ tasks }) => tasks.flatMap(({ id }) => id ?? []))),
-  );
-  return { days, taskIds };
+/** Tasks are most of an import, so their rows are made only as SQLite takes them. */
+function* addedTasks(
+  { changed }: Merge,
+  now: string,
+  idFor: (given?: string) => string,
+): Generator<DayRows["tasks"][number]> {
+  for (const { date, before, after } of changed) {
+    let position = before.tasks.length;
+    for (const { id, title, createdAt = now } of after.tasks.slice(position))
+      yield { id: idFor(id), date, title, position: position++, createdAt };
+  }
 }
 
 async function writeImport(
   db: SQLiteDatabase,
-  rows: ImportRows,
+  { merge, stamps: { now, newId }, reminders, settings }: Imported,
   onProgress: ProgressCallback,
 ): Promise<void> {
-  const total = rows.dayEntries.length + rows.tasks.length + rows.keptTexts.length;
-  let written = 0;
-
-  async function insert(table: Source, all: readonly object[], upsert?: string): Promise<void> {
-    if (all.length === 0) return;
-    async function pack(start: number): Promise<string> {
-      await onProgress((written + Math.min(start, all.length)) / total);
-      return packRows(table, all.slice(start, start + ROWS_PER_STATEMENT));
-    }
-
-    const statement = await db.prepareAsync(insertSql(table, upsert));
-    try {
-      let batch = await pack(0);
-      for (let start = 0; start < all.length; start += ROWS_PER_STATEMENT) {
-        // SQLite has a thread of its own, so the next batch is packed meanwhile.
-        [, batch] = await Promise.all([statement.executeAsync(batch), pack(start + ROWS_PER_STATEMENT)]);
-      }
-    } finally {
-      await statement.finalizeAsync();
-    }
-    written += all.length;
-  }
-
-  // Random ids land all over their index. SQLite's default cache of 2 MB would write its pages out again and again.
-  await db.execAsync("PRAGMA cache_size = -64000");
-  await insert(
-    TABLES.dayEntries,
-    rows.dayEntries,
-    `ON CONFLICT (date) DO UPDATE SET sentence = ifnull(sentence, excluded.sentence),
-       score = ifnull(score, excluded.score), taskCount = excluded.taskCount, updatedAt = excluded.updatedAt`,
+  const taskCount = merge.changed.reduce(
+    (sum, { before, after }) => sum + after.tasks.length - before.tasks.length,
+    0,
   );
-  await insert(TABLES.tasks, rows.tasks);
-  await insert(TABLES.keptTexts, rows.keptTexts);
-  await writeReminders(db, rows.reminders);
-  await writeSettings(db, rows.settings);
-  await db.execAsync("PRAGMA cache_size = -2000");
+  const total = merge.dayEntries.length + taskCount + merge.keptTexts.length;
+  let sent = 0;
+  const onBatch = (rows: number): Promise<void> | void => onProgress((sent += rows) / total);
+
+  const upsert = `ON CONFLICT (date) DO UPDATE SET sentence = ifnull(sentence, excluded.sentence),
+    score = ifnull(score, excluded.score), taskCount = excluded.taskCount, updatedAt = excluded.updatedAt`;
+  await insertRows(db, TABLES.dayEntries, merge.dayEntries, { upsert, onBatch });
+  const tasks = addedTasks(merge, now, (given) => given ?? newId());
+  const added = await insertRows(db, TABLES.tasks, tasks, { upsert: "ON CONFLICT (id) DO NOTHING", onBatch });
+  if (added < taskCount) {
+    // A task whose id was taken has left a gap, which it now fills under a new one.
+    const again = addedTasks(merge, now, () => newId());
+    await insertRows(db, TABLES.tasks, again, { upsert: "ON CONFLICT (date, position) DO NOTHING" });
+  }
+  await insertRows(db, TABLES.keptTexts, merge.keptTexts, { onBatch });
+  await writeReminders(db, reminders);
+  await writeSettings(db, settings);
 }

@@ -1,6 +1,7 @@
 import type { ByDate, Day, DiaryDate, Reminder, Settings } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
+import { insertRows } from "./insert";
 import { markChanged } from "./revision";
 import { rowsOfDays, type Source, SOURCES } from "./rows";
 
@@ -9,17 +10,6 @@ export const TABLES = {
   ...SOURCES,
   dayEntries: { ...SOURCES.dayEntries, columns: [...SOURCES.dayEntries.columns, "taskCount"] },
 };
-
-/** Inserts the rows of `packRows`. A path is read faster than an index, and OR ROLLBACK spares a statement journal. */
-export function insertSql({ from, columns }: Source, upsert = ""): string {
-  const values = columns.map((_, index) => `value ->> '$[${index}]'`);
-  return `INSERT OR ROLLBACK INTO ${from} (${columns.join()})
-    SELECT ${values.join()} FROM json_each(?) WHERE true ${upsert}`;
-}
-
-export function packRows({ columns }: Source, rows: readonly object[]): string {
-  return JSON.stringify(rows.map((row) => columns.map((column) => row[column as keyof typeof row])));
-}
 
 /** Writes the named `parts` of whole days. An entry's row comes with its first part and goes with its last. */
 export async function writeDays(
@@ -36,14 +26,11 @@ export async function writeDays(
       JSON.stringify(cleared),
     );
   }
-  async function insert(table: Source, added: readonly object[], upsert?: string): Promise<void> {
-    if (added.length > 0) await db.runAsync(insertSql(table, upsert), packRows(table, added));
-  }
 
   await markChanged(db);
   if (parts.includes("kept")) {
     await clear(TABLES.keptTexts, dates);
-    await insert(TABLES.keptTexts, rows.keptTexts);
+    await insertRows(db, TABLES.keptTexts, rows.keptTexts);
   }
   const columns = [...new Set(parts)].flatMap((part) =>
     part === "kept" ? [] : part === "tasks" ? "taskCount" : part,
@@ -52,10 +39,12 @@ export async function writeDays(
 
   const entries = rows.dayEntries.map((entry) => ({ ...entry, taskCount: days[entry.date]?.tasks.length }));
   const updates = [...columns, "updatedAt"].map((column) => `${column} = excluded.${column}`);
-  await insert(TABLES.dayEntries, entries, `ON CONFLICT (date) DO UPDATE SET ${updates.join()}`);
+  await insertRows(db, TABLES.dayEntries, entries, {
+    upsert: `ON CONFLICT (date) DO UPDATE SET ${updates.join()}`,
+  });
   if (parts.includes("tasks")) {
     await clear(TABLES.tasks, dates);
-    await insert(TABLES.tasks, rows.tasks);
+    await insertRows(db, TABLES.tasks, rows.tasks);
   }
   const withEntry = new Set(entries.map(({ date }) => date));
   await clear(
@@ -92,5 +81,5 @@ export async function writeSettings(db: SQLiteDatabase, settings: Settings): Pro
   const table = { from: "Settings", columns: ["id", ...SETTING_COLUMNS, "others"] };
   const row = { ...settings, id: 1, others: JSON.stringify(Object.fromEntries(others)) };
   await db.execAsync("DELETE FROM Settings");
-  await db.runAsync(insertSql(table), packRows(table, [row]));
+  await insertRows(db, table, [row]);
 }

@@ -65,7 +65,8 @@ export async function planImport(
   { withSettings }: Answers,
   onProgress: ProgressCallback,
 ): Promise<ImportPlan> {
-  const stored = await data.readOverlap(diary.days, progressOfStep(onProgress, 0, 0.6));
+  const dates = diary.days.map(({ date }) => date);
+  const stored = await data.readDays(dates, progressOfStep(onProgress, 0, 0.6));
   const stamps = { now: new Date().toISOString(), newId: device.newId };
   const merge = await mergeDays(diary.days, stored, stamps, progressOfStep(onProgress, 0.6, 1));
 

@@ -1,12 +1,12 @@
 import { type Day, type DiaryDate, EMPTY_DAY, type Settings, stepOf, undoingChange } from "@diary/core";
-import { forEachWithProgress, type Merge, type ProgressCallback } from "@diary/core/import";
+import { forEachWithProgress, type Merge, type MergedDay, type ProgressCallback } from "@diary/core/import";
 
 import type { ActionContext } from "@/lib/diary/context";
 
 import { type Preferences, timesOf } from "./import-plan";
 
 /** Equal for days that read the same. */
-function wordsOf({ sentence, score, tasks, kept }: Day): string {
+function wordsOf({ sentence, score, tasks, kept }: MergedDay): string {
   return JSON.stringify([sentence, score, tasks.map(({ title }) => title), kept.map(({ text }) => text)]);
 }
 
@@ -26,7 +26,7 @@ export async function undoDays(
   await forEachWithProgress(changed, onProgress, ({ date, before, after }) => {
     const day = stored[date] ?? EMPTY_DAY;
     if (wordsOf(day) === wordsOf(after)) {
-      const step = stepOf({ [date]: after }, () => before);
+      const step = stepOf({ [date]: day }, () => before);
       undone[date] = { ...day, ...undoingChange(step, () => day, stamps)[date] };
     } else if (wordsOf(day) !== wordsOf(before)) edited++;
   });

@@ -40,7 +40,7 @@ export async function writePlan(
   onProgress: ProgressCallback,
 ): Promise<LastImport> {
   const { store, data, device } = context;
-  const { changed } = plan.merge;
+  const { merge } = plan;
   const { settings, reminders } = store.getState();
   const after = preferencesAfter(store.getState(), plan);
   // Editing on from the old state would write over what has just changed.
@@ -48,7 +48,8 @@ export async function writePlan(
 
   await data.writeSettings({ ...settings, isImporting: true });
   try {
-    await data.writeImport({ ...plan.merge, ...after }, onProgress);
+    const stamps = { now: new Date().toISOString(), newId: device.newId };
+    await data.writeImport({ merge, stamps, ...after }, onProgress);
   } catch (error) {
     changeSettings(context, { isImporting: false });
     throw error;
@@ -58,7 +59,7 @@ export async function writePlan(
   return {
     async takeBack() {
       await saveTyping(context);
-      const editedDays = await undoDays(context, changed, pausingToDraw());
+      const editedDays = await undoDays(context, merge.changed, pausingToDraw());
       await undoPreferences(context, { settings, reminders }, after).finally(showStored);
       return editedDays;
     },

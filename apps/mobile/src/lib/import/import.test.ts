@@ -105,6 +105,27 @@ describe("into a diary that has entries", () => {
     expect([titles().at(-1), kept()]).toEqual(["Fits", [{ kind: "imported", text: "Over\nAlso over" }]]);
   });
 
+  it("gives a new id to a task whose own is taken, here or in the file, and can still undo it", async () => {
+    const file = await fileWith([{ date: "2026-05-01", tasks: ["Taken", "Free", "Twin"] }]);
+    const diary = await launch([{ date: TODAY, tasks: ["Ours"] }]);
+    const ids = () => disk.rows("SELECT id FROM Task ORDER BY date, position").map(({ id }) => id);
+    const [ours] = ids();
+    [ours, "free", "free"].forEach((id, index) => (file.tasks[index].id = id));
+
+    await importFile(diary, file);
+    expect(titles()).toEqual(["Taken", "Free", "Twin", "Ours"]);
+    expect([ids()[1], ids()[3], new Set(ids()).size]).toEqual(["free", ours, 4]);
+    await diary.importer.undo();
+    expect(ids()).toEqual([ours]);
+  });
+
+  it("leaves every task with its entry, and the diary checking for that again", async () => {
+    const file = await fileWith([{ date: TODAY, tasks: ["Gym"] }]);
+    await importFile(await launch([{ date: "2026-05-01", score: 5 }]), { ...file, dayEntries: [] });
+    expect([titles(), disk.rows("PRAGMA foreign_key_check")]).toEqual([["Gym"], []]);
+    expect(disk.rows("PRAGMA foreign_keys")).toEqual([{ foreign_keys: 1 }]);
+  });
+
   it("keeps what was written after the preview was made", async () => {
     const file = await fileWith([{ date: TODAY, sentence: "Theirs" }]);
     const diary = await launch([]);

@@ -2,18 +2,17 @@ import type { DiaryDate, Reminder, Settings } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import { deleteDatabase, setDatabaseAside, successorName } from "@/lib/data/files";
+import { insertRows } from "@/lib/data/insert";
 import { MIGRATIONS } from "@/lib/data/migrations";
 import { withFile } from "@/lib/data/open";
 import { readSettings } from "@/lib/data/reads";
 import { type DayRows, SOURCES } from "@/lib/data/rows";
-import { insertSql, packRows, writeReminders, writeSettings } from "@/lib/data/writes";
+import { writeReminders, writeSettings } from "@/lib/data/writes";
 
 import { fillIn, type Recovered } from "./fill-in";
 import { type Readable, salvageRows } from "./salvage";
 import { unreadable } from "./scan";
 import { readSpare } from "./spare";
-
-const ROWS_PER_STATEMENT = 4000;
 
 export interface Salvage extends Recovered {
   /** The day on which the spare copy was made, if it was needed and had no damage of its own. */
@@ -56,11 +55,8 @@ async function fill(db: SQLiteDatabase, diary: WholeDiary): Promise<void> {
   // Without secure_delete, rows that move between pages would leave copies that outlive their deletion.
   await db.execAsync(`PRAGMA secure_delete = ON; PRAGMA cache_size = -64000;
     BEGIN; ${MIGRATIONS.join("\n")} PRAGMA user_version = ${MIGRATIONS.length};`);
-  for (const [table, source] of Object.entries(SOURCES)) {
-    const rows = diary[table as keyof DayRows];
-    for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT)
-      await db.runAsync(insertSql(source), packRows(source, rows.slice(start, start + ROWS_PER_STATEMENT)));
-  }
+  for (const [table, source] of Object.entries(SOURCES))
+    await insertRows(db, source, diary[table as keyof DayRows]);
   await db.execAsync(
     "UPDATE DayEntry SET taskCount = (SELECT count(*) FROM Task WHERE date = DayEntry.date)",
   );
