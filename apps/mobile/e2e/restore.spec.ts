@@ -63,20 +63,20 @@ test("a refused file names its cause, and another can be chosen", async ({ app }
 
 const JOURNAL_START = Buffer.from("d9d505f920a163d7", "hex");
 
-/** Runs in SQLite's worker. It stops there before its nth write to a file, and tells the page. */
-function stopAtWrite(count) {
+/** Runs in SQLite's worker. It stops there before the write that passes `bytes`, and tells the page. */
+function stopAtWrite(bytes) {
   const files = self.FileSystemSyncAccessHandle.prototype;
   const { write } = files;
   const channel = new BroadcastChannel("stopped");
   files.write = function (...args) {
-    if (--count > 0) return write.apply(this, args);
+    if ((bytes -= args[0].byteLength) > 0) return write.apply(this, args);
     channel.postMessage("");
     for (;;);
   };
 }
 
-for (const writes of [150, 450]) {
-  test(`a restore that is killed after ${writes} writes leaves none of the file, and says so`, async ({
+for (const kilobytes of [600, 1800]) {
+  test(`a restore that is killed after ${kilobytes} KB leaves none of the file, and says so`, async ({
     app,
     page,
   }) => {
@@ -84,7 +84,10 @@ for (const writes of [150, 450]) {
     await app.open(written(6), "/settings");
     await chooseFile(app, exportFile(inventFullDays(700, "2027-01-05")));
     await app.id("import-confirm").waitFor();
-    await page.workers().at(-1).evaluate(stopAtWrite, writes);
+    await page
+      .workers()
+      .at(-1)
+      .evaluate(stopAtWrite, kilobytes * 1000);
     // Leaving the page ends the worker where it is.
     await page.evaluate((path) => {
       new BroadcastChannel("stopped").onmessage = () => location.replace(path);
@@ -111,5 +114,41 @@ for (const writes of [150, 450]) {
            (SELECT * FROM pragma_integrity_check) AS integrity`,
       ),
     ).toEqual([{ entries: 1, tasks: 0, integrity: "ok" }]);
+  });
+}
+
+/** Runs in SQLite's worker. One write of several pages fails: the first, or the shorter one that ends the run. */
+function failBatch(which) {
+  const files = self.FileSystemSyncAccessHandle.prototype;
+  const { write } = files;
+  let longest = 0;
+  files.write = function (bytes, options) {
+    longest = Math.max(longest, bytes.byteLength);
+    if (bytes.byteLength <= 4096 || (which === "last" && bytes.byteLength === longest))
+      return write.call(this, bytes, options);
+    files.write = write;
+    throw new DOMException("Full", "QuotaExceededError");
+  };
+}
+
+for (const which of ["first", "last"]) {
+  test(`a restore whose ${which} batch of pages fails says so, and is whole at the next try`, async ({
+    app,
+    page,
+  }) => {
+    const days = inventFullDays(300, "2027-01-05");
+    await app.open(written(6), "/settings");
+    // With the same ids in each run, the pages fall into the same batches.
+    const file = JSON.parse(exportFile(days));
+    file.tasks.forEach((task, index) => (task.id = `${index}`.padStart(36, "0")));
+    await chooseFile(app, JSON.stringify(file));
+    await page.workers().at(-1).evaluate(failBatch, which);
+    await app.id("import-confirm").tap();
+    await expect(page.getByText("nothing was imported")).toBeVisible();
+
+    await confirmImport(app);
+    const stored = await app.rows("SELECT title FROM Task ORDER BY date, position");
+    expect(stored.map(({ title }) => title)).toEqual(days.flatMap(({ tasks }) => tasks));
+    expect(await app.rows("PRAGMA integrity_check")).toEqual([{ integrity_check: "ok" }]);
   });
 }

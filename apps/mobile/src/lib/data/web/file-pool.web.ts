@@ -1,5 +1,6 @@
 import { AccessHandlePoolVFS as FilePool } from "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS";
 
+import { joinWrites } from "./join-writes";
 import { rollBackInMemory, SQLITE_FULL, SQLITE_OK } from "./rollback-in-memory";
 
 const SQLITE_IOERR = 10;
@@ -10,6 +11,8 @@ const SPARE_FILE_ID = -1;
 /** The diary and its spare copy, each with a journal. As many again are kept free, which is enough for two repairs. */
 const FILES_IN_USE = 4;
 const HANDOVER_MS = 2000;
+/** What expo-sqlite calls its pool, and so the folder of every stored diary. */
+const POOL_NAME = "expo-sqlite";
 
 /** Waits briefly for the previous page's worker to end, and so to close the files. */
 function takeLock(name: string): Promise<void> {
@@ -19,29 +22,36 @@ function takeLock(name: string): Promise<void> {
   });
 }
 
+async function openPool(): Promise<FilePool> {
+  const pool = new AccessHandlePoolVFS(POOL_NAME);
+  rollBackInMemory(pool);
+  joinWrites(pool);
+  // The pool lets the browser's exceptions fly through SQLite, which then never ends or undoes its transaction.
+  for (const call of FILE_CALLS) {
+    const unguarded = pool[call]!.bind(pool);
+    pool[call] = (...args) => {
+      try {
+        return unguarded(...args);
+      } catch (error) {
+        return (error as Error).name === "QuotaExceededError" ? SQLITE_FULL : SQLITE_IOERR;
+      }
+    };
+  }
+
+  // Without the lock, the files fail to open too, and their error names the cause.
+  await takeLock(POOL_NAME).catch(() => undefined);
+  await pool.isReady();
+  const wanted = Math.max(pool.getSize(), FILES_IN_USE) + FILES_IN_USE;
+  // With storage full, the diary can still be read.
+  await pool.addCapacity(wanted - pool.getCapacity()).catch(() => 0);
+  return pool;
+}
+
 /** SQLite's files in a browser, made safe against failing writes. Metro puts this in the place of expo-sqlite's class. */
 export class AccessHandlePoolVFS extends FilePool {
-  static async create(name: string, module: unknown): Promise<FilePool> {
-    const pool = new AccessHandlePoolVFS(name, module);
-    rollBackInMemory(pool);
-    // The pool lets the browser's exceptions fly through SQLite, which then never ends or undoes its transaction.
-    for (const call of FILE_CALLS) {
-      const unguarded = pool[call]!.bind(pool);
-      pool[call] = (...args) => {
-        try {
-          return unguarded(...args);
-        } catch (error) {
-          return (error as Error).name === "QuotaExceededError" ? SQLITE_FULL : SQLITE_IOERR;
-        }
-      };
-    }
-
-    // Without the lock, the files fail to open too, and their error names the cause.
-    await takeLock(name).catch(() => undefined);
-    await pool.isReady();
-    const wanted = Math.max(pool.getSize(), FILES_IN_USE) + FILES_IN_USE;
-    // With storage full, the diary can still be read.
-    await pool.addCapacity(wanted - pool.getCapacity()).catch(() => 0);
+  static async create(_name: string, module: unknown): Promise<FilePool> {
+    const pool = await opening;
+    pool._module = module;
     return pool;
   }
 
@@ -58,3 +68,7 @@ export class AccessHandlePoolVFS extends FilePool {
     return this.jClose(SPARE_FILE_ID);
   }
 }
+
+// This runs as the worker starts, so the files open while SQLite's code loads. `create` reports a failure.
+const opening = openPool();
+void Promise.allSettled([opening]);

@@ -1,6 +1,8 @@
 declare module "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS" {
   export class AccessHandlePoolVFS {
-    constructor(name: string, module: unknown);
+    constructor(name: string);
+    /** SQLite itself, whose memory the calls below read and write. */
+    _module: unknown;
     /** SQLite calls these, and they call their `j` twins. */
     [call: `x${string}`]: (...args: number[]) => number;
     jOpen(path: string, fileId: number, flags: number, outFlags: DataView): number;
