@@ -8,7 +8,7 @@ import {
 } from "../../../test/damage";
 import { kill, launch, messages, pass, restart, stopAfter, TODAY, write } from "../../../test/diary";
 import { disk } from "../../../test/disk";
-import { importFile } from "../../../test/import";
+import { importFile, preview } from "../../../test/import";
 import { damagedAround } from "../../../tools/database-file";
 import { diaryFile } from "../../../tools/seed";
 
@@ -49,6 +49,18 @@ it("waits until no one is typing", async () => {
   expect(disk.log).not.toContain("BACKUP");
   await pass(6000);
   expect(spareHolds("z".repeat(30))).toBe(true);
+});
+
+it("lets a slow import finish and be seen first", async () => {
+  const diary = await launch([]);
+  const job = await preview(diary, "date,text\n2026-03-14,Imported");
+  disk.interfere = (sql) =>
+    sql.includes("INTO DayEntry") && new Promise((resolve) => setTimeout(resolve, 5000));
+  void job.confirm();
+  await pass(6000);
+  expect([job.state.getState().stage, disk.log.includes("BACKUP")]).toEqual(["done", false]);
+  await pass(3000);
+  expect(spareHolds("Imported")).toBe(true);
 });
 
 it("stays as it was when the diary fails its check", async () => {

@@ -44,10 +44,15 @@ export function createUpkeep(
   function arrive(): void {
     const { lastKeyAt } = store.getState();
     clearTimeout(timer);
-    timer = setTimeout(
-      () => (store.getState().lastKeyAt === lastKeyAt ? void makeCopies() : arrive()),
-      QUIET_MS,
-    );
+    const own = setTimeout(() => void copyIfQuiet(), QUIET_MS);
+    timer = own;
+
+    async function copyIfQuiet(): Promise<void> {
+      // An import that is under way ends by arriving again, and its last page should not wait behind a copy.
+      await exclusively(() => Promise.resolve());
+      if (timer !== own) return;
+      return store.getState().lastKeyAt === lastKeyAt ? makeCopies() : arrive();
+    }
   }
 
   events.on("reload", arrive);
