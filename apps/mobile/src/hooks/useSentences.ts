@@ -1,11 +1,12 @@
 import type { ByDate, DiaryDate } from "@diary/core";
 import { useEffect, useState } from "react";
 
-import { useDiary } from "./useDiary";
+import { useDiary, useDiaryState } from "./useDiary";
 
 /** The stored sentences of dates that lie far apart, without loading their months. */
 export function useSentences(dates: readonly DiaryDate[]): ByDate<string> {
   const { events, lookups } = useDiary();
+  const recalled = useDiaryState((state) => state.recalled);
   const [sentences, setSentences] = useState<ByDate<string>>({});
   // As text, so that an equal list reads nothing.
   const wanted = dates.join();
@@ -22,5 +23,5 @@ export function useSentences(dates: readonly DiaryDate[]): ByDate<string> {
     return () => listeners.forEach((stop) => stop());
   }, [events, lookups, wanted]);
 
-  return sentences;
+  return { ...recalled, ...sentences };
 }

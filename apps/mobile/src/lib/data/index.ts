@@ -53,7 +53,7 @@ export function openDiaryData(): DiaryData {
   let lost: LostPreferences;
 
   async function overviewOf(month: DiaryMonth): Promise<Overview> {
-    const attempt = (): Promise<Overview> => transact((db) => readOverview(db, month));
+    const attempt = (): Promise<Overview> => read((db) => readOverview(db, month));
     lost = { areSettingsLost: false, areRemindersLost: false };
     try {
       return await attempt();

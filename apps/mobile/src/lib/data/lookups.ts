@@ -12,12 +12,12 @@ export interface LookupQueries {
   readUsedTitles(): Promise<string[]>;
 }
 
-export function lookupQueries({ read, transact }: Connection): LookupQueries {
+/** Each is one statement, so it needs no transaction. */
+export function lookupQueries({ read }: Connection): LookupQueries {
   return {
-    // One statement, so it saves the two round trips of a transaction.
     readWords: (from, until) => read((db) => readWords(db, from, until)),
-    readSentences: (dates) => transact((db) => readSentences(db, dates)),
-    readUsedTitles: () => transact(readUsedTitles),
+    readSentences: (dates) => read((db) => readSentences(db, dates)),
+    readUsedTitles: () => read(readUsedTitles),
   };
 }
 

@@ -14,9 +14,9 @@ export interface Overview {
 }
 
 export async function readOverview(db: SQLiteDatabase, month: DiaryMonth): Promise<Overview> {
-  // A lost row would pass for a new diary with no lock, or for a deleted reminder.
-  await checkIntegrity(db, "Settings", "Reminder");
-  const [summaries, unfinishedDates, days, reminders, settings] = await together([
+  const [, summaries, unfinishedDates, days, reminders, settings] = await together([
+    // A lost row would pass for a new diary with no lock, or for a deleted reminder.
+    checkIntegrity(db, "Settings", "Reminder"),
     readSummaries(db),
     readUnfinishedDates(db),
     readCheckedMonth(db, month),

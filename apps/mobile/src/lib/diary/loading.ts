@@ -2,6 +2,7 @@ import { dateInZone, hourInZone, monthOf } from "@diary/core";
 
 import { type DiaryData, openDiaryData } from "@/lib/data";
 import type { Device } from "@/lib/device/types";
+import { readRecalled } from "@/lib/search/lookups";
 
 import type { ActionContext } from "./context";
 import { blankState, type DeviceTime, type DiaryState } from "./store";
@@ -29,7 +30,13 @@ async function readState(data: DiaryData, device: Device): Promise<DiaryState> {
   const blank = blankState(readTime(device), device.region());
   const month = monthOf(blank.today);
   const { days, settings, ...stored } = await data.readOverview(month);
-  return { ...blank, ...stored, months: { [month]: days }, settings: { ...blank.settings, ...settings } };
+  const state = {
+    ...blank,
+    ...stored,
+    months: { [month]: days },
+    settings: { ...blank.settings, ...settings },
+  };
+  return { ...state, recalled: await readRecalled(data, state) };
 }
 
 /** Reads the store afresh after an import. Whatever is typed or pending must be written first. */

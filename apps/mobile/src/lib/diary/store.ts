@@ -33,6 +33,8 @@ export interface DiaryState {
   unfinishedDates: readonly DiaryDate[];
   /** Committed: the words of the months read so far. */
   months: Readonly<Record<DiaryMonth, MonthOfDays>>;
+  /** Committed: the earlier sentence that Today showed at launch, for as long as its day is unchanged. */
+  recalled: ByDate<string>;
 
   /** Text that has been typed and not yet stored, valid or not. */
   drafts: ByDate<Readonly<Record<FieldId, string>>>;
@@ -67,6 +69,7 @@ export function blankState({ today, isSmallHours }: DeviceTime, region: Region):
     summaries: [],
     unfinishedDates: [],
     months: { [monthOf(today)]: {} },
+    recalled: {},
     drafts: {},
     keptInSentenceField: {},
     lastKeyAt: 0,

@@ -1,8 +1,16 @@
-import { type ByDate, type DiaryDate, indexTitles, type UsedTitles } from "@diary/core";
+import {
+  type ByDate,
+  daysToRecall,
+  type DiaryDate,
+  indexTitles,
+  summaryOn,
+  type UsedTitles,
+} from "@diary/core";
 
-import { logFailure } from "@/lib/log";
-
+import type { DiaryData } from "@/lib/data";
 import type { ActionContext } from "@/lib/diary/context";
+import type { DiaryState } from "@/lib/diary/store";
+import { logFailure } from "@/lib/log";
 
 /** Small reads across the years, which load no month. They are extras, so a failed one finds nothing. */
 export interface Lookups {
@@ -15,13 +23,23 @@ function nothing(error: unknown): never[] {
   return [];
 }
 
-export function createLookups({ data }: ActionContext): Lookups {
+async function readSentences(data: DiaryData, dates: readonly DiaryDate[]): Promise<ByDate<string>> {
+  return dates.length > 0 ? Object.fromEntries(await data.readSentences(dates).catch(nothing)) : {};
+}
+
+/** Launch waits for what Today recalls, which would otherwise push the page down just as it is touched. */
+export async function readRecalled(
+  data: DiaryData,
+  { summaries, today }: DiaryState,
+): Promise<ByDate<string>> {
+  if (!summaryOn(summaries, today)?.hasSentence) return {};
+  return readSentences(data, daysToRecall(summaries, today).dates.slice(0, 1));
+}
+
+export function createLookups({ data, store, events }: ActionContext): Lookups {
+  events.on("commit", ({ date }) => date in store.getState().recalled && store.setState({ recalled: {} }));
   return {
-    sentencesOn: (dates) =>
-      data
-        .readSentences(dates)
-        .catch(nothing)
-        .then(Object.fromEntries<string>),
+    sentencesOn: (dates) => readSentences(data, dates),
     usedTitles: () => data.readUsedTitles().catch(nothing).then(indexTitles),
   };
 }
