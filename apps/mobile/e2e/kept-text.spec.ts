@@ -47,6 +47,23 @@ test("refused text shows in the Timeline, and one tap on its sheet saves it", as
   expect(await app.rows("SELECT sentence FROM DayEntry")).toEqual([{ sentence: "Saw Dr\u2024 Lee today" }]);
 });
 
+test("the Undo of a sentence that was replaced from a sheet waits until the sheet closes", async ({
+  app,
+  page,
+}) => {
+  await app.open([]);
+  await app.write("A quiet day");
+  await app.field.fill("Tired. Slept early.");
+  await app.tab("calendar");
+  await app.openSheet(app.id(`calendar-day-${TODAY}`));
+  await app.id("day-sheet").getByTestId("kept-save").tap();
+  await page.waitForTimeout(9000);
+  await app.closeSheet();
+  await app.id("undo").tap();
+  await app.tab("timeline");
+  await expect(app.id(`timeline-card-${TODAY}`)).toContainText("A quiet day");
+});
+
 test("a 5 MB note shows its start, and more on request", async ({ app, page }) => {
   const note = Array.from({ length: 500_000 }, (_, index) => `word${index}`).join(" ");
   const { bytes } = withDatabase(diaryFile([]), (db) =>

@@ -2,18 +2,19 @@ import { withCapital } from "@diary/core";
 import { useLingui } from "@lingui/react/macro";
 import { usePathname } from "expo-router";
 import { type ReactNode, useCallback, useEffect } from "react";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { AppText } from "@/components/ui/AppText";
+import { KeyboardStickyView } from "@/components/ui/keyboard";
 import { LiveRegion } from "@/components/ui/LiveRegion";
 import { Press } from "@/components/ui/Press";
 import { inWords } from "@/components/ui/wording";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";
 import { useIsLocked } from "@/hooks/useIsLocked";
 import { useLabels } from "@/hooks/useLabels";
+import { useIsUnderSheet } from "@/hooks/useOpenSheets";
 import { dismissToast, toastStore } from "@/lib/diary/toasts";
 import { coversTabs, dateAtPath } from "@/links";
 import { COLUMN_WIDTH, CORNER, SPACE, TAB_BAR_HEIGHT, themed } from "@/theme";
@@ -73,13 +74,15 @@ function ToastBar<Subject>({ subject, message, onExpired, onUndo }: ToastBarProp
   const { t } = useLingui();
   const styles = useStyles();
   const isLocked = useIsLocked();
+  const isUnderSheet = useIsUnderSheet();
+  const isHidden = isLocked || isUnderSheet;
   const duration = onUndo ? UNDO_MS : READ_MS;
 
   useEffect(() => {
-    if (isLocked) return;
+    if (isHidden) return;
     const timer = setTimeout(() => onExpired(subject), duration);
     return () => clearTimeout(timer);
-  }, [subject, onExpired, duration, isLocked]);
+  }, [subject, onExpired, duration, isHidden]);
 
   return (
     <Animated.View entering={FadeIn.duration(150)} style={styles.toast}>

@@ -11,6 +11,7 @@ import { Modal, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useCountAsOpenSheet } from "@/hooks/useOpenSheets";
 import { COLUMN_WIDTH, CORNER, SPACE, themed } from "@/theme";
 
 import { LockCover } from "./LockCover";
@@ -50,6 +51,7 @@ export function Sheet({
   const [footerHeight, setFooterHeight] = useState(0);
   const clearance = insets.bottom + SPACE.gutter;
   const close = (): void => sheet.current?.close();
+  useCountAsOpenSheet();
 
   return (
     <Modal

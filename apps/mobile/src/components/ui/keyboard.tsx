@@ -1,0 +1,8 @@
+export {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardController,
+  KeyboardProvider,
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
