@@ -37,19 +37,19 @@ ${Object.values(PALETTES).map(barColor).join("\n")}
 <script>addEventListener("load", () => navigator.serviceWorker?.register("/sw.js"))</script>
 `;
 
-// Chromium compiles every function of a script that is stored while a worker installs, and loading all that code
-// slows each launch. Stored again afterwards, a script keeps only the code that launch runs.
-const STORE_SCRIPTS_AGAIN = `
-async function storeScriptsAgain() {
+// Chromium compiles every function of a script that is stored while a worker installs. That suits the screens, whose
+// code loads while the database opens. The first script has to start at once: stored again, it keeps only what it runs.
+const STORE_FIRST_SCRIPT_AGAIN = `
+async function storeFirstScriptAgain() {
   for (const name of await caches.keys()) {
     const cache = await caches.open(name);
     for (const request of await cache.keys()) {
-      const script = request.url.endsWith(".js") && (await cache.match(request));
+      const script = request.url.includes("/web/index-") && (await cache.match(request));
       if (script) await cache.put(request, script);
     }
   }
 }
-addEventListener("activate", (event) => event.waitUntil(storeScriptsAgain()));
+addEventListener("activate", (event) => event.waitUntil(storeFirstScriptAgain()));
 `;
 
 /** Writes the worker that keeps every file of the web export in `folder`, and answers every route with the app. */
@@ -75,7 +75,7 @@ export async function writeServiceWorker(folder: string): Promise<void> {
     sourcemap: false,
   });
   if (warnings.length > 0) throw new Error(warnings.join("\n"));
-  appendFileSync(swDest, STORE_SCRIPTS_AGAIN);
+  appendFileSync(swDest, STORE_FIRST_SCRIPT_AGAIN);
 }
 
 /** Makes a fresh web export installable and able to open offline. The development server has none of this. */

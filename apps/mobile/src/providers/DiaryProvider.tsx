@@ -3,12 +3,12 @@ import { I18nProvider } from "@lingui/react";
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
-import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { RepairGate } from "@/components/backup/RepairGate";
 import { CrashGuard } from "@/components/shell/CrashGuard";
 import { OpeningError } from "@/components/shell/OpeningError";
 import { Toasts } from "@/components/shell/Toasts";
+import { KeyboardProvider } from "@/components/ui/keyboard";
 import { LockCover } from "@/components/ui/LockCover";
 import { TapShield } from "@/components/ui/TapShield";
 import { DeviceContext, DiaryContext, useDiaryState } from "@/hooks/useDiary";
@@ -26,12 +26,14 @@ import { Theme } from "./Theme";
 type Opening = { diary: Diary } | { error: unknown };
 
 async function openInItsLanguage(): Promise<Opening> {
+  runtime.diary ??= openDiary(device, runtime.loading);
+  // Most diaries are in the phone's language, and so is the page for one that doesn't open.
+  if (!i18n.locale) activateLanguage(labelsFor(device.region()));
   try {
-    const diary = await (runtime.diary ??= openDiary(device, runtime.loading));
+    const diary = await runtime.diary;
     followLanguage(diary.store);
     return { diary };
   } catch (error) {
-    activateLanguage(labelsFor(device.region()));
     return { error };
   }
 }

@@ -1,7 +1,6 @@
 // What the first screen is built from. Modules are evaluated at first use, which would be after the diary has opened.
 import "expo-router/js-tabs";
 import "react-native-gesture-handler";
-import "react-native-keyboard-controller";
 import "react-native-reanimated";
 import "react-native-svg";
 

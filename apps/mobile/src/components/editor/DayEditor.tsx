@@ -1,9 +1,9 @@
 import type { DiaryDate } from "@diary/core";
 import { Fragment, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import { TodayNotice } from "@/components/today/TodayNotice";
+import type { KeyboardAwareScrollViewRef } from "@/components/ui/keyboard";
 import { Page, Scroller } from "@/components/ui/Page";
 import { useDayLoaded } from "@/hooks/useDay";
 import { useDiary, useDiaryState } from "@/hooks/useDiary";

@@ -3,9 +3,9 @@ import { useLingui } from "@lingui/react/macro";
 import { useNavigation } from "expo-router";
 import { type ReactNode, type RefObject, useEffect } from "react";
 import { View } from "react-native";
-import { type KeyboardAwareScrollViewRef, KeyboardController } from "react-native-keyboard-controller";
 
 import { AppText } from "@/components/ui/AppText";
+import { type KeyboardAwareScrollViewRef, KeyboardController } from "@/components/ui/keyboard";
 import { useDiary } from "@/hooks/useDiary";
 import { NEW_TASK } from "@/lib/editing/fields";
 import { SPACE } from "@/theme";

@@ -2,10 +2,10 @@ import { useBottomSheet } from "@gorhom/bottom-sheet";
 import { useLingui } from "@lingui/react/macro";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
 
 import { AppText } from "./AppText";
 import { TextButton } from "./Buttons";
+import { useKeyboardState } from "./keyboard";
 import { Sheet } from "./Sheet";
 
 interface ConfirmationSheetProps {

@@ -1,11 +1,11 @@
 import { createContext, type ReactNode, type Ref, useState } from "react";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useCoveredStyle } from "@/hooks/useCoveredStyle";
 import { COLUMN_WIDTH, SPACE, themed, TOAST_HEIGHT } from "@/theme";
 
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "./keyboard";
 import { SaveFailureBanner } from "./SaveFailureBanner";
 
 // Leaves room under the caret for a message or a toast.
