@@ -14,8 +14,6 @@ export interface Labels {
   numberLocales: string[];
   /** "Wednesday" */
   weekday(date: DiaryDate): string;
-  /** "Wed" */
-  shortWeekday(date: DiaryDate): string;
   /** "W" */
   weekdayInitial(date: DiaryDate): string;
   /** "Wednesday 6" */
@@ -105,7 +103,6 @@ function createLabels(region: Region, choice: LanguageChoice): Labels {
     language,
     numberLocales: forNumbers,
     weekday: weekdays.long,
-    shortWeekday: weekdays.short,
     weekdayInitial: weekdays.narrow,
     // Intl runs the two together in Japanese and Chinese, and its American pattern is "6 Wednesday".
     dayOfMonth: numbersItsMonths
