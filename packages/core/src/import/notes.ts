@@ -17,8 +17,8 @@ import type {
 export interface DatedNote {
   /** Not yet known to exist. */
   date: DiaryDate;
-  /** Orders the notes of a day. */
-  time?: number;
+  /** Orders the notes of a day. It can be the cell that spells it, which is read only if the day has several. */
+  time?: number | string;
   /** Plain text, the title first. */
   texts: string[];
   /** Null stands for a mood that has no place yet. */
@@ -44,9 +44,20 @@ const FAR_DAYS = 50 * 365;
 const MOST_STRAYS = 3;
 
 /** A note that says something, with its texts and activities tidied. */
-interface TidyNote extends Required<Pick<DatedNote, "time" | "texts" | "scores" | "activities" | "asides">> {
+interface TidyNote extends Required<Omit<DatedNote, "unused" | "problem">> {
   /** That of its row. */
   number: number;
+}
+
+/** Oldest first. Files come nearly in order, so this costs less than a map would. */
+function groupByDate(all: TidyNote[]): { date: DiaryDate; notes: TidyNote[] }[] {
+  const groups: ReturnType<typeof groupByDate> = [];
+  for (const note of all.sort((a, b) => (a.date < b.date ? -1 : Number(a.date > b.date)))) {
+    const last = groups.at(-1);
+    if (last?.date === note.date) last.notes.push(note);
+    else groups.push({ date: note.date, notes: [note] });
+  }
+  return groups;
 }
 
 /** Of dates in order, the few that lie a lifetime from all the others. */
@@ -62,10 +73,13 @@ function strayDates(dates: readonly DiaryDate[]): Set<DiaryDate> {
   return new Set(smaller.filter(({ length }) => length <= MOST_STRAYS).flat());
 }
 
+const timeOf = ({ time }: TidyNote): number => (typeof time === "string" ? (readTime(time) ?? 0) : time);
+
 /** A day's notes as one, in the order of their times. */
-function joined(notes: TidyNote[]): Omit<TidyNote, "time" | "number"> {
+function joined(notes: TidyNote[]): Omit<TidyNote, "date" | "time" | "number"> {
   if (notes.length === 1) return notes[0]!;
-  notes.sort((a, b) => a.time - b.time);
+  const times = new Map(notes.map((note) => [note, timeOf(note)]));
+  notes.sort((a, b) => times.get(a)! - times.get(b)!);
   return {
     texts: notes.flatMap(({ texts }) => texts),
     scores: notes.flatMap(({ scores }) => scores),
@@ -91,7 +105,7 @@ export async function gatherNotes<Row>(
   readRow: (row: Row, index: number) => DatedNote | RowProblem | null,
   { today, answers, onProgress }: ReadOptions,
 ): Promise<ImportedDiary> {
-  const byDate = new Map<DiaryDate, TidyNote[]>();
+  const taken: TidyNote[] = [];
   const leftOut: LeftOutRow[] = [];
   const unused = new Set<UnusedPart>();
   let hasActivities = false;
@@ -108,10 +122,15 @@ export async function gatherNotes<Row>(
     if (texts.length + scores.length + asides.length + listed.length === 0)
       return problem ?? { reason: "empty" };
 
-    const tidy = { number, time, texts, scores, activities: answers.withoutActivities ? [] : listed, asides };
-    const others = byDate.get(date);
-    if (others) others.push(tidy);
-    else byDate.set(date, [tidy]);
+    taken.push({
+      number,
+      date,
+      time,
+      texts,
+      scores,
+      activities: answers.withoutActivities ? [] : listed,
+      asides,
+    });
     return problem;
   }
 
@@ -122,11 +141,10 @@ export async function gatherNotes<Row>(
     if (problem) leftOut.push({ reason: problem.reason, value: problem.value, list, number });
   });
 
-  const dates = [...byDate.keys()].sort();
-  const strays = strayDates(dates);
+  const groups = groupByDate(taken);
+  const strays = strayDates(groups.map(({ date }) => date));
   const days: ImportedDay[] = [];
-  await forEachWithProgress(dates, progressOfStep(onProgress, 0.5, 1), (date) => {
-    const notes = byDate.get(date) ?? [];
+  await forEachWithProgress(groups, progressOfStep(onProgress, 0.5, 1), ({ date, notes }) => {
     if (!strays.has(date)) days.push(dayOf(date, notes));
     else for (const { number } of notes) leftOut.push({ reason: "far-date", value: date, list, number });
   });
@@ -151,7 +169,7 @@ export async function gatherSpeltNotes<Row>(
     const date = readDate(value, answers.dateOrder ?? order);
     if (!date) return { reason: "bad-date", value };
     const note = readRow(row, index);
-    return Object.assign(note, { date, time: note.time ?? readTime(value) });
+    return Object.assign(note, { date, time: note.time ?? value });
   }
   const diary = await gatherNotes(file, readNote, {
     ...options,

@@ -23,6 +23,7 @@ const WORD_BEFORE = /[\p{L}\p{M}\p{N}'’]*$/u;
 const ONE_LETTER = /^\p{L}\p{M}*$/u;
 const NO_VOWEL = /^[b-df-hj-np-tv-xz]{2,5}$/i;
 const LETTER_OR_DIGIT_NEXT = /^[\p{L}\p{N}]/u;
+const CAPITALISED = /^\p{Lu}\p{Ll}/u;
 const REST_OF_ADDRESS = /^[!-~]*[A-Za-z\d/]/;
 /** No rule looks further than this from its dot, which keeps long notes linear. */
 const REACH = 60;
@@ -32,6 +33,7 @@ function isAbbreviation(word: string, after: string, usesCapitals: boolean): boo
   if (ONE_LETTER.test(word)) return !EAST_ASIAN.test(word);
   if (ABBREVIATIONS.has(word) || ABBREVIATIONS.has(word.toLowerCase())) return true;
   // Otherwise by what follows: the sentence goes on.
+  if (/^ [A-Z]/.test(after)) return false;
   const isShort = word.length <= 4;
   if (/^\s*\p{N}/u.test(after)) return isShort && /^(\p{Lu}|no$)/u.test(word);
   return (
@@ -45,24 +47,33 @@ interface Reading {
 }
 
 const PART_OF_WORD: Reading = { isEnding: false, isSure: true };
+const ENDING: Reading = { isEnding: true, isSure: true };
+
+/** A pattern that is anchored only at its end is tried from every character, so it gets as few as it needs. */
+function endOf(text: string, pattern: RegExp): string {
+  const tail = text.slice(text.lastIndexOf(" ") + 1);
+  return tail.slice(tail.search(pattern));
+}
 
 /** An address, or a number that has other dots. */
 function isInAddress(before: string, after: string): boolean {
-  return /[/@]|\d\.\d/.test(`${/\S*$/.exec(before)?.[0]}${/^\S*/.exec(after)?.[0]}`);
+  if (after[0] === " " || !REST_OF_ADDRESS.test(after)) return false;
+  return /[/@]|\d\.\d/.test(`${endOf(before, /\S*$/)}${/^\S*/.exec(after)?.[0]}`);
 }
 
+const isDot = (character: string | undefined): boolean => character === "." || character === "．";
+
 function readDot(before: string, after: string, usesCapitals: boolean): Reading {
-  // A pattern that is anchored only at its end is tried from every character, so it gets as few as it needs.
-  const tail = before.slice(before.lastIndexOf(" ") + 1);
-  if (REST_OF_ADDRESS.test(after) && isInAddress(tail, after)) return PART_OF_WORD;
-  if (/[.．]$/.test(before) || /^[.．]/.test(after)) return { isEnding: true, isSure: true };
-  const word = WORD_BEFORE.exec(tail)?.[0] ?? "";
+  if (isDot(before.at(-1)) || isDot(after[0])) return isInAddress(before, after) ? PART_OF_WORD : ENDING;
   if (LETTER_OR_DIGIT_NEXT.test(after) && !EAST_ASIAN.test(after.charAt(0))) {
-    const lacksSpace =
-      /^\p{Lu}\p{Ll}/u.test(after) && word.length > 2 && !isAbbreviation(word, after, usesCapitals);
+    if (!CAPITALISED.test(after) || isInAddress(before, after)) return PART_OF_WORD;
+    const word = endOf(before, WORD_BEFORE);
+    const lacksSpace = word.length > 2 && !isAbbreviation(word, after, usesCapitals);
     return lacksSpace ? { isEnding: true, isSure: false } : PART_OF_WORD;
   }
+  if (isInAddress(before, after)) return PART_OF_WORD;
 
+  const word = endOf(before, WORD_BEFORE);
   const next = after.trimStart();
   if (!isAbbreviation(word, after, usesCapitals)) {
     // No list has every abbreviation. A short word with a capital, inside the sentence, may be one.

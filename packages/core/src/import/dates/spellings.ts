@@ -8,7 +8,6 @@ export type DateOrder = "month" | "day" | "year";
 type DateParts = readonly [string, string, string];
 
 const PLAIN_DATE = /^(\d{1,4})[-/.](\d\d?)[-/.](\d{1,4})$/;
-const PLAIN_TIME = /^\d\d?:\d\d( [ap]m)?$/i;
 const PACKED_DATE = /^(19\d\d|20\d\d)(\d\d)(\d\d)(?:[t_ -]?\d{4}(?:\d\d)?z?)?$/;
 /** A time as a file's name has it, or with a dot: `_23-43-13`, ` 20.15`. */
 const TIME_WITHOUT_COLON = /^(\d+\D\d+\D\d+)[t_ -](\d\d?)[-._h]?(\d\d)(?:[-._]?\d\d)?z?$/;
@@ -35,14 +34,12 @@ const tidied = (cell: string): string =>
 /** Minutes since midnight, from a cell that is `8.15` or holds `20:39` or `8:39 PM`. */
 export function readTime(cell: string): number | undefined {
   if (cell.length > LONGEST_DATE || PLAIN_DATE.test(cell)) return undefined;
-  const text = PLAIN_TIME.test(cell)
-    ? cell
-    : tidied(cell.trim()).replace(/^(\d\d?)[.h](\d\d)(?=\s*([ap]|$))/, "$1:$2");
+  const text = tidied(cell.trim()).replace(/^(\d\d?)[.h](\d\d)(?=\s*([ap]|$))/, "$1:$2");
   const [, before, hour, minute, after] = TIME.exec(text) ?? [];
   if (!hour) return undefined;
   const half = before ?? after;
   return (
-    (half ? (Number(hour) % 12) + (/[p後下후]/i.test(half) ? 12 : 0) : Number(hour)) * 60 + Number(minute)
+    (half ? (Number(hour) % 12) + (/[p後下후]/.test(half) ? 12 : 0) : Number(hour)) * 60 + Number(minute)
   );
 }
 
@@ -86,6 +83,7 @@ export function dateOfParts([first, second, third]: DateParts, order: DateOrder)
 }
 
 export function readDate(cell: string, order: DateOrder): DiaryDate | null {
+  if (isDiaryDate(cell)) return cell;
   const parts = datePartsOf(cell);
   return parts && dateOfParts(parts, order);
 }

@@ -4,19 +4,19 @@ import { dateInZone, isDiaryDate } from "../../calendar";
 import { type DatedNote, gatherNotes } from "../notes";
 import { textOfMarkdown } from "../text/markdown";
 import type { FileFormat, RowProblem, UnusedPart } from "../types";
-import { anyList, lenient, matching, optionalText, rowProblemOf } from "./schemas";
+import { anyList, matching, rowProblemOf } from "./schemas";
 
-const hasItems = lenient((items) => Array.isArray(items) && items.length > 0);
+const unchecked = v.unknown().optional();
 const journal = v.object({ entries: anyList });
 const entry = v.object({
   creationDate: v.string(),
-  timeZone: lenient((zone) => (typeof zone === "string" ? zone.replaceAll("\\", "").trim() : "")),
-  text: optionalText,
-  photos: hasItems,
-  videos: hasItems,
-  audios: hasItems,
-  pdfAttachments: hasItems,
-  tags: hasItems,
+  timeZone: unchecked,
+  text: v.string().nullable().optional(),
+  photos: unchecked,
+  videos: unchecked,
+  audios: unchecked,
+  pdfAttachments: unchecked,
+  tags: unchecked,
 });
 
 /** On iOS, Hermes doesn't know every zone by every name. `dateInZone` works out a bare offset itself. */
@@ -28,10 +28,12 @@ function isKnownZone(timeZone: string): boolean {
   }
 }
 
+const hasItems = (items: unknown): boolean => Array.isArray(items) && items.length > 0;
+
 function unusedIn(data: v.Infer<typeof entry>): UnusedPart[] {
   const { photos, videos, audios, pdfAttachments, text, tags } = data;
-  const unused: UnusedPart[] = tags ? ["tags"] : [];
-  return photos || videos || audios || pdfAttachments || text.includes("dayone-moment:")
+  const unused: UnusedPart[] = hasItems(tags) ? ["tags"] : [];
+  return [photos, videos, audios, pdfAttachments].some(hasItems) || text?.includes("dayone-moment:")
     ? ["media", ...unused]
     : unused;
 }
@@ -48,7 +50,8 @@ export const dayOne: FileFormat = async ({ json }) => {
     function readEntry(row: unknown): DatedNote | RowProblem {
       const data = matching(entry, row);
       if (!data) return rowProblemOf(entry, row, "creationDate");
-      const { creationDate, timeZone } = data;
+      const { creationDate } = data;
+      const timeZone = typeof data.timeZone === "string" ? data.timeZone.replaceAll("\\", "").trim() : "";
       const written = creationDate.slice(0, 10);
       const time = Date.parse(creationDate);
       if (!isDiaryDate(written) || Number.isNaN(time)) return { reason: "bad-date", value: creationDate };
@@ -59,7 +62,7 @@ export const dayOne: FileFormat = async ({ json }) => {
       const isLocal = !creationDate.endsWith("Z") && !(hasZone && /T.*[+-]/.test(creationDate));
       if (!isLocal && !hasZone) unknownZones++;
       const date = isLocal ? written : dateInZone(time, hasZone ? timeZone : options.timeZone);
-      return { date, time, texts: [textOfMarkdown(data.text)], unused: unusedIn(data) };
+      return { date, time, texts: [textOfMarkdown(data.text ?? "")], unused: unusedIn(data) };
     }
 
     const diary = await gatherNotes({ source: "day-one", list: "entry", rows }, readEntry, options);

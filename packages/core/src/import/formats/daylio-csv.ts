@@ -1,4 +1,5 @@
-import { readTime } from "../dates/spellings";
+import type { MoodNames } from "../moods";
+import type { DatedNote } from "../notes";
 import { Refusal } from "../refusal";
 import { parseCsv } from "../table/parse-csv";
 import { gatherTable } from "../table/table";
@@ -18,26 +19,29 @@ export const daylioCsv: FileFormat = async ({ texts, onProgress }) => {
   const names = table.header.map((name) => name.toLowerCase().replace(/[^a-z]/g, ""));
   if (!["fulldate", "mood", "activities"].every((name) => names.includes(name))) return null;
 
-  const cell = (row: string[], name: string): string =>
-    (names.includes(name) && row[names.indexOf(name)]) || "";
+  const column = (name: string): ((row: string[]) => string) => {
+    const index = names.indexOf(name);
+    return (row) => (index >= 0 && row[index]) || "";
+  };
+  const [time, mood, activities] = [column("time"), column("mood"), column("activities")];
+  const [scales, title, note] = [column("scales"), column("notetitle"), column("note")];
+  const { separator } = table;
 
+  function readRow(row: string[], moods: MoodNames): Omit<DatedNote, "date"> {
+    // In a row that is a cell short or long, the words are beside their columns.
+    const hasScales = /: *-?\d/.test(scales(row));
+    const words =
+      row.length > names.length
+        ? [note(row), ...row.slice(names.length)].filter(Boolean).join(separator)
+        : note(row);
+    return {
+      time: time(row),
+      texts: [hasScales ? "" : scales(row), title(row), textOfHtml(words)],
+      scores: moods.scoresOf(mood(row)),
+      activities: activities(row).split(/\s\|\s/),
+      unused: hasScales ? ["scales"] : [],
+    };
+  }
   return (options) =>
-    gatherTable(
-      "daylio",
-      { ...table, dateColumn: names.indexOf("fulldate") },
-      (row, moods) => {
-        // In a row that is a cell short or long, the words are beside their columns.
-        const scales = cell(row, "scales");
-        const hasScales = /: *-?\d/.test(scales);
-        const note = [cell(row, "note"), ...row.slice(names.length)].filter(Boolean).join(table.separator);
-        return {
-          time: readTime(cell(row, "time")),
-          texts: [hasScales ? "" : scales, cell(row, "notetitle"), textOfHtml(note)],
-          scores: moods.scoresOf(cell(row, "mood")),
-          activities: cell(row, "activities").split(/\s\|\s/),
-          unused: hasScales ? ["scales"] : [],
-        };
-      },
-      options,
-    );
+    gatherTable("daylio", { ...table, dateColumn: names.indexOf("fulldate") }, readRow, options);
 };

@@ -1,4 +1,3 @@
-import { readTime } from "../dates/spellings";
 import { MOST_COLUMNS } from "../limits";
 import type { Reader, TableColumn } from "../types";
 import { chooseColumns, type Column, describeColumns, isTitle, isWords } from "./columns";
@@ -42,7 +41,7 @@ export function spreadsheetReader(table: Table): Reader {
       "spreadsheet",
       { ...table, dateColumn: chosen.date },
       (row, moods) => ({
-        time: time && readTime(cellOf(row, time.index)),
+        time: time && cellOf(row, time.index),
         texts: [cellOf(row, title?.index), cellOf(row, chosen.text)],
         asides: asidesOf(row),
         ...readScore(cellOf(row, chosen.score), range, moods),

@@ -12,7 +12,7 @@ const MAY_BE_MARKUP = /[\\*_`[<>&~=#|]|^[ \t]*(?:[-+]|\d+[.)])/m;
 /** Day One escapes these everywhere. In the midst of prose they mean nothing, and each would cost a token. */
 const NEEDLESS_ESCAPE = /\\(?:(?<=[^\\\d]\\)(?=[.,]|!(?!\[))|(?<=\d\\)(?=\.\d))/g;
 const SIGN_OF_MARKDOWN = /^#{1,6} |^ *[-*] \[[ x]\] |\*\*\S|\]\(/m;
-const HIGHLIGHT = /(^|[^\w=])==([^\s=](?:[^=\n]*[^\s=])?)==/g;
+const HIGHLIGHT = /==(?<![\w=]==)([^\s=](?:[^=\n]*[^\s=])?)==/g;
 const WIKI_LINK = /!?\[\[([^[\]|\n]+)(?:\|([^[\]\n]+))?\]\]/g;
 
 /** Text that the HTML pass at the end must leave as it is. */
@@ -98,9 +98,9 @@ export function textOfMarkdown(written: string): string {
   return textOfHtml(
     html
       // Day One's and Obsidian's additions to Markdown.
-      .replace(HIGHLIGHT, "$1$2")
+      .replace(HIGHLIGHT, "$1")
       .replace(WIKI_LINK, (_, page: string, text = "") => text + addressAfter(text as string, page))
-      .replace(/(\S) {2,}/g, "$1 ")
+      .replace(/ {2}(?<=\S {2}) */g, " ")
       .replace(/\n{3,}/g, "\n\n"),
   );
 }
