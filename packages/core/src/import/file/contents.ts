@@ -15,7 +15,7 @@ import {
 import { openZip, type ZipMember } from "./zip";
 
 const HEAD_BYTES = 4096;
-/** A file up to this size is read in one go. */
+/** A file up to this size is read in one go, since each read waits its turn behind the screen. */
 const READ_AT_ONCE = 16 * MB;
 const OUR_EXPORT = new RegExp(`^\\{\\s*"format":\\s*"${EXPORT_FORMAT.format}"`);
 const HIDDEN_OR_MEDIA = /(^|\/)(\.[^/]|(photos|videos|audios|pdfs|assets)\/)/;
