@@ -1,11 +1,9 @@
 import { AccessHandlePoolVFS as FilePool } from "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS";
 
 import { joinWrites } from "./join-writes";
-import { rollBackInMemory, SQLITE_FULL, SQLITE_OK } from "./rollback-in-memory";
+import { rollBackInMemory } from "./rollback-in-memory";
+import { FILE_CALLS, SQLITE_FULL, SQLITE_IOERR, SQLITE_OK } from "./sqlite-calls";
 
-const SQLITE_IOERR = 10;
-
-const FILE_CALLS = ["xRead", "xWrite", "xTruncate", "xSync", "xFileSize", "xClose", "xDelete"] as const;
 /** SQLite's own file ids are addresses. */
 const SPARE_FILE_ID = -1;
 /** The diary and its spare copy, each with a journal. As many again are kept free, which is enough for two repairs. */

@@ -1,9 +1,8 @@
 import type { AccessHandlePoolVFS as FilePool } from "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS";
 
-import { SQLITE_OK } from "./rollback-in-memory";
+import { FILE_CALLS, SQLITE_OK } from "./sqlite-calls";
 
 const JOINED_BYTES = 256 << 10;
-const OTHER_CALLS = ["xRead", "xTruncate", "xSync", "xFileSize", "xClose", "xDelete"] as const;
 
 /**
  * An import commits thousands of pages in a row, and a browser takes several times longer to write them one by one.
@@ -40,7 +39,7 @@ export function joinWrites(pool: FilePool): void {
     return SQLITE_OK;
   };
 
-  for (const name of OTHER_CALLS) {
+  for (const name of FILE_CALLS.filter((each) => each !== "xWrite")) {
     const call = pool[name]!.bind(pool);
     pool[name] = (...args) => endRun() || call(...args);
   }

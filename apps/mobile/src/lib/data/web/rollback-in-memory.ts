@@ -1,7 +1,6 @@
 import type { AccessHandlePoolVFS as FilePool } from "expo-sqlite/web/wa-sqlite/AccessHandlePoolVFS";
 
-export const SQLITE_OK = 0;
-export const SQLITE_FULL = 13;
+import { SQLITE_FULL, SQLITE_OK } from "./sqlite-calls";
 
 const JOURNAL = /-journal$/;
 
