@@ -1,4 +1,4 @@
-import { launch, pass, TODAY } from "../../../test/diary";
+import { launch, pass, restart, TODAY } from "../../../test/diary";
 
 const WEEK_AGO = { date: "2026-12-30", sentence: "Snow" };
 
@@ -8,6 +8,13 @@ it("has the sentence that Today recalls at launch, but only if today is written"
     [WEEK_AGO.date]: "Snow",
   });
   expect(await recalledWith(WEEK_AGO, { date: TODAY, score: 50 })).toEqual({});
+});
+
+it("reads no sentence at launch with On this day turned off", async () => {
+  const diary = await launch([WEEK_AGO, { date: TODAY, sentence: "Rain" }]);
+  diary.changeSettings({ showOnThisDay: false });
+  await pass();
+  expect((await restart()).store.getState().recalled).toEqual({});
 });
 
 it("forgets that sentence once its day changes", async () => {

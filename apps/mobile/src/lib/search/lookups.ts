@@ -30,9 +30,9 @@ async function readSentences(data: DiaryData, dates: readonly DiaryDate[]): Prom
 /** Launch waits for what Today recalls, which would otherwise push the page down just as it is touched. */
 export async function readRecalled(
   data: DiaryData,
-  { summaries, today }: DiaryState,
+  { summaries, today, settings }: DiaryState,
 ): Promise<ByDate<string>> {
-  if (!summaryOn(summaries, today)?.hasSentence) return {};
+  if (!settings.showOnThisDay || !summaryOn(summaries, today)?.hasSentence) return {};
   return readSentences(data, daysToRecall(summaries, today).dates.slice(0, 1));
 }
 
