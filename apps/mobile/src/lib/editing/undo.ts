@@ -1,6 +1,7 @@
 import { type ClockTime, type Day, type DiaryDate, EMPTY_DAY, type Step, undoingChange } from "@diary/core";
 
 import type { ActionContext } from "@/lib/diary/context";
+import { stampsNow } from "@/lib/diary/stamps";
 import { latestDay, without } from "@/lib/diary/store";
 
 import { applyChange } from "./changes";
@@ -45,7 +46,7 @@ export function undoLast(context: ActionContext): void {
         keptInSentenceField: without(keptInSentenceField, date),
       }));
   }
-  const stamps = { now: new Date().toISOString(), newId: device.newId };
+  const stamps = stampsNow(device);
   applyChange(
     context,
     undoingChange(undo, (date) => latestDay(state, date), stamps),

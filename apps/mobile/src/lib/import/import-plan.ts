@@ -9,6 +9,7 @@ import {
 } from "@diary/core/import";
 
 import type { ActionContext } from "@/lib/diary/context";
+import { stampsNow } from "@/lib/diary/stamps";
 import type { DiaryState } from "@/lib/diary/store";
 
 export interface ImportPlan {
@@ -67,7 +68,7 @@ export async function planImport(
 ): Promise<ImportPlan> {
   const dates = diary.days.map(({ date }) => date);
   const stored = await data.readDays(dates, progressOfStep(onProgress, 0, 0.6));
-  const stamps = { now: new Date().toISOString(), newId: device.newId };
+  const stamps = stampsNow(device);
   const merge = await mergeDays(diary.days, stored, stamps, progressOfStep(onProgress, 0.6, 1));
 
   const state = store.getState();

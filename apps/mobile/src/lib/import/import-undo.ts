@@ -2,6 +2,7 @@ import { type Day, type DiaryDate, EMPTY_DAY, type Settings, stepOf, undoingChan
 import { forEachWithProgress, type Merge, type MergedDay, type ProgressCallback } from "@diary/core/import";
 
 import type { ActionContext } from "@/lib/diary/context";
+import { stampsNow } from "@/lib/diary/stamps";
 
 import { type Preferences, timesOf } from "./import-plan";
 
@@ -20,7 +21,7 @@ export async function undoDays(
     changed.map(({ date }) => date),
     onProgress,
   );
-  const stamps = { now: new Date().toISOString(), newId: device.newId };
+  const stamps = stampsNow(device);
   const undone: Record<DiaryDate, Day> = {};
   let edited = 0;
   await forEachWithProgress(changed, onProgress, ({ date, before, after }) => {

@@ -3,6 +3,7 @@ import type { ProgressCallback } from "@diary/core/import";
 import type { ActionContext } from "@/lib/diary/context";
 import { reload } from "@/lib/diary/loading";
 import { changeSettings } from "@/lib/diary/settings";
+import { stampsNow } from "@/lib/diary/stamps";
 import type { Editing } from "@/lib/editing/editing";
 import type { Reminders } from "@/lib/reminders/reminders";
 
@@ -48,7 +49,7 @@ export async function writePlan(
 
   await data.writeSettings({ ...settings, isImporting: true });
   try {
-    const stamps = { now: new Date().toISOString(), newId: device.newId };
+    const stamps = stampsNow(device);
     await data.writeImport({ merge, stamps, ...after }, onProgress);
   } catch (error) {
     changeSettings(context, { isImporting: false });
