@@ -1,5 +1,15 @@
 import { expect, test, written } from "./app";
 
+/** As a slow phone does while it draws the next screen. */
+function stallAfterNextTap(page, duration) {
+  return page.evaluate((duration) => {
+    const stall = () => {
+      for (const end = performance.now() + duration; performance.now() < end;);
+    };
+    document.addEventListener("click", () => requestAnimationFrame(stall), { capture: true, once: true });
+  }, duration);
+}
+
 for (const gap of [120, 250]) {
   test.describe(`two taps ${gap} ms apart`, () => {
     async function doubleTap(app, target, across = 0.5) {
@@ -16,18 +26,23 @@ for (const gap of [120, 250]) {
       await app.page.waitForTimeout(800);
     }
 
-    test("on a Timeline card leave its score alone", async ({ app }) => {
-      await app.open(
-        written(1, 2, 3, 4, 5, 6).map((day) => ({ ...day, score: 97 })),
-        "/timeline",
-      );
-      for (const day of [5, 4, 3]) {
-        await doubleTap(app, app.id(`timeline-card-2027-01-0${day}`), 0.85);
-        await expect(app.id("editor-date")).toHaveText(`January ${day}`);
-        await expect(app.id("score-value")).toHaveText("97");
-        await app.button("Back").tap();
-      }
-    });
+    for (const stall of [0, 600]) {
+      test(`on a Timeline card open its day and no more, when drawing stalls for ${stall} ms`, async ({
+        app,
+      }) => {
+        await app.open(
+          written(1, 2, 3, 4, 5, 6).map((day) => ({ ...day, score: 97 })),
+          "/timeline",
+        );
+        for (const day of [5, 4, 3]) {
+          await stallAfterNextTap(app.page, stall);
+          await doubleTap(app, app.id(`timeline-card-2027-01-0${day}`), 0.85);
+          await expect(app.id("editor-date")).toHaveText(`January ${day}`);
+          await expect(app.id("score-value")).toHaveText("97");
+          await app.button("Back").tap();
+        }
+      });
+    }
 
     test("on Not now stay on Today, and on a Calendar day leave its sheet open", async ({ app, page }) => {
       await page.goto("/");

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { create } from "zustand";
 
 const DOUBLE_TAP_MS = 400;
+const TICK_MS = 50;
 /** How far a second tap strays from the first. Less than a touch target, so a neighbour can be tapped at once. */
 const REACH = 24;
 
@@ -26,11 +27,14 @@ export function claimTap(event?: { nativeEvent: { pageX?: number; pageY?: number
 export function TapShield(): ReactNode {
   const { at } = useLastTap();
 
-  // Timed from the drawing, since a slow screen delays the second tap too.
+  // A slow drawing holds up the second tap, and one long timer would run out behind it. It costs only one tick.
   useEffect(() => {
     if (!at) return;
-    const timer = setTimeout(() => useLastTap.setState({ at: null }), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
+    let ticksLeft = DOUBLE_TAP_MS / TICK_MS;
+    const ticks = setInterval(() => {
+      if (--ticksLeft === 0) useLastTap.setState({ at: null });
+    }, TICK_MS);
+    return () => clearInterval(ticks);
   }, [at]);
 
   return at && <View collapsable={false} style={[styles.shield, at]} />;
