@@ -6,14 +6,14 @@ import { isDayLoaded, storedDay } from "@/lib/diary/store";
 import { useDiary, useDiaryState } from "./useDiary";
 
 /** Keeps a day's words in memory while the component is mounted, and tells whether they have arrived. */
-export function useDayLoaded(date: DiaryDate): boolean {
+export function useDayLoaded(date: DiaryDate | null): boolean {
   const { months } = useDiary();
-  useEffect(() => months.hold(date), [months, date]);
-  return useDiaryState((state) => isDayLoaded(state, date));
+  useEffect(() => (date ? months.hold(date) : undefined), [months, date]);
+  return useDiaryState((state) => date !== null && isDayLoaded(state, date));
 }
 
-/** A day as it is stored; undefined for the moment that it takes to read. */
-export function useStoredDay(date: DiaryDate): Day | undefined {
-  const day = useDiaryState((state) => storedDay(state, date));
+/** A day as it is stored; undefined without a date, and for the moment that it takes to read. */
+export function useStoredDay(date: DiaryDate | null): Day | undefined {
+  const day = useDiaryState((state) => (date ? storedDay(state, date) : undefined));
   return useDayLoaded(date) ? day : undefined;
 }

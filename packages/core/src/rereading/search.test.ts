@@ -4,12 +4,17 @@ import { describe, expect, it } from "vitest";
 import { anyText, FAMILY, seen } from "../../test/arbitraries";
 import { foldForSearch } from "./fold";
 import { excerptWithTerms, linesWithTerms, markMatches } from "./marks";
-import { daysWithTerms, toSearchable } from "./search";
+import { daysWithTerms } from "./search";
 import { matchableText } from "./spellings";
 import { narrowsSearch, searchTerms } from "./terms";
 
-const day = ({ kept = "", ...words }) =>
-  toSearchable({ date: "2027-01-06", sentence: "", tasks: "", kept: [{ text: kept }], ...words });
+const day = ({ kept = "", ...words }) => ({
+  date: "2027-01-06",
+  sentence: "",
+  tasks: "",
+  kept: [{ text: kept }],
+  ...words,
+});
 const finds = (query, words) => daysWithTerms([day(words)], searchTerms(query)).length === 1;
 const marked = (query, text) =>
   markMatches(text, searchTerms(query))

@@ -11,11 +11,8 @@ export interface DayWords {
   score: number | null;
   tasks: string;
   kept: readonly KeptWords[];
-}
-
-export interface SearchableDay extends DayWords {
-  /** All its words, as a term's pattern needs them. */
-  matchable: string;
+  /** All its words, as a term's pattern needs them. The first search of the day leaves them here for the next. */
+  matchable?: string;
 }
 
 export function wordsOf(date: DiaryDate, { sentence, score, tasks, kept }: Day): DayWords {
@@ -26,16 +23,16 @@ export function keptLines(kept: readonly KeptWords[]): string {
   return kept.map(({ text }) => text).join("\n");
 }
 
-export function toSearchable({ date, sentence, score, tasks, kept }: DayWords): SearchableDay {
+function matchableWords({ sentence, tasks, kept }: DayWords): string {
   let words = `${sentence}\n${tasks}`;
   for (const { text } of kept) words += `\n${text}`;
-  return { date, sentence, score, tasks, kept, matchable: matchableText(words) };
+  return matchableText(words);
 }
 
 /** The days that hold every term, in the order given. */
-export function daysWithTerms(days: readonly SearchableDay[], terms: readonly SearchTerm[]): SearchableDay[] {
+export function daysWithTerms(days: readonly DayWords[], terms: readonly SearchTerm[]): DayWords[] {
   const [first, ...rest] = terms;
   if (!first) return [];
-  const found = days.filter(({ matchable }) => first.pattern.test(matchable));
+  const found = days.filter((day) => first.pattern.test((day.matchable ??= matchableWords(day))));
   return rest.length > 0 ? daysWithTerms(found, rest) : found;
 }

@@ -13,9 +13,8 @@ import { Platform, StyleSheet, View, type ViewProps } from "react-native";
 
 import { SPACE, THUMB } from "@/theme";
 
-import { EntryCard } from "./EntryCard";
+import { DayCard } from "./DayCard";
 import { MonthHeading } from "./MonthHeading";
-import { ResultCard } from "./ResultCard";
 import { type ListedDay, monthOfRow, type MonthOrDay, withHeadings } from "./rows";
 import { useLanding } from "./useLanding";
 
@@ -65,10 +64,8 @@ export function DayList({ days, terms, openAt, header, empty, onRead }: DayListP
   const holdLanding = useLanding(list, firstRow);
 
   const renderRow = useCallback(
-    ({ item }: { item: MonthOrDay }) => {
-      if (typeof item === "string") return <MonthHeading month={item} />;
-      return "matchable" in item ? <ResultCard day={item} terms={terms} /> : <EntryCard summary={item} />;
-    },
+    ({ item }: { item: MonthOrDay }) =>
+      typeof item === "string" ? <MonthHeading month={item} /> : <DayCard day={item} terms={terms} />,
     [terms],
   );
 

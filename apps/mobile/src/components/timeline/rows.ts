@@ -1,7 +1,9 @@
-import { type DaySummary, type DiaryMonth, monthOf, type SearchableDay } from "@diary/core";
+import { type DaySummary, type DayWords, type DiaryMonth, monthOf } from "@diary/core";
 
 /** An entry, or a day that a search found. */
-export type ListedDay = DaySummary | SearchableDay;
+export type ListedDay = DaySummary | DayWords;
+
+export const isFound = (day: ListedDay): day is DayWords => "sentence" in day;
 
 /** A month's heading, or a day. */
 export type MonthOrDay = DiaryMonth | ListedDay;

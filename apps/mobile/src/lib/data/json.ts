@@ -1,13 +1,25 @@
 import type { SQLiteDatabase } from "expo-sqlite";
 
-// Each read comes back as one JSON text: carrying rows across the bridge one by one costs more than the query.
+/** Reads one row of JSON texts. Carrying rows across the bridge one by one costs more than the query. */
+export async function readJsonColumns<Row>(
+  db: SQLiteDatabase,
+  select: string,
+  ...params: string[]
+): Promise<Row> {
+  const row = await db.getFirstAsync<Record<string, string | null>>(select, params);
+  const parsed = Object.entries(row ?? {}).map(([name, json]) => [
+    name,
+    JSON.parse(json ?? "null") as unknown,
+  ]);
+  return Object.fromEntries(parsed) as Row;
+}
+
 export async function readJson<Value>(
   db: SQLiteDatabase,
   expression: string,
   ...params: string[]
 ): Promise<Value> {
-  const row = await db.getFirstAsync<{ json: string | null }>(`SELECT (${expression}) AS json`, params);
-  return JSON.parse(row?.json ?? "null") as Value;
+  return (await readJsonColumns<{ json: Value }>(db, `SELECT (${expression}) AS json`, ...params)).json;
 }
 
 /**

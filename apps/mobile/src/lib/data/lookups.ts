@@ -1,8 +1,8 @@
-import type { DayWords, DiaryDate, KeptWords } from "@diary/core";
+import type { ByDate, DayWords, DiaryDate, KeptWords } from "@diary/core";
 import type { SQLiteDatabase } from "expo-sqlite";
 
 import type { Connection } from "./connection";
-import { readJson } from "./json";
+import { readJson, readJsonColumns } from "./json";
 
 const RECENT_TASKS = 5000;
 
@@ -21,28 +21,38 @@ export function lookupQueries({ read }: Connection): LookupQueries {
   };
 }
 
-type EntryRow = [date: DiaryDate, sentence: string | null, score: number | null, tasks: string | null];
+/** The entries as a list per column, and the kept texts by date. */
+interface WordLists {
+  dates: DiaryDate[];
+  sentences: (string | null)[];
+  scores: (number | null)[];
+  tasks: (string | null)[];
+  kept: ByDate<KeptWords[]>;
+}
 
 /** The words of the days from `from` up to, but not including, `until`; newest first. */
 async function readWords(db: SQLiteDatabase, from: DiaryDate, until: DiaryDate): Promise<DayWords[]> {
   // The indexes give the order. Sorting and joining here would take SQLite half as long again.
-  const [entries, keptTexts] = await readJson<[EntryRow[], [DiaryDate, KeptWords[]][]]>(
+  const { dates, sentences, scores, tasks, kept } = await readJsonColumns<WordLists>(
     db,
-    `'[' || (SELECT json_group_array(json_array(date, sentence, score,
-               (SELECT group_concat(title, char(10)) FROM Task WHERE Task.date = DayEntry.date)))
-             FROM DayEntry WHERE date >= ?1 AND date < ?2) ||
-     ',' || (SELECT json_group_array(json_array(date, json(kept))) FROM (
-               SELECT date, json_group_array(json_object('kind', kind, 'text', text)) AS kept
-               FROM KeptText WHERE date >= ?1 AND date < ?2 GROUP BY date)) || ']'`,
+    `SELECT json_group_array(date) AS dates, json_group_array(sentence) AS sentences, json_group_array(score) AS scores,
+       json_group_array((SELECT group_concat(title, char(10)) FROM Task WHERE Task.date = DayEntry.date)) AS tasks,
+       (SELECT json_group_object(date, json(texts)) FROM (
+          SELECT date, json_group_array(json_object('kind', kind, 'text', text)) AS texts
+          FROM KeptText WHERE date >= ?1 AND date < ?2 GROUP BY date)) AS kept
+     FROM DayEntry WHERE date >= ?1 AND date < ?2`,
     from,
     until,
   );
-  const days = new Map<DiaryDate, DayWords>();
-  for (const [date, sentence, score, tasks] of entries)
-    days.set(date, { date, sentence: sentence ?? "", score, tasks: tasks ?? "", kept: [] });
-  for (const [date, kept] of keptTexts)
-    days.set(date, { date, sentence: "", score: null, tasks: "", ...days.get(date), kept });
-  return [...days.values()].sort((a, b) => (a.date < b.date ? 1 : -1));
+  // A day that has only kept text comes after the entries, where their lists have run out.
+  const days = [...new Set(dates.concat(Object.keys(kept)))].map((date, index) => ({
+    date,
+    sentence: sentences[index] ?? "",
+    score: scores[index] ?? null,
+    tasks: tasks[index] ?? "",
+    kept: kept[date] ?? [],
+  }));
+  return days.sort((a, b) => (a.date < b.date ? 1 : -1));
 }
 
 /** The sentences that `dates` have. */

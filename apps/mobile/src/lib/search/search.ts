@@ -1,13 +1,12 @@
 import {
   countBefore,
   daysWithTerms,
+  type DayWords,
   type DiaryDate,
   isSameSearch,
   narrowsSearch,
-  type SearchableDay,
   type SearchTerm,
   searchTerms,
-  toSearchable,
   wordsOf,
 } from "@diary/core";
 import { createStore, type StoreApi } from "zustand/vanilla";
@@ -20,7 +19,7 @@ const LINGER_MS = 60_000;
 /** The first read is short, for results at once. The others are as long as a save can wait behind. */
 const ENTRIES_AT_FIRST = 100;
 const ENTRIES_PER_READ = 2000;
-/** Time for the next read to reach SQLite, which then works while the last one's results are drawn. */
+/** Time for the next read to reach SQLite, which then works while the last one is searched and drawn. */
 const HEAD_START_MS = 10;
 const AFTER_EVERY_DATE = "A";
 const BEFORE_EVERY_DATE = "";
@@ -31,7 +30,7 @@ export interface SearchState {
   /** Empty when nothing is being looked for. */
   terms: readonly SearchTerm[];
   /** Newest first. */
-  found: readonly SearchableDay[];
+  found: readonly DayWords[];
   /** False until the first days have been searched. */
   hasBegun: boolean;
   /** False while older days are still to be read, so that `found` may grow. */
@@ -45,7 +44,7 @@ export interface Search {
 
 interface ReadSoFar {
   /** Every day from `since` on, newest first. */
-  days: SearchableDay[];
+  days: DayWords[];
   since: DiaryDate;
   /** The results are sure to be whole only from this date on. */
   shownSince: DiaryDate;
@@ -54,11 +53,7 @@ interface ReadSoFar {
 const nothingRead = (): ReadSoFar => ({ days: [], since: AFTER_EVERY_DATE, shownSince: AFTER_EVERY_DATE });
 
 /** Days, newest first, with `replacement` in place of the one on `date`. */
-function replaceDay(
-  days: readonly SearchableDay[],
-  date: DiaryDate,
-  replacement: SearchableDay[],
-): SearchableDay[] {
+function replaceDay(days: readonly DayWords[], date: DiaryDate, replacement: DayWords[]): DayWords[] {
   const place = days.findIndex((day) => day.date <= date);
   if (place < 0) return days.concat(replacement);
   return days.slice(0, place).concat(replacement, days.slice(days[place]?.date === date ? place + 1 : place));
@@ -90,7 +85,7 @@ export function createSearch({ store: diary, data, events }: ActionContext): Sea
       const from = summaries[countBefore(summaries, read.since) - count]?.date ?? BEFORE_EVERY_DATE;
       const batch = await data.readWords(from, read.since);
       if (reading !== read) continue;
-      read.days = read.days.concat(batch.map(toSearchable));
+      read.days = read.days.concat(batch);
       read.since = from;
       if (from === BEFORE_EVERY_DATE) showResults();
       else setTimeout(showResults, HEAD_START_MS);
@@ -128,7 +123,7 @@ export function createSearch({ store: diary, data, events }: ActionContext): Sea
 
   events.on("commit", ({ date, after }) => {
     if (date < read.since) return;
-    const day = [toSearchable(wordsOf(date, after))];
+    const day = [wordsOf(date, after)];
     read.days = replaceDay(read.days, date, day);
     store.setState(({ found, terms }) => ({ found: replaceDay(found, date, daysWithTerms(day, terms)) }));
   });

@@ -1,14 +1,14 @@
 import {
+  type DayWords,
   excerptWithTerms,
   keptLines,
   linesWithTerms,
   markMatches,
-  type SearchableDay,
   type SearchTerm,
 } from "@diary/core";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { type ComponentProps, memo, type ReactNode } from "react";
+import { type ComponentProps, type ReactNode } from "react";
 import { Text, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
@@ -16,26 +16,21 @@ import { DiaryText } from "@/components/ui/DiaryText";
 import { Glyph } from "@/components/ui/Glyph";
 import { SPACE, themed } from "@/theme";
 
-import { DayCard } from "./EntryCard";
-
 const TITLES_SHOWN = 3;
 
 interface Terms {
   terms: readonly SearchTerm[];
 }
 
-/** A day that a search found: its sentence, and the tasks and kept text that match. */
-export const ResultCard = memo(function ResultCard({
-  day,
-  terms,
-}: Terms & { day: SearchableDay }): ReactNode {
+/** The sentence of a day that a search found, and the tasks and kept text that match. */
+export function Matches({ day, terms }: Terms & { day: DayWords }): ReactNode {
   const { t } = useLingui();
   const styles = useStyles();
   const titles = linesWithTerms(day.tasks, terms);
   const excerpt = excerptWithTerms(keptLines(day.kept), terms);
   const tasksLeftOut = titles.length - TITLES_SHOWN;
   return (
-    <DayCard date={day.date} words={day}>
+    <>
       {day.sentence !== "" && <MarkedText face="quote" text={day.sentence} terms={terms} />}
       {titles.slice(0, TITLES_SHOWN).map((title, index) => (
         <View key={index} style={styles.task}>
@@ -53,9 +48,9 @@ export const ResultCard = memo(function ResultCard({
           <MarkedText face="small" tone="quiet" text={excerpt} terms={terms} />
         </View>
       )}
-    </DayCard>
+    </>
   );
-});
+}
 
 function MarkedText({ terms, ...rest }: Terms & ComponentProps<typeof DiaryText>): ReactNode {
   const styles = useStyles();

@@ -1,4 +1,4 @@
-import { type DaySummary, type DiaryDate, type KeptWords, longerOriginals, summaryOn } from "@diary/core";
+import { longerOriginals, type SearchTerm, summaryOn } from "@diary/core";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
 import { memo, type ReactNode } from "react";
@@ -11,21 +11,26 @@ import { useGoTo } from "@/hooks/useGoTo";
 import { useLabels } from "@/hooks/useLabels";
 import { SPACE } from "@/theme";
 
+import { Matches } from "./Matches";
+import { isFound, type ListedDay } from "./rows";
+
 interface DayCardProps {
-  date: DiaryDate;
-  /** Undefined until they have been read. */
-  words: { sentence: string | null; kept: readonly KeptWords[] } | undefined;
-  children: ReactNode;
+  day: ListedDay;
+  terms: readonly SearchTerm[];
 }
 
-/** A day of the Timeline or of a search. It says what the day holds besides the words that `children` show. */
-export function DayCard({ date, words, children }: DayCardProps): ReactNode {
+/** A day of the Timeline or of a search. One component serves both, so that results take over the cards on screen. */
+export const DayCard = memo(function DayCard({ day, terms }: DayCardProps): ReactNode {
+  const { date } = day;
   const { t } = useLingui();
   const labels = useLabels();
   const goTo = useGoTo();
   const { score = null, taskCount: tasks = 0 } =
     useDiaryState((state) => summaryOn(state.summaries, date)) ?? {};
   const isUnfinished = useDiaryState((state) => state.unfinishedDates.includes(date));
+  // A result brings its words with it.
+  const stored = useStoredDay(isFound(day) ? null : date);
+  const words = isFound(day) ? day : stored;
   const hasMore = words !== undefined && longerOriginals(words).length > 0;
   const notes = [
     isUnfinished && t`Not saved yet`,
@@ -47,17 +52,12 @@ export function DayCard({ date, words, children }: DayCardProps): ReactNode {
       onPress={open}
       style={styles.card}
     >
-      {children}
+      {isFound(day) ? (
+        <Matches day={day} terms={terms} />
+      ) : (
+        day.hasSentence && <SentenceLine sentence={stored?.sentence} />
+      )}
     </DayRow>
-  );
-}
-
-export const EntryCard = memo(function EntryCard({ summary }: { summary: DaySummary }): ReactNode {
-  const day = useStoredDay(summary.date);
-  return (
-    <DayCard date={summary.date} words={day}>
-      {summary.hasSentence && <SentenceLine sentence={day?.sentence} />}
-    </DayCard>
   );
 });
 
