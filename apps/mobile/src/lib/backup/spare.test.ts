@@ -51,6 +51,17 @@ it("waits until no one is typing", async () => {
   expect(spareHolds("z".repeat(30))).toBe(true);
 });
 
+it("waits for a search to be typed, too", async () => {
+  const diary = await launch(datedDays(3));
+  for (let length = 1; length <= 10; length++) {
+    diary.search.setQuery("z".repeat(length));
+    await pass(1000);
+  }
+  expect(disk.log).not.toContain("BACKUP");
+  await pass(6000);
+  expect(disk.log).toContain("BACKUP");
+});
+
 it("lets a slow import finish and be seen first", async () => {
   const diary = await launch([]);
   const job = await preview(diary, "date,text\n2026-03-14,Imported");

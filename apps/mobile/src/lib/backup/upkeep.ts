@@ -3,6 +3,7 @@ import { changeSettings } from "@/lib/diary/settings";
 import type { Editing } from "@/lib/editing/editing";
 import { logFailure } from "@/lib/log";
 import type { Reminders } from "@/lib/reminders/reminders";
+import type { Search } from "@/lib/search/search";
 
 import type { Backups } from "./backups";
 
@@ -21,12 +22,15 @@ export function createUpkeep(
   context: ActionContext,
   editing: Editing,
   { exclusively }: Reminders,
+  search: Search,
   backups: Backups | null,
 ): Upkeep {
   const { store, data, events, writes } = context;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   const hasDiary = (): boolean => store.getState().settings.onboarded && !data.problem.getState();
+  /** Changes with every key, in a day or in the search field. */
+  const lastTyped = (): string => `${store.getState().lastKeyAt} ${search.store.getState().query}`;
 
   async function countEntries(): Promise<void> {
     await writes.settle();
@@ -42,7 +46,7 @@ export function createUpkeep(
   }
 
   function arrive(): void {
-    const { lastKeyAt } = store.getState();
+    const typed = lastTyped();
     clearTimeout(timer);
     const own = setTimeout(() => void copyIfQuiet(), QUIET_MS);
     timer = own;
@@ -51,7 +55,7 @@ export function createUpkeep(
       // An import that is under way ends by arriving again, and its last page should not wait behind a copy.
       await exclusively(() => Promise.resolve());
       if (timer !== own) return;
-      return store.getState().lastKeyAt === lastKeyAt ? makeCopies() : arrive();
+      return lastTyped() === typed ? makeCopies() : arrive();
     }
   }
 

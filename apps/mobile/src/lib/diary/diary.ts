@@ -57,7 +57,8 @@ export async function openDiary(device: Device, loading = loadDiary(device)): Pr
   const reminders = createReminders(context);
   const importer = createImporter(context, editing, reminders);
   const backups = device.folders && createBackups(context, device.folders, reminders, importer);
-  const upkeep = createUpkeep(context, editing, reminders, backups);
+  const search = createSearch(context);
+  const upkeep = createUpkeep(context, editing, reminders, search, backups);
   const lock = createLock(context);
   lock.store.subscribe(({ isLocked }) => isLocked && device.exportFiles.closeShareSheet());
 
@@ -69,7 +70,7 @@ export async function openDiary(device: Device, loading = loadDiary(device)): Pr
     store,
     events,
     months: createMonths(context),
-    search: createSearch(context),
+    search,
     lookups: createLookups(context),
     importer,
     reminders,
