@@ -26,6 +26,11 @@
       ::selection {
         background: #71717a55;
       }
+      @media (prefers-reduced-motion) {
+        * {
+          transition: none !important;
+        }
+      }
       /* Text fields are bare, as on a phone: the caret shows the focus. */
       textarea,
       input:not([type]),

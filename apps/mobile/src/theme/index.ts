@@ -10,6 +10,7 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, block: 32 } as 
 export const CORNER = { cell: 4, control: 12, card: 16, sheet: 24, round: 999 } as const;
 /** For `withTiming`, which Reanimated makes instant under reduce-motion. */
 export const EASE = { duration: 200 } as const;
+export const PRESSED = { duration: 150, fade: 0.3, shrink: 0.03 } as const;
 export const THUMB = 44;
 export const COLUMN_WIDTH = 480;
 export const TAB_BAR_HEIGHT = 60;
