@@ -4,6 +4,7 @@ import { router } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { type ReactNode, useEffect } from "react";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/ui/AppText";
 import { TextButton } from "@/components/ui/Buttons";
@@ -41,7 +42,11 @@ export function ImportPage(): ReactNode {
 function ImportSteps({ job }: { job: ImportJob }): ReactNode {
   const { t } = useLingui();
   const labels = useLabels();
-  const { stage, plan, failure, answers } = useStore(job.state);
+  // Progress redraws only its bar.
+  const { stage, plan, failure, answers } = useStore(
+    job.state,
+    useShallow(({ stage, plan, failure, answers }) => ({ stage, plan, failure, answers })),
+  );
   // Words typed while the import is being written would be typed on days that it is about to change.
   usePreventRemove(stage === "writing", () => undefined);
 

@@ -9,8 +9,8 @@ const ROWS_PER_STATEMENT = 8000;
 type Row = Record<string, unknown>;
 
 interface Batch {
-  bytes: Uint8Array;
-  /** Gives the rows back from `bytes`. */
+  blobs: Uint8Array[];
+  /** Gives the rows back from `blobs`. */
   select: string;
 }
 
@@ -23,18 +23,19 @@ interface InsertOptions {
 
 /** A column's cells end to end, if each takes the same number of bytes, as ids, dates, times and positions do. */
 function stripOf(rows: readonly Row[], column: string): string | null {
-  let strip = "";
+  const cells: string[] = [];
   let width: number | undefined;
   for (const { [column]: cell } of rows) {
     // An integer column stores "  7" as 7.
     const text = typeof cell === "number" ? String(cell).padStart(3) : cell;
     if (typeof text !== "string" || text.length !== (width ??= text.length)) return null;
-    strip += text;
+    cells.push(text);
   }
+  const strip = cells.join("");
   return strip === "" || /[^ -~]/.test(strip) ? null : strip;
 }
 
-/** Strips first, and then the other columns as JSON. SQLite cuts a cell from a strip several times faster. */
+/** The strips, and the other columns as JSON. SQLite cuts a cell from a strip several times faster. */
 function pack(columns: readonly string[], rows: readonly Row[]): Batch {
   const cutOut = new Map<string, string>();
   let strips = "";
@@ -53,9 +54,9 @@ function pack(columns: readonly string[], rows: readonly Row[]): Batch {
     (column) => cutOut.get(column) ?? (only ? "value" : `value ->> '$[${others.indexOf(column)}]'`),
   );
   return {
-    bytes: new TextEncoder().encode(strips + json),
+    blobs: [strips, json].map((text) => new TextEncoder().encode(text)),
     // Without a WHERE, an upsert's ON would be read as a join's.
-    select: `SELECT ${values.join()} FROM json_each(CAST(substr(?1, ${strips.length + 1}) AS TEXT)) WHERE true`,
+    select: `SELECT ${values.join()} FROM json_each(CAST(?2 AS TEXT)) WHERE true`,
   };
 }
 
@@ -92,7 +93,7 @@ export async function insertRows(
     );
     try {
       // SQLite has a thread of its own, so the next batch is packed meanwhile.
-      const [result, next] = await together([statement.executeAsync([batch.bytes]), packNext()]);
+      const [result, next] = await together([statement.executeAsync(batch.blobs), packNext()]);
       changes += result.changes;
       batch = next;
     } finally {

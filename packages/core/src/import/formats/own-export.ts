@@ -10,7 +10,7 @@ import { Refusal } from "../refusal";
 import type { FileFormat, ImportedDay, ImportedDiary, LeftOutRow, RowProblem } from "../types";
 import { anyList, lenient, matching } from "./schemas";
 
-const LONGEST_TOKEN = 200;
+const TOKEN = /^[ -~]{1,200}$/;
 const UNREADABLE: RowProblem = { reason: "unreadable" };
 
 const isUpTo = (most: number, found: unknown): found is number =>
@@ -18,7 +18,7 @@ const isUpTo = (most: number, found: unknown): found is number =>
 
 /** An id or a timestamp. The merge replaces one that is damaged, so that it doesn't cost the row its words. */
 const tokenOf = (found: unknown): string | undefined =>
-  typeof found === "string" && found.length <= LONGEST_TOKEN && /^[ -~]+$/.test(found) ? found : undefined;
+  typeof found === "string" && TOKEN.test(found) ? found : undefined;
 
 /** A row as the file has it. There can be a million, so each field is checked where it is taken, without a schema. */
 type Fields = Partial<Record<string, unknown>>;
