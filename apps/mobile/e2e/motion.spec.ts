@@ -41,3 +41,17 @@ test("with reduce-motion, the hint, a task, the streak and a segment change at o
   await app.box(dark);
   expect([1, 2, 3]).toContain(await countLooks(page, "[aria-label=Theme] > :not([role])", () => dark.tap()));
 });
+
+test("a button fades under a finger, and with reduce-motion does so at once", async ({ app, page }) => {
+  await app.open(written(5));
+  const button = app.button("Settings");
+  await button.hover();
+  await page.mouse.down();
+  await expect(button).toHaveCSS("opacity", "0.7");
+  await expect(button).toHaveCSS("transition-duration", "0.15s");
+  await page.emulateMedia({ reducedMotion: "reduce" });
+  await expect(button).toHaveCSS("transition-duration", "0s");
+  await page.mouse.move(0, 0);
+  await page.mouse.up();
+  await expect(button).toHaveCSS("opacity", "1");
+});
