@@ -82,7 +82,8 @@ async function writeImport(
   );
   const total = merge.dayEntries.length + taskCount + merge.keptTexts.length;
   let sent = 0;
-  const onBatch = (rows: number): Promise<void> | void => onProgress((sent += rows) / total);
+  // The screen draws while SQLite works, so there is no need to pause for it.
+  const onBatch = (rows: number): void => void onProgress((sent += rows) / total);
 
   const upsert = `ON CONFLICT (date) DO UPDATE SET sentence = ifnull(sentence, excluded.sentence),
     score = ifnull(score, excluded.score), taskCount = excluded.taskCount, updatedAt = excluded.updatedAt`;

@@ -17,12 +17,14 @@ interface Batch {
 interface InsertOptions {
   /** An ON CONFLICT clause. */
   upsert?: string;
-  /** Awaited before each batch is packed, with its number of rows. */
-  onBatch?: (rows: number) => Promise<void> | void;
+  /** Called with the number of rows of each batch, as it is ready to go. */
+  onBatch?: (rows: number) => void;
 }
 
+const bytesOf = (text: string): Uint8Array => new TextEncoder().encode(text);
+
 /** A column's cells end to end, if each takes the same number of bytes, as ids, dates, times and positions do. */
-function stripOf(rows: readonly Row[], column: string): string | null {
+function stripOf(rows: readonly Row[], column: string): Uint8Array | null {
   const cells: string[] = [];
   let width: number | undefined;
   for (const { [column]: cell } of rows) {
@@ -31,20 +33,21 @@ function stripOf(rows: readonly Row[], column: string): string | null {
     if (typeof text !== "string" || text.length !== (width ??= text.length)) return null;
     cells.push(text);
   }
-  const strip = cells.join("");
-  return strip === "" || /[^ -~]/.test(strip) ? null : strip;
+  const strip = bytesOf(cells.join(""));
+  // Only ASCII takes one byte for each character.
+  return width && strip.length === width * rows.length ? strip : null;
 }
 
 /** The strips, and the other columns as JSON. SQLite cuts a cell from a strip several times faster. */
 function pack(columns: readonly string[], rows: readonly Row[]): Batch {
   const cutOut = new Map<string, string>();
-  let strips = "";
+  const strips: Uint8Array[] = [];
   for (const column of columns) {
     const strip = stripOf(rows, column);
     if (!strip) continue;
     const width = strip.length / rows.length;
-    cutOut.set(column, `CAST(substr(?1, ${strips.length + 1} + key * ${width}, ${width}) AS TEXT)`);
-    strips += strip;
+    cutOut.set(column, `CAST(substr(?, 1 + key * ${width}, ${width}) AS TEXT)`);
+    strips.push(strip);
   }
 
   const others = columns.filter((column) => !cutOut.has(column));
@@ -54,9 +57,9 @@ function pack(columns: readonly string[], rows: readonly Row[]): Batch {
     (column) => cutOut.get(column) ?? (only ? "value" : `value ->> '$[${others.indexOf(column)}]'`),
   );
   return {
-    blobs: [strips, json].map((text) => new TextEncoder().encode(text)),
+    blobs: [...strips, bytesOf(json)],
     // Without a WHERE, an upsert's ON would be read as a join's.
-    select: `SELECT ${values.join()} FROM json_each(CAST(?2 AS TEXT)) WHERE true`,
+    select: `SELECT ${values.join()} FROM json_each(CAST(? AS TEXT)) WHERE true`,
   };
 }
 
@@ -81,7 +84,7 @@ export async function insertRows(
   async function packNext(): Promise<Batch | null> {
     const { value } = batches.next();
     if (!value) return null;
-    await onBatch?.(value.length);
+    onBatch?.(value.length);
     return pack(columns, value);
   }
 

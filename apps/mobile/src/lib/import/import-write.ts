@@ -12,7 +12,7 @@ import { type ImportPlan, preferencesAfter } from "./import-plan";
 import { undoDays, undoPreferences } from "./import-undo";
 
 /** How long the work may hold the screen before it lets a frame through. */
-const SLICE_MS = 50;
+const SLICE_MS = 100;
 
 export interface ImportContext extends ActionContext {
   editing: Editing;
