@@ -63,11 +63,11 @@ export function TimelinePage(): ReactNode {
   }
 
   async function jumpTo(month: DiaryMonth): Promise<void> {
-    picker.close();
     const index = days.findIndex(({ date }) => date.startsWith(month));
     // Cards grow when their words arrive, which would push the month away from the top.
     const near = days.slice(Math.max(0, index - CARDS_ABOVE), index + 1);
     await Promise.all(near.map(({ date }) => months.load(date)));
+    picker.close();
     openAt(index > 0 ? month : null);
   }
 
