@@ -11,7 +11,7 @@ export interface DayWords {
   score: number | null;
   tasks: string;
   kept: readonly KeptWords[];
-  /** All its words, as a term's pattern needs them. The first search of the day leaves them here for the next. */
+  /** All its words, as a term's pattern needs them. One search leaves them here for the next. */
   matchable?: string;
 }
 

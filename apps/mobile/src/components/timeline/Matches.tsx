@@ -8,7 +8,7 @@ import {
 } from "@diary/core";
 import { plural } from "@lingui/core/macro";
 import { useLingui } from "@lingui/react/macro";
-import { type ComponentProps, type ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { Text, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";

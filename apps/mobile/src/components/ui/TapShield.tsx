@@ -27,7 +27,7 @@ export function claimTap(event?: { nativeEvent: { pageX?: number; pageY?: number
 export function TapShield(): ReactNode {
   const { at } = useLastTap();
 
-  // A slow drawing holds up the second tap, and one long timer would run out behind it. It costs only one tick.
+  // A slow drawing holds up the second tap. It would use up a single timer, but takes only one of these ticks.
   useEffect(() => {
     if (!at) return;
     let ticksLeft = DOUBLE_TAP_MS / TICK_MS;

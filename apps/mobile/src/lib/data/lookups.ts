@@ -44,8 +44,10 @@ async function readWords(db: SQLiteDatabase, from: DiaryDate, until: DiaryDate):
     from,
     until,
   );
-  // A day that has only kept text comes after the entries, where their lists have run out.
-  const days = [...new Set(dates.concat(Object.keys(kept)))].map((date, index) => ({
+  const withEntry = new Set(dates);
+  const onlyKept = Object.keys(kept).filter((date) => !withEntry.has(date));
+  // Those come after the entries, where the other lists have run out.
+  const days = dates.concat(onlyKept).map((date, index) => ({
     date,
     sentence: sentences[index] ?? "",
     score: scores[index] ?? null,
